@@ -1,0 +1,29 @@
+import cors from 'cors';
+import express from 'express';
+import { MailDev } from 'maildev';
+
+import { createApp } from '../src/app.js';
+import { migrateDatabase } from '../src/db/migrations.js';
+import type { Dependencies } from '../src/dependencies.js';
+import { serveUntilSignal } from '../src/serve.js';
+import { createServices } from '../src/services.js';
+import { inboxPorts } from './development-config.js';
+import { seedDatabase } from './seed.js';
+
+/** Migrates and seeds, then serves the API and a local mail inbox until SIGINT or SIGTERM. */
+export async function runDevelopmentServer(dependencies: Dependencies): Promise<void> {
+  await migrateDatabase(dependencies.config.DATABASE_URL);
+  const services = createServices(dependencies);
+  await seedDatabase(dependencies, services);
+
+  const inbox = new MailDev({ ...inboxPorts, ip: '127.0.0.1', webIp: '127.0.0.1', silent: true });
+  await inbox.start();
+  console.log(
+    `API: http://localhost:${dependencies.config.PORT}  Mail inbox: http://localhost:${inboxPorts.web}`,
+  );
+
+  // Only the browser preview needs CORS.
+  const app = express().use(cors({ maxAge: 7200, exposedHeaders: '*' }), createApp(dependencies, services));
+  await serveUntilSignal(app, dependencies);
+  await inbox.stop();
+}

@@ -1,0 +1,25 @@
+import { boolean, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-core';
+
+import { freeText, identifier, instant, keyText } from '../columns.js';
+
+export const users = mysqlTable('users', {
+  id: identifier().primaryKey(),
+  email: keyText({ length: 254 }).notNull().unique(),
+  displayName: freeText().notNull(),
+  role: mysqlEnum(['learner', 'editor']).notNull().default('learner'),
+  uiLanguage: mysqlEnum(['en', 'es']).notNull().default('en'),
+  theme: mysqlEnum(['system', 'light', 'dark']).notNull().default('system'),
+  showPinyin: boolean().notNull().default(true),
+  adsRemoved: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+export type UserRow = typeof users.$inferSelect;
+
+export const sessions = mysqlTable('sessions', {
+  tokenHash: identifier().primaryKey(),
+  userId: identifier()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  lastUsedAt: instant().notNull(),
+});

@@ -1,0 +1,22 @@
+import { memoize } from 'es-toolkit';
+import { Converter } from 'opencc-js/t2cn';
+
+const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
+
+// Converting by character, not by phrase, keeps a substring of a text a substring of its folded form.
+const foldCharacter = memoize((character: string) =>
+  character === '妳' ? '你' : convertToSimplified(character),
+);
+
+/**
+ * Returns a key for search and duplicate matching that ignores width, case, accents, spacing, punctuation and script.
+ * A text of punctuation alone keeps it.
+ */
+export function foldText(text: string): string {
+  const folded = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{C}\p{Z}]/gu, '')
+    .replace(/\p{Script=Han}/gu, (character) => foldCharacter(character));
+  return folded.replace(/[\p{P}~]/gu, '') || folded;
+}
