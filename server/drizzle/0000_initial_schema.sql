@@ -1,3 +1,55 @@
+CREATE TABLE `catalogue_state` (
+	`id` tinyint NOT NULL,
+	`version` bigint NOT NULL,
+	CONSTRAINT `catalogue_state_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `lyric_lines` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`song_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`index` int NOT NULL,
+	`start_ms` int NOT NULL,
+	`end_ms` int NOT NULL,
+	`hanzi` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`translation_en` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`translation_es` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`tokens` json NOT NULL,
+	CONSTRAINT `lyric_lines_song_id_index_pk` PRIMARY KEY(`song_id`,`index`),
+	CONSTRAINT `lyric_lines_id_unique` UNIQUE(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `song_words` (
+	`word_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`song_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	CONSTRAINT `song_words_song_id_word_id_pk` PRIMARY KEY(`song_id`,`word_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `songs` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`title` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`title_hanzi` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`title_scripts` json NOT NULL,
+	`artist_scripts` json NOT NULL,
+	`genre` enum('ballad','chart','drama') NOT NULL,
+	`audio_url` varchar(128) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artwork_url` varchar(128) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`ambient_color` varchar(7) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`duration_ms` int NOT NULL,
+	`hsk_min` tinyint,
+	`hsk_max` tinyint,
+	`credit` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`status` enum('draft','published') NOT NULL,
+	`published_at` datetime(3) NOT NULL,
+	`version` bigint NOT NULL,
+	`heading_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`lyrics_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`word_levels` json NOT NULL,
+	CONSTRAINT `songs_id` PRIMARY KEY(`id`),
+	CONSTRAINT `songs_version` UNIQUE(`version`)
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
 	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -19,4 +71,6 @@ CREATE TABLE `users` (
 	CONSTRAINT `users_email_unique` UNIQUE(`email`)
 );
 --> statement-breakpoint
-ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;
+ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);
