@@ -2,10 +2,10 @@ import { DRUM_KEYS, PROGRAMS } from './general-midi.js';
 import type { Phrase, Score, Section } from './score.js';
 
 const versePhrases: Phrase[] = [
-  { melody: '3:2 4:2 5:2 5:4 3:2 2:2 1:2 2:2 3:4 0:2', chords: 'I iii V I' },
-  { melody: '4:2 5:2 6:2 5:4 3:2 4:2 3:2 1:2 2:4 0:2', chords: 'IV I ii V' },
-  { melody: '3:2 4:2 5:2 1^:4 7:2 6:2 5:2 3:2 6:4 0:2', chords: 'I vi iii IV' },
-  { melody: '6:2 5:2 4:2 3:4 1:2 2:2 3:2 2:2 1:4 0:2', chords: 'IV I V I' },
+  { melody: '3:2 4:2 5:2 5:4 3:2 2:4 1:2 3:4 0:2', chords: 'I iii V I' },
+  { melody: '4:2 5:2 6:2 5:4 3:2 4:2~3:2 1:2 2:4 0:2', chords: 'IV I ii V' },
+  { melody: '3:2 4:2 5:2 1^:4 6:2 5:4 3:2 6:4 0:2', chords: 'I vi iii IV' },
+  { melody: '6:2 5:2 4:2 3:4 1:2 2:2~3:2 2:2 1:4 0:2', chords: 'IV I V I' },
 ];
 
 const firstVerse: Section = {

@@ -74,7 +74,7 @@ const chorus: Section = {
   kind: 'chorus',
   phrases: [
     { melody: '3:2 5:2 6:4 6 5 3~5 6:3 0', chords: 'vi vi IV IV' },
-    { melody: '5:2 6 5 3:3 2 1 2:2 3:4 0', chords: 'V iii I iii' },
+    { melody: '5:2 6:2 3:3 2 1 2:2 3:4 0', chords: 'V iii I iii' },
     { melody: '2 3 5:2 6:2 5 3 2 1 2:5 0', chords: 'V vi V V' },
     { melody: '3:2 2 3 1:2 6_:2 5_:2 6_:5 0', chords: 'vi IV iii vi' },
   ],
