@@ -35,7 +35,11 @@ function parseVariables<Schema extends z.ZodType>(
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseVariables(variablesSchema, environment);
+  const config = parseVariables(variablesSchema, environment);
+  if (config.AI_BASE_URL && !config.AI_MODEL) {
+    throw new OperatorError('Configuration error: AI_MODEL is not set, and AI_BASE_URL requires it.');
+  }
+  return config;
 }
 
 /** Reads one variable, for commands that do not need the whole server configuration. */

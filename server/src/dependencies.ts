@@ -2,21 +2,26 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
+import type { AiClient } from './integrations/ai/ai-client.js';
+import { createProviderAiClient } from './integrations/ai/provider-ai-client.js';
 
 /** Everything outside the process. Entry points and tests replace members before calling `createServices`. */
 export interface Dependencies {
   config: Config;
   logger: Logger;
   database: Database;
+  aiClient: AiClient | null;
   getCurrentTime: () => Date;
 }
 
 /** Performs no I/O: each dependency connects or loads on first use. */
 export function createDependencies(config: Config, logger: Logger): Dependencies {
+  const { AI_BASE_URL: baseUrl, AI_MODEL: model, AI_API_KEY: apiKey } = config;
   return {
     config,
     logger,
     database: createDatabase(config.DATABASE_URL),
+    aiClient: baseUrl && model ? createProviderAiClient({ baseUrl, model, apiKey }) : null,
     getCurrentTime: () => new Date(),
   };
 }

@@ -14,6 +14,7 @@ import { createDependencies } from '../src/dependencies.js';
 import { startHttpServer } from '../src/http/http-server.js';
 import { createLogger } from '../src/logger.js';
 import { createServices } from '../src/services.js';
+import { createFakeAiClient } from './fake-ai-client.js';
 import { responseValidator } from './response-validator.js';
 import { resetTestDatabase } from './test-database.js';
 
@@ -90,5 +91,5 @@ export async function createTestServer({ variables = {}, dependencies = {} } = {
     MEDIA_DIRECTORY: await createTemporaryDirectory(),
     ...variables,
   });
-  return startInstance(config, createTestClock(), dependencies);
+  return startInstance(config, createTestClock(), { aiClient: createFakeAiClient(), ...dependencies });
 }
