@@ -1,3 +1,27 @@
+CREATE TABLE `purchases` (
+	`provider_ref` varchar(512) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`product_id` enum('remove_ads') NOT NULL,
+	`status` enum('pending','completed','refunded') NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `purchases_provider_ref` PRIMARY KEY(`provider_ref`)
+);
+--> statement-breakpoint
+CREATE TABLE `rate_limits` (
+	`key` varchar(255) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`points` int NOT NULL DEFAULT 0,
+	`expire` bigint unsigned,
+	CONSTRAINT `rate_limits_key` PRIMARY KEY(`key`)
+);
+--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`email_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`code_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`failed_attempt_count` tinyint NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `sign_in_codes_email_hash` PRIMARY KEY(`email_hash`)
+);
+--> statement-breakpoint
 CREATE TABLE `catalogue_state` (
 	`id` tinyint NOT NULL,
 	`version` bigint NOT NULL,
@@ -71,6 +95,7 @@ CREATE TABLE `users` (
 	CONSTRAINT `users_email_unique` UNIQUE(`email`)
 );
 --> statement-breakpoint
+ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);

@@ -4,6 +4,8 @@ import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import type { AiClient } from './integrations/ai/ai-client.js';
 import { createProviderAiClient } from './integrations/ai/provider-ai-client.js';
+import { createSmtpMailer, type Mailer } from './integrations/mailer.js';
+import type { PurchaseVerifier } from './integrations/purchase-verifier.js';
 
 /** Everything outside the process. Entry points and tests replace members before calling `createServices`. */
 export interface Dependencies {
@@ -11,6 +13,8 @@ export interface Dependencies {
   logger: Logger;
   database: Database;
   aiClient: AiClient | null;
+  mailer: Mailer;
+  purchaseVerifier: PurchaseVerifier | null;
   getCurrentTime: () => Date;
 }
 
@@ -22,6 +26,8 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
     logger,
     database: createDatabase(config.DATABASE_URL),
     aiClient: baseUrl && model ? createProviderAiClient({ baseUrl, model, apiKey }) : null,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    purchaseVerifier: null,
     getCurrentTime: () => new Date(),
   };
 }

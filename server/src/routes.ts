@@ -1,5 +1,8 @@
 import type { Dependencies } from './dependencies.js';
+import { registerAccountRoutes } from './features/account/account-routes.js';
+import { registerAuthRoutes } from './features/auth/auth-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
+import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
 import { registerSongRoutes } from './features/songs/song-routes.js';
 import { createApiRouter, type ApiRouter } from './http/api-router.js';
 import type { Services } from './services.js';
@@ -7,6 +10,9 @@ import type { Services } from './services.js';
 export function createRoutes(dependencies: Dependencies, services: Services): ApiRouter {
   const router = createApiRouter((token) => services.sessionService.findUserByToken(token));
   registerHealthRoutes(router, dependencies.database);
+  registerAuthRoutes(router, services.authService, services.sessionService);
+  registerAccountRoutes(router, services.accountService);
+  registerPurchaseRoutes(router, services.purchaseService, dependencies.config.PURCHASE_WEBHOOK_SECRET);
   registerSongRoutes(router, services.songService);
   return router;
 }

@@ -1,5 +1,8 @@
 import type { Dependencies } from './dependencies.js';
+import { createAccountService, type AccountService } from './features/account/account-service.js';
+import { createAuthService, type AuthService } from './features/auth/auth-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
+import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
 import { createCatalogue, type Catalogue } from './features/songs/catalogue.js';
 import { createSongService, type SongService } from './features/songs/song-service.js';
 
@@ -7,6 +10,9 @@ export interface Services {
   catalogue: Catalogue;
   songService: SongService;
   sessionService: SessionService;
+  authService: AuthService;
+  accountService: AccountService;
+  purchaseService: PurchaseService;
 }
 
 export function createServices(dependencies: Dependencies): Services {
@@ -22,5 +28,8 @@ export function createServices(dependencies: Dependencies): Services {
     catalogue,
     songService,
     sessionService,
+    authService: createAuthService(dependencies, sessionService),
+    accountService: createAccountService(dependencies),
+    purchaseService: createPurchaseService(dependencies),
   };
 }

@@ -1,13 +1,20 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { subHours } from 'date-fns';
+import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { sessions, users, type UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 
+const TOKEN_BYTES = 32;
+const IDLE_TIMEOUT_HOURS = 180 * 24;
+// Recording every use would add a write to every request.
+const LAST_USE_PRECISION_HOURS = 24;
+
 export interface SessionService {
   createSession(userId: string): Promise<string>;
   findUserByToken(token: string): Promise<UserRow | null>;
+  deleteSession(token: string): Promise<void>;
 }
 
 function hashToken(token: string): string {
@@ -20,20 +27,33 @@ export function createSessionService({
 }: Pick<Dependencies, 'database' | 'getCurrentTime'>): SessionService {
   return {
     async createSession(userId) {
-      const token = randomBytes(32).toString('base64url');
+      const now = getCurrentTime();
+      const token = randomBytes(TOKEN_BYTES).toString('base64url');
       await database
-        .insert(sessions)
-        .values({ tokenHash: hashToken(token), userId, lastUsedAt: getCurrentTime() });
+        .delete(sessions)
+        .where(and(eq(sessions.userId, userId), lte(sessions.lastUsedAt, subHours(now, IDLE_TIMEOUT_HOURS))));
+      await database.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: now });
       return token;
     },
 
     async findUserByToken(token) {
+      const now = getCurrentTime();
+      const matchesToken = eq(sessions.tokenHash, hashToken(token));
       const [row] = await database
-        .select({ user: users })
+        .select({ user: users, lastUsedAt: sessions.lastUsedAt })
         .from(sessions)
         .innerJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.tokenHash, hashToken(token)));
-      return row?.user ?? null;
+        .where(and(matchesToken, gt(sessions.lastUsedAt, subHours(now, IDLE_TIMEOUT_HOURS))));
+      if (!row) return null;
+
+      if (row.lastUsedAt < subHours(now, LAST_USE_PRECISION_HOURS)) {
+        await database.update(sessions).set({ lastUsedAt: now }).where(matchesToken);
+      }
+      return row.user;
+    },
+
+    async deleteSession(token) {
+      await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
     },
   };
 }

@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+
+import { users, type UserRow } from '../../db/schema/users.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { User, UserChange } from './account-schemas.js';
+import { lockUser, toUser } from './user-records.js';
+
+export interface AccountService {
+  updateUser(user: UserRow, change: UserChange): Promise<User>;
+  deleteUser(userId: string): Promise<void>;
+}
+
+export function createAccountService({ database }: Pick<Dependencies, 'database'>): AccountService {
+  return {
+    async updateUser(user, change) {
+      await database.update(users).set(change).where(eq(users.id, user.id));
+      return toUser({ ...user, ...change });
+    },
+
+    async deleteUser(userId) {
+      await database.transaction(async (transaction) => {
+        await lockUser(transaction, userId);
+        // Foreign keys delete the user's other records and detach their purchases.
+        await transaction.delete(users).where(eq(users.id, userId));
+      });
+    },
+  };
+}

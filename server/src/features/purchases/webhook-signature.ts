@@ -1,0 +1,29 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import express, { type RequestHandler } from 'express';
+
+import { ApiError } from '../../http/api-error.js';
+import { limits } from '../../limits.js';
+
+const SIGNATURE_HEADER = 'x-tonelark-signature';
+
+function assertSignature(secret: string, body: Buffer, header: string): void {
+  const expected = Buffer.from(`sha256=${createHmac('sha256', secret).update(body).digest('hex')}`);
+  const received = Buffer.from(header);
+  if (received.length !== expected.length || !timingSafeEqual(received, expected)) {
+    throw new ApiError('unauthorized', `Header ${SIGNATURE_HEADER} is missing or does not match the body`);
+  }
+}
+
+/** Parses a JSON body only if its bytes carry a valid HMAC signature. */
+export function createSignedJsonParser(secret: string | undefined): RequestHandler {
+  if (!secret) {
+    return (_request, _response, next) =>
+      next(new ApiError('purchases_unavailable', 'PURCHASE_WEBHOOK_SECRET is not set'));
+  }
+  return express.json({
+    limit: limits.jsonBytes,
+    verify: (request, _response, body) =>
+      assertSignature(secret, body, String(request.headers[SIGNATURE_HEADER])),
+  });
+}
