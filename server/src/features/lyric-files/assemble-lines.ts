@@ -1,0 +1,82 @@
+import { partition, uniqBy } from 'es-toolkit';
+import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
+import { countHanzi, getDuetPrefixLength, isCredit, isToneMarkedPinyin } from './row-classification.js';
+import { createSegments, joinTimedTexts, trimTimedText, type TimedRow } from './timed-text.js';
+
+export interface AssembledLines {
+  lines: ImportedLine[];
+  omittedRows: OmittedRow[];
+}
+
+interface RowRoles {
+  lyricRows: TimedRow[];
+  translation: string;
+  omittedRows: OmittedRow[];
+}
+
+function omitRows(rows: TimedRow[], reason: OmittedRow['reason']): OmittedRow[] {
+  return rows.map(({ fileLine, text }) => ({ line: fileLine, text, reason }));
+}
+
+/** Sorts the rows that make up one line into lyric, translation and omitted text. */
+export function assignRoles(sourceRows: TimedRow[]): RowRoles {
+  const trimmedRows = sourceRows.map((row) => ({ ...row, ...trimTimedText(row) }));
+  const [creditRows, textRows] = partition(trimmedRows, ({ text }) => isCredit(text));
+  const rows = textRows
+    .map((row) => ({ ...row, ...trimTimedText(row, getDuetPrefixLength(row.text)) }))
+    .filter(({ text }) => text !== '');
+
+  const candidates = rows.some((row) => !row.isTranslation) ? rows.filter((row) => !row.isTranslation) : rows;
+  const hanziRows = candidates.filter(({ text }) => countHanzi(text) > 0);
+  const lyricRows = hanziRows.length > 0 ? hanziRows : candidates;
+  const lyric = joinTimedTexts(lyricRows).text;
+  const lyricRowSet = new Set(lyricRows);
+  const [pinyinRows, translationRows] = partition(
+    rows.filter((row) => !lyricRowSet.has(row)),
+    (row) => !row.isTranslation && isToneMarkedPinyin(row.text, lyric),
+  );
+  return {
+    lyricRows,
+    translation: joinTimedTexts(translationRows).text,
+    omittedRows: [...omitRows(creditRows, 'credit'), ...omitRows(pinyinRows, 'pinyin')],
+  };
+}
+
+function groupByStart(rows: TimedRow[]): [number, TimedRow[]][] {
+  const groups = new Map<number, TimedRow[]>();
+  for (const row of rows) {
+    const group = groups.get(row.startMs) ?? [];
+    group.push(row);
+    groups.set(row.startMs, group);
+  }
+  return [...groups].sort(([left], [right]) => left - right);
+}
+
+/** `offsetMs` is subtracted from every time. */
+export function assembleLines(rows: TimedRow[], offsetMs = 0): AssembledLines {
+  const applyOffset = (timeMs: number): number => Math.max(timeMs - offsetMs, 0);
+  const groups = groupByStart(rows);
+  const lines: ImportedLine[] = [];
+  const omittedRows: OmittedRow[][] = [];
+
+  groups.forEach(([groupStartMs, groupRows], index) => {
+    const roles = assignRoles(groupRows);
+    omittedRows.push(roles.omittedRows);
+    if (roles.lyricRows.length === 0) return;
+
+    const groupEndMs = roles.lyricRows.at(-1)?.endMs ?? groups[index + 1]?.[0] ?? null;
+    const startMs = applyOffset(groupStartMs);
+    const endMs = groupEndMs === null ? null : applyOffset(groupEndMs);
+    const { text, marks } = joinTimedTexts(roles.lyricRows);
+    const shiftedMarks = marks.map((mark) => ({ ...mark, timeMs: applyOffset(mark.timeMs) }));
+    const segments = createSegments({ text, marks: shiftedMarks }, startMs, endMs);
+    lines.push({
+      startMs,
+      endMs,
+      hanzi: text,
+      ...(roles.translation !== '' && { translation: roles.translation }),
+      ...(segments && { segments }),
+    });
+  });
+  return { lines, omittedRows: uniqBy(omittedRows.flat(), ({ line, text }) => `${line} ${text}`) };
+}

@@ -1,0 +1,92 @@
+import { limits } from '../../limits.js';
+import { countCharacters } from '../../text/count-characters.js';
+import { assembleLines, type AssembledLines } from './assemble-lines.js';
+import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
+import type { ImportedLine, ImportedLyrics, LyricFormat, LyricWarning } from './lyric-file-schemas.js';
+import { parseLrc } from './parse-lrc.js';
+import { parsePlainText } from './parse-plain-text.js';
+import { parseSubtitles } from './parse-subtitles.js';
+import { parseTtml } from './parse-ttml.js';
+
+type TimedFormat = Exclude<LyricFormat, 'text'>;
+
+function detectFormat(text: string): TimedFormat {
+  const content = text.trimStart();
+  if (content.startsWith('WEBVTT')) return 'vtt';
+  if (/^<(?:\?xml|!|(?:\w+:)?tt[\s>])/.test(content)) return 'ttml';
+  return /^[ \t]{0,8}\d[\w:.,]{3,14}[ \t]{0,8}-->/m.test(content) ? 'srt' : 'lrc';
+}
+
+async function parseTimedText(text: string, format: TimedFormat): Promise<AssembledLines> {
+  if (format === 'ttml') return assembleLines(parseTtml(text));
+  if (format !== 'lrc') return assembleLines(await parseSubtitles(text));
+  const { rows, omittedRows, offsetMs } = parseLrc(text);
+  const assembled = assembleLines(rows, offsetMs);
+  return { lines: assembled.lines, omittedRows: [...omittedRows, ...assembled.omittedRows] };
+}
+
+function assertIsText(text: string): void {
+  if (!text.includes('\0') && !text.includes('\ufffd')) return;
+  const message = 'The file is not text in UTF-8, UTF-16, GBK or Big5. Save it as UTF-8.';
+  throw new LyricFileError('invalid_lyric_file', message);
+}
+
+function assertWithinLimits(lines: ImportedLine[]): void {
+  if (lines.length === 0) throw new LyricFileError('no_lyrics', 'The file has no lyric lines.');
+  if (lines.length > limits.lyricLineCount) {
+    const message = `The file has ${lines.length} lyric lines; the limit is ${limits.lyricLineCount}.`;
+    throw new LyricFileError('too_many_lines', message);
+  }
+  for (const { hanzi, translation = '' } of lines) {
+    const texts = [
+      [hanzi, limits.lyricLineLength],
+      [translation, limits.translationLength],
+    ] as const;
+    for (const [text, limit] of texts) {
+      if (countCharacters(text) <= limit) continue;
+      throw new LyricFileError('line_too_long', `${quoteExcerpt(text)} is longer than ${limit} characters.`);
+    }
+  }
+}
+
+function findWarnings(lines: ImportedLine[]): LyricWarning[] {
+  const warnings: LyricWarning[] = [];
+  lines.forEach(({ startMs, endMs }, index) => {
+    if (startMs === null) return;
+    const lineNumber = index + 1;
+    if (startMs < (lines[index - 1]?.endMs ?? 0)) {
+      const message = `Line ${lineNumber} starts before line ${index} ends. Fix the times before publishing.`;
+      warnings.push({ code: 'overlap', lines: [index, lineNumber], message });
+    }
+    if (endMs !== null && endMs <= startMs) {
+      const message = `Line ${lineNumber} does not end after it starts. Fix the times before publishing.`;
+      warnings.push({ code: 'invalid_duration', lines: [lineNumber], message });
+    }
+  });
+  return warnings;
+}
+
+function createResult(format: LyricFormat, { lines, omittedRows }: AssembledLines): ImportedLyrics {
+  assertWithinLimits(lines);
+  const sortedRows = omittedRows.toSorted((left, right) => left.line - right.line);
+  return { format, lines, warnings: findWarnings(lines), omittedRows: sortedRows };
+}
+
+/** Parses LRC, SRT, WebVTT or TTML, told apart by content. Throws `LyricFileError` for untimed text. */
+export async function parseTimedLyrics(text: string): Promise<ImportedLyrics> {
+  assertIsText(text);
+  const format = detectFormat(text);
+  return createResult(format, await parseTimedText(text, format));
+}
+
+/** Like `parseTimedLyrics`, but text with no times gives untimed lines. */
+export async function parseLyrics(text: string): Promise<ImportedLyrics> {
+  try {
+    return await parseTimedLyrics(text);
+  } catch (error) {
+    const isPlainText =
+      error instanceof LyricFileError && error.code === 'no_timed_lines' && detectFormat(text) === 'lrc';
+    if (!isPlainText) throw error;
+    return createResult('text', parsePlainText(text));
+  }
+}

@@ -1,0 +1,47 @@
+import { assignRoles, type AssembledLines } from './assemble-lines.js';
+import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
+import { removeIdTags } from './parse-lrc.js';
+import { countHanzi, isCredit, isSectionLabel } from './row-classification.js';
+import { splitLines, type TimedRow } from './timed-text.js';
+
+function hasHanzi(row: TimedRow | undefined): boolean {
+  return row !== undefined && countHanzi(row.text) > 0;
+}
+
+/**
+ * With no times to pair rows by, a Latin row is a translation only when most hanzi rows have one next to
+ * them. Otherwise it is a line sung in English.
+ */
+function groupRows(rows: TimedRow[]): TimedRow[][] {
+  const hanziRowCount = rows.filter(hasHanzi).length;
+  const isLatinFirst = !hasHanzi(rows[0]) && hasHanzi(rows.at(-1));
+  const orderedRows = isLatinFirst ? rows.toReversed() : rows;
+  const groups: TimedRow[][] = [];
+  for (const row of orderedRows) {
+    const group = groups.at(-1);
+    if (group && hasHanzi(group[0]) && !hasHanzi(row) && !assignRoles(group).translation) group.push(row);
+    else groups.push([row]);
+  }
+  const isBilingual = groups.filter((group) => group.length > 1).length > hanziRowCount / 2;
+  if (!isBilingual) return rows.map((row) => [row]);
+  return isLatinFirst ? groups.toReversed() : groups;
+}
+
+export function parsePlainText(text: string): AssembledLines {
+  const omittedRows: OmittedRow[] = [];
+  const rows: TimedRow[] = [];
+  splitLines(text).forEach((line, index) => {
+    const row = { text: removeIdTags(line.trim()), marks: [], fileLine: index + 1, startMs: 0, endMs: null };
+    if (isCredit(row.text)) omittedRows.push({ line: row.fileLine, text: row.text, reason: 'credit' });
+    else if (isSectionLabel(row.text)) omittedRows.push({ line: row.fileLine, text: row.text, reason: 'comment' });
+    else if (row.text !== '') rows.push(row);
+  });
+
+  const lines: ImportedLine[] = [];
+  for (const { lyricRows, translation, omittedRows: pinyinRows } of groupRows(rows).map(assignRoles)) {
+    omittedRows.push(...pinyinRows);
+    const hanzi = lyricRows[0]?.text;
+    if (hanzi) lines.push({ startMs: null, endMs: null, hanzi, ...(translation !== '' && { translation }) });
+  }
+  return { lines, omittedRows };
+}

@@ -1,0 +1,70 @@
+const CREDIT_ROLE = [
+  '[作填]? ?[词詞] ?曲?|[作谱譜编編]? ?曲|[作填]?[词詞]人|作曲人|(?:演|原|翻|主)唱者?|歌手|歌名|歌曲|专辑|專輯',
+  '(?:音[乐樂]|配唱)?[制製]作人?|[监監][制製]|出品[人方]?|[发發]行方?|企[划劃]|[统統][筹籌]|翻[译譯]',
+  '(?:混音|[录錄]音|母[带帶](?:[处處]理|[后後]期)?)(?:工程)?[师師室棚]?|和[声聲音](?:[编編][写寫])?',
+  '[电電木]?吉他|[贝貝]斯|鼓手?|[钢鋼]琴|[键鍵][盘盤]|弦[乐樂](?:[编編][写寫])?|OP|SP',
+  '(?:lyrics|music|written|composed|arranged|produced|mixed) by|lyrics|lyricist|composer|arranger|producer',
+].join('|');
+
+// One or more roles (作词/作曲), optionally with an English label (作词 Lyricist), then a colon.
+const CREDIT_PATTERN = new RegExp(
+  `^(?:${CREDIT_ROLE})(?: ?[/、&／] ?(?:${CREDIT_ROLE})){0,5}(?: ?[a-z][a-z ]{0,24})?\\s{0,4}[:：]`,
+  'i',
+);
+const DUET_PREFIX_PATTERN = /^(?:[男女合][声聲唱]?\s*[:：]|[(（]\s*[男女合][声聲唱]?\s*[)）]\s*[:：]?)/;
+const SECTION_LABEL_PATTERN =
+  /^[[【(（](?:intro|verse|pre-?chorus|chorus|hook|bridge|interlude|outro|主歌|副歌|[前间間尾]奏) ?\d*[\]】)）]$/i;
+
+const VOWELS_PATTERN = /[aeiouü]+/;
+const TONE_MARKS_PATTERN = /[\u0304\u0301\u030c\u0300]/g;
+const NON_SPANISH_TONE_MARK_PATTERN = /[\u0304\u030c\u0300]/;
+const INITIAL = '(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])';
+const CODA = '(?:ng|n)?r?';
+const WORD_START_PATTERN = new RegExp(`^${INITIAL}?$`);
+const SYLLABLE_BOUNDARY_PATTERN = new RegExp(`^${CODA}${INITIAL}?$`);
+const WORD_END_PATTERN = new RegExp(`^${CODA}$`);
+
+export function countHanzi(text: string): number {
+  return text.match(/\p{Script=Han}/gu)?.length ?? 0;
+}
+
+export function isCredit(text: string): boolean {
+  return CREDIT_PATTERN.test(text);
+}
+
+export function isSectionLabel(text: string): boolean {
+  return SECTION_LABEL_PATTERN.test(text);
+}
+
+export function getDuetPrefixLength(text: string): number {
+  return DUET_PREFIX_PATTERN.exec(text)?.[0].length ?? 0;
+}
+
+function getTonelessWords(text: string): string[] {
+  const toneless = text.normalize('NFD').replace(TONE_MARKS_PATTERN, '').normalize('NFC');
+  return toneless.toLowerCase().match(/\p{Script=Latin}+/gu) ?? [];
+}
+
+function isPinyinWord(word: string): boolean {
+  const [first = '', ...boundaries] = word.split(VOWELS_PATTERN);
+  const last = boundaries.pop();
+  if (last === undefined) return word === 'r';
+  return (
+    WORD_START_PATTERN.test(first) &&
+    boundaries.every((boundary) => SYLLABLE_BOUNDARY_PATTERN.test(boundary)) &&
+    WORD_END_PATTERN.test(last)
+  );
+}
+
+/**
+ * Spanish shares the acute accent with the second tone and has many words that spell valid syllables
+ * ("mamá"), so a row whose only marks are acute must also have one syllable per hanzi of `lyric`.
+ */
+export function isToneMarkedPinyin(text: string, lyric: string): boolean {
+  const toneMarks = text.normalize('NFD').match(TONE_MARKS_PATTERN)?.join('');
+  const lyricWords = new Set(getTonelessWords(lyric));
+  const words = getTonelessWords(text).filter((word) => !lyricWords.has(word));
+  if (toneMarks === undefined || !words.every(isPinyinWord)) return false;
+  const syllableCount = words.join(' ').split(VOWELS_PATTERN).length - 1;
+  return NON_SPANISH_TONE_MARK_PATTERN.test(toneMarks) || syllableCount === countHanzi(lyric);
+}
