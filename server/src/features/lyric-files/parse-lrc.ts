@@ -11,6 +11,7 @@ const WORD_TAG_PATTERN = /[[<](\d\w{0,2}:\w{1,3}(?:[.:,]\w{1,4})?)[\]>]/;
 const ID_TAG_PATTERN = /^\[\s?([a-z_#]{1,20})\s?[:：]((?:[^[\]]|\[[^[\]]*\])*)\]\s*/i;
 const BROKEN_TIME_TAG_PATTERN = /^[[［【(]?\s?\w{0,3}\d[:：]\d\S{0,8}|^\[\d\S{0,10}/;
 const COMMENT_PATTERN = /^(?:#|\/\/|\{".*\}$)/;
+const TEXT_ID_TAG_KEYS = new Set(['ti', 'ar', 'al', 'au', 'by', 're', 've']);
 const MAX_ROW_COUNT = 10_000;
 
 interface LrcDocument {
@@ -58,8 +59,8 @@ function readLine(document: LrcDocument, line: string, fileLine: number): void {
     const timeTag = LEADING_TIME_TAG_PATTERN.exec(remainder);
     const idTag = startTimes.length === 0 ? ID_TAG_PATTERN.exec(remainder) : null;
     const [, key = '', value = ''] = idTag ?? [];
-    const isKnownIdTag = /^(?:ti|ar|al|au|by|re|ve)$/i.test(key);
-    if (timeTag && !isKnownIdTag) {
+    // [ti:1.2] has the shape of a mistyped time tag.
+    if (timeTag && !TEXT_ID_TAG_KEYS.has(key.toLowerCase())) {
       startTimes.push(parseTime(timeTag[1] ?? '', fileLine));
       remainder = remainder.slice(timeTag[0].length);
     } else if (idTag) {

@@ -1,5 +1,5 @@
 import { limits } from '../../limits.js';
-import { countCharacters } from '../../text/count-characters.js';
+import { isWithinLength } from '../../text/text-length.js';
 import { assembleLines, type AssembledLines } from './assemble-lines.js';
 import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
 import type { ImportedLine, ImportedLyrics, LyricFormat, LyricWarning } from './lyric-file-schemas.js';
@@ -33,17 +33,17 @@ function assertIsText(text: string): void {
 
 function assertWithinLimits(lines: ImportedLine[]): void {
   if (lines.length === 0) throw new LyricFileError('no_lyrics', 'The file has no lyric lines.');
-  if (lines.length > limits.lyricLineCount) {
-    const message = `The file has ${lines.length} lyric lines; the limit is ${limits.lyricLineCount}.`;
+  if (lines.length > limits.linesPerSong) {
+    const message = `The file has ${lines.length} lyric lines; the limit is ${limits.linesPerSong}.`;
     throw new LyricFileError('too_many_lines', message);
   }
   for (const { hanzi, translation = '' } of lines) {
     const texts = [
-      [hanzi, limits.lyricLineLength],
+      [hanzi, limits.lineLength],
       [translation, limits.translationLength],
     ] as const;
     for (const [text, limit] of texts) {
-      if (countCharacters(text) <= limit) continue;
+      if (isWithinLength(text, limit)) continue;
       throw new LyricFileError('line_too_long', `${quoteExcerpt(text)} is longer than ${limit} characters.`);
     }
   }
