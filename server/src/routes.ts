@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies.js';
 import { registerAccountRoutes } from './features/account/account-routes.js';
 import { registerAuthRoutes } from './features/auth/auth-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
+import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
 import { registerSongRoutes } from './features/songs/song-routes.js';
 import { createApiRouter, type ApiRouter } from './http/api-router.js';
@@ -14,5 +15,6 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerAccountRoutes(router, services.accountService);
   registerPurchaseRoutes(router, services.purchaseService, dependencies.config.PURCHASE_WEBHOOK_SECRET);
   registerSongRoutes(router, services.songService);
+  registerMediaRoutes(router, services.mediaService);
   return router;
 }

@@ -2,6 +2,8 @@ import type { Dependencies } from './dependencies.js';
 import { createAccountService, type AccountService } from './features/account/account-service.js';
 import { createAuthService, type AuthService } from './features/auth/auth-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
+import { createMediaService, type MediaService } from './features/media/media-service.js';
+import { createMediaStore } from './features/media/media-store.js';
 import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
 import { createCatalogue, type Catalogue } from './features/songs/catalogue.js';
 import { createSongService, type SongService } from './features/songs/song-service.js';
@@ -9,6 +11,7 @@ import { createSongService, type SongService } from './features/songs/song-servi
 export interface Services {
   catalogue: Catalogue;
   songService: SongService;
+  mediaService: MediaService;
   sessionService: SessionService;
   authService: AuthService;
   accountService: AccountService;
@@ -23,10 +26,13 @@ export function createServices(dependencies: Dependencies): Services {
     catalogue,
     listLearnedWordIds: () => Promise.resolve([]),
   });
+  const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
+  const mediaService = createMediaService({ ...dependencies, catalogue, mediaStore });
 
   return {
     catalogue,
     songService,
+    mediaService,
     sessionService,
     authService: createAuthService(dependencies, sessionService),
     accountService: createAccountService(dependencies),

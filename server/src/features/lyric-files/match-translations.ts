@@ -30,7 +30,10 @@ function findNearestIndex(targets: TranslationTarget[], startMs: number): number
 }
 
 /** Matches by lyric text in a bilingual source, else by start time, else by position. */
-export function matchTranslations(sources: ImportedLine[], targets: TranslationTarget[]): MatchedTranslations {
+export function matchTranslations(
+  sources: ImportedLine[],
+  targets: TranslationTarget[],
+): MatchedTranslations {
   const translations: (string | null)[] = targets.map(() => null);
   const unmatchedTexts: string[] = [];
   const isBilingual = sources.some(({ translation }) => translation !== undefined);

@@ -33,27 +33,36 @@ function sortByStart(lines: GeneratedLine[]): GeneratedLine[] {
 
 describe('LRC properties', () => {
   it('returns every line, sorted and ending at the next, for any row order and line ending', async () => {
-    const property = fc.asyncProperty(linesArbitrary, fc.constantFrom('\n', '\r\n', '\r'), async (lines, eol) => {
-      const expected = sortByStart(lines).map(({ startMs, words }, index, sorted) => ({
-        startMs,
-        endMs: sorted[index + 1]?.startMs ?? null,
-        hanzi: words.join(''),
-      }));
+    const property = fc.asyncProperty(
+      linesArbitrary,
+      fc.constantFrom('\n', '\r\n', '\r'),
+      async (lines, eol) => {
+        const expected = sortByStart(lines).map(({ startMs, words }, index, sorted) => ({
+          startMs,
+          endMs: sorted[index + 1]?.startMs ?? null,
+          hanzi: words.join(''),
+        }));
 
-      expect((await parseTimedLyrics(formatRows(lines).join(eol))).lines).toEqual(expected);
-    });
+        expect((await parseTimedLyrics(formatRows(lines).join(eol))).lines).toEqual(expected);
+      },
+    );
     await fc.assert(property, runParameters);
   });
 
   it('subtracts the offset wherever it stands and never goes below 0', async () => {
     const offsetArbitrary = fc.integer({ min: -600_000, max: 600_000 });
-    const property = fc.asyncProperty(linesArbitrary, offsetArbitrary, fc.nat(10), async (lines, offsetMs, index) => {
-      const text = formatRows(lines).toSpliced(index, 0, `[offset:${offsetMs}]`).join('\n');
+    const property = fc.asyncProperty(
+      linesArbitrary,
+      offsetArbitrary,
+      fc.nat(10),
+      async (lines, offsetMs, index) => {
+        const text = formatRows(lines).toSpliced(index, 0, `[offset:${offsetMs}]`).join('\n');
 
-      expect((await parseTimedLyrics(text)).lines.map(({ startMs }) => startMs)).toEqual(
-        sortByStart(lines).map(({ startMs }) => Math.max(startMs - offsetMs, 0)),
-      );
-    });
+        expect((await parseTimedLyrics(text)).lines.map(({ startMs }) => startMs)).toEqual(
+          sortByStart(lines).map(({ startMs }) => Math.max(startMs - offsetMs, 0)),
+        );
+      },
+    );
     await fc.assert(property, runParameters);
   });
 
@@ -69,18 +78,22 @@ describe('LRC properties', () => {
   });
 
   it('turns word tags of either bracket into segments', async () => {
-    const property = fc.asyncProperty(lineArbitrary, fc.constantFrom('<>', '[]'), async (line, [open, close]) => {
-      const segments = line.words.map((text, index) => ({
-        text,
-        startMs: line.startMs + index * 300,
-        endMs: line.startMs + (index + 1) * 300,
-      }));
-      const body = segments.map(({ text, endMs }) => `${text}${open}${formatTime(endMs)}${close}`).join('');
+    const property = fc.asyncProperty(
+      lineArbitrary,
+      fc.constantFrom('<>', '[]'),
+      async (line, [open, close]) => {
+        const segments = line.words.map((text, index) => ({
+          text,
+          startMs: line.startMs + index * 300,
+          endMs: line.startMs + (index + 1) * 300,
+        }));
+        const body = segments.map(({ text, endMs }) => `${text}${open}${formatTime(endMs)}${close}`).join('');
 
-      expect((await parseTimedLyrics(`[${formatTime(line.startMs)}]${body}`)).lines).toEqual([
-        { startMs: line.startMs, endMs: segments.at(-1)?.endMs, hanzi: line.words.join(''), segments },
-      ]);
-    });
+        expect((await parseTimedLyrics(`[${formatTime(line.startMs)}]${body}`)).lines).toEqual([
+          { startMs: line.startMs, endMs: segments.at(-1)?.endMs, hanzi: line.words.join(''), segments },
+        ]);
+      },
+    );
     await fc.assert(property, runParameters);
   });
 

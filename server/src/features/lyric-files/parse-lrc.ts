@@ -21,7 +21,11 @@ interface LrcDocument {
 }
 
 function createTimeError(tag: string, fileLine: number): LyricFileError {
-  return new LyricFileError('invalid_timestamp', `${quoteExcerpt(tag)} is not a time. Use [mm:ss.xx].`, fileLine);
+  return new LyricFileError(
+    'invalid_timestamp',
+    `${quoteExcerpt(tag)} is not a time. Use [mm:ss.xx].`,
+    fileLine,
+  );
 }
 
 function parseTime(time: string, fileLine: number): number {

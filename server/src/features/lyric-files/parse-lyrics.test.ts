@@ -46,7 +46,9 @@ describe('sample files', () => {
   ])('keeps the word times of %s', async (name, index, expected) => {
     const { lines } = await parseTimedLyrics(readFixture(name));
 
-    expect(lines[index]?.segments?.map(({ text, startMs, endMs }) => `${text}@${startMs}-${endMs}`)).toEqual(expected);
+    expect(lines[index]?.segments?.map(({ text, startMs, endMs }) => `${text}@${startMs}-${endMs}`)).toEqual(
+      expected,
+    );
   });
 
   it('lists the credits and the title that it omits', async () => {
@@ -73,7 +75,9 @@ describe('rows that share a start time', () => {
   ])('tells pinyin from a translation: %s / %s', async (hanzi, row, expectedTranslation) => {
     const { lines } = await parseTimedLyrics(`[00:01.00]${hanzi}\n[00:01.00]${row}`);
 
-    expect(lines.map(getSummary)).toEqual([{ startMs: 1000, endMs: null, hanzi, translation: expectedTranslation }]);
+    expect(lines.map(getSummary)).toEqual([
+      { startMs: 1000, endMs: null, hanzi, translation: expectedTranslation },
+    ]);
   });
 });
 
@@ -119,7 +123,9 @@ describe('subtitles', () => {
   });
 
   it('keeps angle brackets that are not markup', async () => {
-    const { lines } = await parseTimedLyrics('WEBVTT\n\n00:01.000 --> 00:02.000\n<c.red>&#25105;</c> <3 &lt;i&gt;你');
+    const { lines } = await parseTimedLyrics(
+      'WEBVTT\n\n00:01.000 --> 00:02.000\n<c.red>&#25105;</c> <3 &lt;i&gt;你',
+    );
 
     expect(lines[0]?.hanzi).toBe('我 <3 <i>你');
   });

@@ -33,7 +33,8 @@ export function parsePlainText(text: string): AssembledLines {
   splitLines(text).forEach((line, index) => {
     const row = { text: removeIdTags(line.trim()), marks: [], fileLine: index + 1, startMs: 0, endMs: null };
     if (isCredit(row.text)) omittedRows.push({ line: row.fileLine, text: row.text, reason: 'credit' });
-    else if (isSectionLabel(row.text)) omittedRows.push({ line: row.fileLine, text: row.text, reason: 'comment' });
+    else if (isSectionLabel(row.text))
+      omittedRows.push({ line: row.fileLine, text: row.text, reason: 'comment' });
     else if (row.text !== '') rows.push(row);
   });
 

@@ -91,9 +91,12 @@ function readParagraph(paragraph: Element, interval: Interval, container: Interv
     if (text === '') return [];
     throw new LyricFileError('untimed_line', `${quoteExcerpt(text)} has no begin attribute.`, fileLine);
   }
-  const closingMark = content.current.marks.find(({ offset }) => offset >= content.current.text.trimEnd().length);
+  const closingMark = content.current.marks.find(
+    ({ offset }) => offset >= content.current.text.trimEnd().length,
+  );
   const times = { fileLine, startMs, endMs: interval.endMs ?? closingMark?.timeMs ?? null };
-  const inheritedTimes = interval.startMs === null ? { ...times, endMs: times.endMs ?? container.endMs } : times;
+  const inheritedTimes =
+    interval.startMs === null ? { ...times, endMs: times.endMs ?? container.endMs } : times;
   return [
     ...content.rows.map((row) => ({ ...row, ...inheritedTimes })),
     ...content.translations.map((text) => ({ text, marks: [], isTranslation: true, ...inheritedTimes })),
@@ -102,7 +105,9 @@ function readParagraph(paragraph: Element, interval: Interval, container: Interv
 
 function readContainer(container: Element, interval: Interval, depth: number): TimedRow[] {
   assertDepth(container, depth);
-  const strayText = [...container.childNodes].find((child) => child instanceof Text && child.data.trim() !== '');
+  const strayText = [...container.childNodes].find(
+    (child) => child instanceof Text && child.data.trim() !== '',
+  );
   if (strayText) {
     const message = `${quoteExcerpt(strayText.textContent?.trim() ?? '')} is outside a <p> element.`;
     throw new LyricFileError('untimed_line', message, strayText.lineNumber);
@@ -121,7 +126,10 @@ function readContainer(container: Element, interval: Interval, depth: number): T
 export function parseTtml(text: string): TimedRow[] {
   const root = parseXml(text).documentElement;
   if (root?.localName !== 'tt') {
-    throw new LyricFileError('invalid_lyric_file', `The XML root element is <${root?.tagName}>; TTML needs <tt>.`);
+    throw new LyricFileError(
+      'invalid_lyric_file',
+      `The XML root element is <${root?.tagName}>; TTML needs <tt>.`,
+    );
   }
   if (!/\sbegin\s*=/.test(text) && root.getElementsByTagNameNS('*', 'p').length > 0) {
     throw createNoTimesError();

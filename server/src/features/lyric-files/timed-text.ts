@@ -57,7 +57,8 @@ export function joinTimedTexts(sources: TimedText[]): TimedText {
   const result: TimedText = { text: '', marks: [] };
   for (const { text, marks } of sources) {
     if (result.text !== '') result.text += ' ';
-    for (const { offset, timeMs } of marks) result.marks.push({ offset: offset + result.text.length, timeMs });
+    for (const { offset, timeMs } of marks)
+      result.marks.push({ offset: offset + result.text.length, timeMs });
     result.text += text;
   }
   return result;

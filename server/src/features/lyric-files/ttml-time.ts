@@ -29,7 +29,8 @@ function parseTime(element: Element, attribute: string): number | null {
     timeMs = Number(offsetTime[1]) * (unitMs[offsetTime[2] ?? 's'] ?? NaN);
   } else if (clockTime) {
     const [, hours = 0, minutes, seconds, frames = 0] = clockTime;
-    timeMs = ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Number(frames) * frameMs;
+    timeMs =
+      ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Number(frames) * frameMs;
   }
   if (Number.isSafeInteger(Math.round(timeMs))) return Math.round(timeMs);
   const message = `${attribute}=${quoteExcerpt(value)} is not a time. Use hh:mm:ss.mmm, or a number of s or ms.`;

@@ -28,7 +28,10 @@ async function runFfmpeg({ path, container }: AudioInput, outputArguments: strin
   } catch (error) {
     const { code } = error as { code?: unknown };
     if (code === 'ENOENT') {
-      throw new ApiError('ffmpeg_unavailable', 'FFmpeg is not on PATH; install it, or supply AAC audio in M4A');
+      throw new ApiError(
+        'ffmpeg_unavailable',
+        'FFmpeg is not on PATH; install it, or supply AAC audio in M4A',
+      );
     }
     // Any exit status other than 1 means that FFmpeg was interrupted, which says nothing about the file.
     throw code === 1 ? createCorruptAudioError('FFmpeg cannot decode it') : error;

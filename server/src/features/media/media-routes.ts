@@ -35,7 +35,8 @@ export function registerMediaRoutes(router: ApiRouter, mediaService: MediaServic
     method: 'get',
     path: '/media/{name}',
     operationId: 'getMedia',
-    summary: 'Audio or artwork, with Range support. Unpublished audio needs the signed URL that editors receive.',
+    summary:
+      'Audio or artwork, with Range support. Unpublished audio needs the signed URL that editors receive.',
     access: 'public',
     params: z.object({ name: z.string() }),
     query: z.object({ expires: z.coerce.number().int().optional(), signature: z.string().optional() }),

@@ -30,7 +30,12 @@ interface MediaServiceOptions extends Pick<Dependencies, 'config' | 'getCurrentT
   mediaStore: MediaStore;
 }
 
-export function createMediaService({ config, getCurrentTime, catalogue, mediaStore }: MediaServiceOptions): MediaService {
+export function createMediaService({
+  config,
+  getCurrentTime,
+  catalogue,
+  mediaStore,
+}: MediaServiceOptions): MediaService {
   let publishedAudio = { version: 0, urls: new Set<string>() };
   const waveformCache = new LRUCache<string, Waveform>({
     max: CACHED_WAVEFORM_COUNT,

@@ -24,7 +24,9 @@ function throwCorruptImageError(error: Error): never {
 }
 
 async function resizeImage(path: string): Promise<Buffer> {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(throwCorruptImageError);
+  const { width, height } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(throwCorruptImageError);
   if (width * height > limits.artworkPixels) {
     const message = `The image is ${width}×${height}; the limit is ${limits.artworkPixels / 1_000_000} megapixels`;
     throw new ApiError('artwork_too_large', message, { maxPixels: limits.artworkPixels });

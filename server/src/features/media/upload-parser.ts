@@ -8,7 +8,8 @@ import { createFileTooLargeError } from './file-size.js';
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 function toUploadError(error: Error, maxBytes: number): Error {
-  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') return createFileTooLargeError(maxBytes);
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+    return createFileTooLargeError(maxBytes);
   const isSystemError = 'syscall' in error;
   return isSystemError ? error : new ApiError('invalid_request', `Invalid multipart body: ${error.message}`);
 }

@@ -29,5 +29,8 @@ export async function computeWaveform(audioPath: string): Promise<Waveform> {
     if (amplitudes.length % PEAKS_PER_TICK === 0) await setImmediate();
   }
   const loudest = amplitudes.reduce((left, right) => Math.max(left, right), 1);
-  return { intervalMs: INTERVAL_MS, peaks: amplitudes.map((amplitude) => Math.round((amplitude / loudest) * 100)) };
+  return {
+    intervalMs: INTERVAL_MS,
+    peaks: amplitudes.map((amplitude) => Math.round((amplitude / loudest) * 100)),
+  };
 }
