@@ -1,0 +1,28 @@
+// Must be the first import, for Fast Refresh in the browser preview.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { secureTokenStorage } from '@/lib/secure-token-storage';
+import type { Services } from '@/lib/services';
+import { Root } from '@/root';
+
+import { browserTokenStorage } from './browser-token-storage';
+
+const DEFAULT_API_PORT = '3000';
+const isBrowser = Platform.OS === 'web';
+
+/** The API runs on the machine that serves the bundle, so a phone on the same network reaches both. */
+function getDevelopmentApiUrl(): string {
+  const host = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
+}
+
+const services: Services = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl(),
+  tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
+};
+
+registerRootComponent(() => <Root services={services} />);

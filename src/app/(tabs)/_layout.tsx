@@ -1,0 +1,44 @@
+import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
+import { type ReactElement, useState } from 'react';
+
+import { Dock } from '@/components/ui/dock';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { TAB_BAR_HEIGHT, TabBar } from '@/components/ui/tab-bar';
+import { DockHeightContext } from '@/hooks/use-bottom-inset';
+import { useTranslation } from '@/hooks/use-translation';
+
+function createTabOptions(title: string, selectedIcon: IconName, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={focused ? selectedIcon : icon} size={size} color={focused ? 'accentText' : 'textMuted'} />
+    ),
+  };
+}
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const [dockHeight, setDockHeight] = useState(TAB_BAR_HEIGHT);
+
+  return (
+    <DockHeightContext value={dockHeight}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => (
+          <Dock onHeightChange={setDockHeight}>
+            <TabBar {...tabBarProps} />
+          </Dock>
+        )}
+      >
+        <Tabs.Screen
+          name="index"
+          options={createTabOptions(t('common.tabs.library'), 'musical-notes', 'musical-notes-outline')}
+        />
+        <Tabs.Screen
+          name="settings"
+          options={createTabOptions(t('common.tabs.settings'), 'settings', 'settings-outline')}
+        />
+      </Tabs>
+    </DockHeightContext>
+  );
+}

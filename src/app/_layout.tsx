@@ -1,0 +1,29 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { ToastHost } from '@/components/ui/toast';
+import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
+
+/** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  const colors = useColors();
+  const colorScheme = useActiveColorScheme();
+
+  return (
+    <>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        // Each screen hosts its own sheets: iOS would draw a root-level sheet behind a modal screen.
+        screenLayout={({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const bannerVariants = {
+  neutral: { background: '$surfaceInset', foreground: 'text' },
+  warning: { background: '$warningTint', foreground: 'warningText' },
+  error: { background: '$accentTint', foreground: 'accentText' },
+} as const;
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  variant?: keyof typeof bannerVariants;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline notice above content that is still usable, such as cached songs while offline. */
+export function Banner({ icon, message, variant = 'neutral', action }: BannerProps): ReactElement {
+  const { background, foreground } = bannerVariants[variant];
+
+  return (
+    <XStack
+      alignItems="center"
+      gap={10}
+      minHeight={MIN_TOUCH_SIZE}
+      paddingHorizontal={14}
+      borderRadius="$md"
+      backgroundColor={background}
+    >
+      <Icon name={icon} size={18} color={foreground} />
+      <YStack flex={1} paddingVertical={10}>
+        <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color={foreground}>
+          {message}
+        </Text>
+      </YStack>
+      {action && <Button {...action} variant="link" size="small" />}
+    </XStack>
+  );
+}

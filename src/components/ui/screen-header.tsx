@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
+import { navigateBack } from '@/lib/navigate-back';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** `large` for a tab, `back` for a pushed screen, `close` for a modal. */
+  variant?: 'large' | 'back' | 'close';
+  /** Replaces the default navigation of the back or close button. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  variant = 'back',
+  onBack = navigateBack,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+
+  if (variant === 'large') {
+    return (
+      <XStack
+        alignItems="center"
+        gap="$md"
+        minHeight={68}
+        paddingHorizontal="$lg"
+        paddingTop="$lg"
+        paddingBottom="$sm"
+      >
+        <YStack flex={1}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        </YStack>
+        {trailing}
+      </XStack>
+    );
+  }
+
+  // The equal side columns center the title; it shrinks first when `trailing` is wide.
+  return (
+    <XStack alignItems="center" gap="$sm" paddingHorizontal="$lg" paddingVertical="$sm">
+      <XStack flexGrow={1} flexShrink={0} minWidth={MIN_TOUCH_SIZE}>
+        <IconButton
+          icon={variant === 'back' ? 'chevron-back' : 'close'}
+          label={t(`common.${variant}`)}
+          onPress={onBack}
+        />
+      </XStack>
+      <YStack flexShrink={1}>
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </YStack>
+      <XStack
+        flexGrow={1}
+        flexShrink={0}
+        minWidth={MIN_TOUCH_SIZE}
+        alignItems="center"
+        justifyContent="flex-end"
+        gap="$sm"
+      >
+        {trailing}
+      </XStack>
+    </XStack>
+  );
+}

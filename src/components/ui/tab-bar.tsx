@@ -1,0 +1,79 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { radii, spacing } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+
+import { BlurSurface } from './blur-surface';
+import { ScalePressable } from './scale-pressable';
+import { SlidingIndicator } from './sliding-indicator';
+import { Text } from './text';
+
+export const TAB_BAR_HEIGHT = 64;
+
+/** Below this window width per tab, "Vocabulario" fits only in the compact label size. */
+const MIN_REGULAR_TAB_WIDTH = 84;
+
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  const isCompact = useWindowDimensions().width / state.routes.length < MIN_REGULAR_TAB_WIDTH;
+
+  return (
+    <BlurSurface borderRadius={TAB_BAR_HEIGHT / 2} style={styles.bar}>
+      <XStack role="tablist" flex={1}>
+        <SlidingIndicator
+          selectedIndex={state.index}
+          itemCount={state.routes.length}
+          color={colors.accentTint}
+          borderRadius={radii.pill}
+        />
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accentText' : 'textMuted';
+
+          return (
+            <ScalePressable
+              key={route.key}
+              role="tab"
+              aria-label={options?.title}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={options?.title}
+              hasHaptics
+              style={styles.tab}
+              onPress={() => {
+                const event = navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+              }}
+            >
+              {options?.tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}
+              <Text
+                weight="semibold"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={isCompact ? styles.compactLabel : styles.label}
+              >
+                {options?.title}
+              </Text>
+            </ScalePressable>
+          );
+        })}
+      </XStack>
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: TAB_BAR_HEIGHT, padding: spacing.xs },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  label: { fontSize: 11, lineHeight: 14 },
+  compactLabel: { fontSize: 10, lineHeight: 14, letterSpacing: -0.4 },
+});

@@ -1,0 +1,32 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const limits = {
+  "jsonBytes": 1048576,
+  "audioBytes": 104857600,
+  "audioDurationMs": 1200000,
+  "artworkBytes": 10485760,
+  "artworkPixels": 40000000,
+  "lyricFileBytes": 1048576,
+  "linesPerSong": 500,
+  "lineLength": 200,
+  "translationLength": 500,
+  "creditLength": 300,
+  "meaningsPerWord": 20,
+  "meaningLength": 200,
+  "songTitleLength": 100,
+  "artistLength": 100,
+  "searchQueryLength": 100,
+  "songIdsPerRequest": 100,
+  "savedWords": 20000,
+  "playlists": 200,
+  "songsPerPlaylist": 1000,
+  "playlistNameLength": 40,
+  "emailLength": 254,
+  "signInCodeLength": 6,
+  "displayNameLength": 40,
+  "requestNoteLength": 300,
+  "rejectReasonLength": 300,
+  "openRequests": 5,
+  "tutorQuestionLength": 500,
+  "tutorQuestionsPerDay": 20
+} as const;
