@@ -1,0 +1,51 @@
+import { uniq } from 'es-toolkit';
+import type { CedictEntry } from './cedict.js';
+import { formatPinyin } from './readings.js';
+
+const PRONUNCIATION_OR_CLASSIFIER_NOTE = /^(?:CL:|\(?(?:also|Taiwan|colloquial|coll\.|old|Japanese) pr\. |also written )/;
+const CROSS_REFERENCE = /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){0,2}variant of|see(?: also)?|used in|same as) [^\sa-z]/;
+const NAME_ONLY = /^(?:(?:[\w-]+ ){0,2}surname \S+$|used in (?:\w+ )?names|used in transliteration)/;
+const OBSCURE_OR_VULGAR = /\((?:archaic|old|vulgar|classical)\)/;
+const REFERENCED_WORD = /(?:variant of|see|same as) (?:[^\s|[]+\|)?([^\s|[,]+)(?:\[([^\]]+)\])?/;
+
+function removeMarkup(definition: string): string {
+  return definition
+    .replace(/\s*\((?:CL:|(?:also|Taiwan|colloquial|coll\.) pr\. )[^)]*\)/g, '')
+    .replace(/[,;]?\s*CL:\S+/g, '')
+    .replace(/[^\s|(,"]+\|(?=\S)/g, '')
+    .replace(/(\S?)\[([^\]]*\d[^\]]*)\]/g, (_match, previous: string, reading: string) =>
+      previous === '' || previous === '(' ? previous + formatPinyin(reading.toLowerCase().replace(/(\d)(?=[a-z])/g, '$1 ')) : previous,
+    )
+    .replace(/\(bound form\) ?/g, '')
+    .replace(/\bsb\b/g, 'someone')
+    .replace(/\bsth\b/g, 'something')
+    .trim();
+}
+
+function splitDefinitions(entry: CedictEntry): string[] {
+  return entry.definitions.split('/').filter((definition) => !PRONUNCIATION_OR_CLASSIFIER_NOTE.test(definition));
+}
+
+function isOrdinaryDefinition(definition: string): boolean {
+  return !CROSS_REFERENCE.test(definition) && !NAME_ONLY.test(definition);
+}
+
+/** False for an entry that is only a surname or a pointer to another entry. */
+export function hasOrdinaryDefinition(entry: CedictEntry): boolean {
+  return splitDefinitions(entry).some(isOrdinaryDefinition);
+}
+
+/** Returns the word that a "variant of" or "see" entry points to. */
+export function findReferencedWord(entry: CedictEntry): { simplified: string; reading?: string } | null {
+  const [, simplified, reading] = REFERENCED_WORD.exec(entry.definitions) ?? [];
+  return simplified === undefined ? null : { simplified, reading: reading?.toLowerCase() };
+}
+
+/** Returns the first non-empty tier: everyday definitions, then obscure ones, then names and pointers. */
+export function getMeanings(entry: CedictEntry): string[] {
+  const definitions = splitDefinitions(entry);
+  const ordinary = definitions.filter(isOrdinaryDefinition);
+  const everyday = ordinary.filter((definition) => !OBSCURE_OR_VULGAR.test(definition));
+  const tier = [everyday, ordinary, definitions].find((candidates) => candidates.length > 0);
+  return uniq((tier ?? entry.definitions.split('/')).map(removeMarkup)).filter((meaning) => meaning !== '');
+}
