@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const hskLevelSchema = z.int().min(1).max(6);
+import { hskLevelSchema } from '../../http/common-schemas.js';
 
 /** 5 is the neutral tone. */
 export const toneSchema = z.int().min(1).max(5);

@@ -4,7 +4,7 @@ export const NEUTRAL_TONE = 5;
 
 /** Combining macron, acute, caron and grave: tones 1 to 4. */
 const TONE_MARKS = ['\u0304', '\u0301', '\u030c', '\u0300'];
-const NUMBERED_SYLLABLE = /^[a-z:ê]+[1-5]$/;
+const NUMBERED_SYLLABLE = /^[a-z:ê?]+[1-5]$/;
 /** The letter that carries the mark: a or e, the o of ou, the last vowel, or a syllabic nasal. */
 const MARKED_LETTER = /[aeê]|o(?=u)|[iouü](?![aeiouü])|^[mn](?=g?$)/;
 

@@ -3,12 +3,7 @@ import { Converter } from 'opencc-js/cn2t';
 import type { CedictEntry } from './cedict.js';
 import type { Lexicon, LexiconWord } from './lexicon.js';
 import { findReferencedWord, getMeanings, hasOrdinaryDefinition } from './meanings.js';
-
-/** The meanings that one traditional form has: 面 "face" and 麵 "noodles" are two senses of one word. */
-export interface WordSense {
-  traditional: string;
-  meanings: string[];
-}
+import type { WordSense } from './word-schemas.js';
 
 const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }));
 

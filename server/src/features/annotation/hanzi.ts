@@ -1,0 +1,3 @@
+export function isHanziText(text: string): boolean {
+  return /^\p{Script=Han}+$/u.test(text);
+}
