@@ -1,8 +1,10 @@
 import type { Dependencies } from '../src/dependencies.js';
+import { importDictionary } from '../src/features/dictionary/dictionary-import.js';
 import type { Services } from '../src/services.js';
 import { seedTestLogins } from './test-logins.js';
 
 /** Loads the dictionary, the starter catalogue and the test logins. Each step skips what is already done. */
 export async function seedDatabase(dependencies: Dependencies, services: Services): Promise<void> {
+  await importDictionary({ ...dependencies, catalogue: services.catalogue, reportProgress: console.log });
   await seedTestLogins(dependencies.database);
 }

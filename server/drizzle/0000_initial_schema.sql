@@ -1,3 +1,47 @@
+CREATE TABLE `data_imports` (
+	`name` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`content_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	CONSTRAINT `data_imports_name` PRIMARY KEY(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `example_words` (
+	`word_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`example_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`sort_order` int NOT NULL,
+	CONSTRAINT `example_words_example_id_word_id_pk` PRIMARY KEY(`example_id`,`word_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `examples` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`hanzi` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`en` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`es` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`tokens` json NOT NULL,
+	`source` enum('project','tatoeba','ai') NOT NULL,
+	`credit` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`is_hidden` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `examples_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `words` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`hanzi` varchar(64) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`traditional` varchar(64) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`pinyin` varchar(400) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`tones` json NOT NULL,
+	`senses` json NOT NULL,
+	`meanings_en` json NOT NULL,
+	`meanings_es` json NOT NULL,
+	`is_english_edited` boolean NOT NULL DEFAULT false,
+	`is_spanish_edited` boolean NOT NULL DEFAULT false,
+	`hsk_level` tinyint,
+	`estimated_level` tinyint,
+	`reading_rank` tinyint NOT NULL,
+	`is_default_reading` boolean NOT NULL,
+	`source` enum('cedict','editor') NOT NULL,
+	CONSTRAINT `words_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `purchases` (
 	`provider_ref` varchar(512) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
 	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
@@ -98,4 +142,7 @@ CREATE TABLE `users` (
 ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `example_words_order` ON `example_words` (`word_id`,`sort_order`,`example_id`);--> statement-breakpoint
+CREATE INDEX `words_hanzi` ON `words` (`hanzi`);--> statement-breakpoint
+CREATE INDEX `words_source` ON `words` (`source`);--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
+import { createAnnotator, type Annotator } from './features/annotation/annotator.js';
 import type { AiClient } from './integrations/ai/ai-client.js';
 import { createProviderAiClient } from './integrations/ai/provider-ai-client.js';
 import { createSmtpMailer, type Mailer } from './integrations/mailer.js';
@@ -12,6 +13,7 @@ export interface Dependencies {
   config: Config;
   logger: Logger;
   database: Database;
+  annotator: Annotator;
   aiClient: AiClient | null;
   mailer: Mailer;
   purchaseVerifier: PurchaseVerifier | null;
@@ -25,6 +27,7 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
     config,
     logger,
     database: createDatabase(config.DATABASE_URL),
+    annotator: createAnnotator(),
     aiClient: baseUrl && model ? createProviderAiClient({ baseUrl, model, apiKey }) : null,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     purchaseVerifier: null,
@@ -33,5 +36,6 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
 }
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await dependencies.annotator.close();
   await dependencies.database.$client.end();
 }

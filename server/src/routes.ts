@@ -1,6 +1,7 @@
 import type { Dependencies } from './dependencies.js';
 import { registerAccountRoutes } from './features/account/account-routes.js';
 import { registerAuthRoutes } from './features/auth/auth-routes.js';
+import { registerWordRoutes } from './features/dictionary/word-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
 import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
@@ -15,6 +16,7 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerAccountRoutes(router, services.accountService);
   registerPurchaseRoutes(router, services.purchaseService, dependencies.config.PURCHASE_WEBHOOK_SECRET);
   registerSongRoutes(router, services.songService);
+  registerWordRoutes(router, services.wordService);
   registerMediaRoutes(router, services.mediaService);
   return router;
 }

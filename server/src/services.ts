@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies.js';
 import { createAccountService, type AccountService } from './features/account/account-service.js';
 import { createAuthService, type AuthService } from './features/auth/auth-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
+import { createWordService, type WordService } from './features/dictionary/word-service.js';
 import { createMediaService, type MediaService } from './features/media/media-service.js';
 import { createMediaStore } from './features/media/media-store.js';
 import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
@@ -11,6 +12,7 @@ import { createSongService, type SongService } from './features/songs/song-servi
 export interface Services {
   catalogue: Catalogue;
   songService: SongService;
+  wordService: WordService;
   mediaService: MediaService;
   sessionService: SessionService;
   authService: AuthService;
@@ -32,6 +34,7 @@ export function createServices(dependencies: Dependencies): Services {
   return {
     catalogue,
     songService,
+    wordService: createWordService({ ...dependencies, catalogue }),
     mediaService,
     sessionService,
     authService: createAuthService(dependencies, sessionService),

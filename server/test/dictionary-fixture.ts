@@ -31,6 +31,9 @@ export async function insertWords(database, hanziList) {
 /** Inserts the words that the given lines use, and returns the tokens of each line. */
 export async function insertWordsOfLines(database, lines) {
   const tokensByLine = await testAnnotator.annotateLines(lines);
-  await insertWords(database, tokensByLine.flat().map((token) => token.simplified));
+  await insertWords(
+    database,
+    tokensByLine.flat().map((token) => token.simplified),
+  );
   return tokensByLine;
 }

@@ -15,6 +15,7 @@ import { startHttpServer } from '../src/http/http-server.js';
 import { createLogger } from '../src/logger.js';
 import { createServices } from '../src/services.js';
 import { createFakeAiClient } from './fake-ai-client.js';
+import { testAnnotator } from './dictionary-fixture.js';
 import { responseValidator } from './response-validator.js';
 import { resetTestDatabase } from './test-database.js';
 
@@ -38,6 +39,7 @@ async function startInstance(config, clock, dependencyOverrides) {
   const logger = createLogger({ write: (line) => logLines.push(line) });
   const dependencies = {
     ...createDependencies(config, logger),
+    annotator: testAnnotator,
     getCurrentTime: clock.getCurrentTime,
     ...dependencyOverrides,
   };

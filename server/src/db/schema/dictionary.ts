@@ -1,4 +1,13 @@
-import { boolean, index, int, json, mysqlEnum, mysqlTable, primaryKey, tinyint } from 'drizzle-orm/mysql-core';
+import {
+  boolean,
+  index,
+  int,
+  json,
+  mysqlEnum,
+  mysqlTable,
+  primaryKey,
+  tinyint,
+} from 'drizzle-orm/mysql-core';
 
 import type { TextToken } from '../../features/annotation/token-schemas.js';
 import type { WordSense } from '../../features/dictionary/word-schemas.js';

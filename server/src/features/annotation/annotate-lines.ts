@@ -31,7 +31,9 @@ function getWordFields({ hskLevels }: LanguageData, word: LexiconWord | null): W
 function readLine(data: LanguageData, line: LineText, excludedSpans = new Set<string>()): ReadSegment[] {
   const segments = segmentLine(data.index, line, excludedSpans);
   const context = createRuleContext(data.index, segments);
-  const scoresBySegment = new Map(context.map(({ segment }, position) => [segment, scoreOutcomes(data.rules, context, position)]));
+  const scoresBySegment = new Map(
+    context.map(({ segment }, position) => [segment, scoreOutcomes(data.rules, context, position)]),
+  );
 
   const rejected = [...scoresBySegment].filter(([segment, scores]) => shouldSplit(segment, scores));
   if (rejected.length > 0) {
@@ -63,7 +65,10 @@ function annotateLine(data: LanguageData, text: string, corrections: TokenCorrec
 }
 
 /** Returns the tokens of each line. Runs synchronously: the server calls it only in the annotator's worker. */
-export function annotateLines(data: LanguageData, { lines, corrections = [], addedWords = [] }: AnnotationRequest): DraftToken[][] {
+export function annotateLines(
+  data: LanguageData,
+  { lines, corrections = [], addedWords = [] }: AnnotationRequest,
+): DraftToken[][] {
   const requestData = { ...data, index: addWords(data.index, addedWords) };
   return lines.map((line, lineIndex) => annotateLine(requestData, line, corrections[lineIndex] ?? []));
 }

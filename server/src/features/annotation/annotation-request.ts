@@ -18,11 +18,18 @@ export const tokenCorrectionSchema = z
     pinyin: z.string().optional().describe('Space-separated syllables, with tone marks or tone numbers'),
     traditional: z.string().optional().describe('Selects the sense: 面 or 麵'),
   })
-  .refine(hasSyllablePerCharacter, { path: ['pinyin'], message: 'Expected one pinyin syllable per character of text' })
-  .refine(({ text, traditional = text }) => isHanziText(traditional) && [...traditional].length === [...text].length, {
-    path: ['traditional'],
-    message: 'Expected one hanzi per character of text',
+  .refine(hasSyllablePerCharacter, {
+    path: ['pinyin'],
+    message: 'Expected one pinyin syllable per character of text',
   })
+  .refine(
+    ({ text, traditional = text }) =>
+      isHanziText(traditional) && [...traditional].length === [...text].length,
+    {
+      path: ['traditional'],
+      message: 'Expected one hanzi per character of text',
+    },
+  )
   .meta({ id: 'TokenCorrection' });
 
 export type TokenCorrection = z.infer<typeof tokenCorrectionSchema>;

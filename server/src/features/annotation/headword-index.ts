@@ -64,7 +64,9 @@ export function createHeadwordIndex(lexicon: Lexicon): HeadwordIndex {
   function getFrequency({ simplified, reading, frequency }: LexiconWord): number {
     const [override] = frequencyOverrides.get(simplified) ?? [];
     if (override) return Number(override);
-    return lexicon.hskLevels.getLevel(simplified, reading) ? Math.max(frequency, MINIMUM_HSK_FREQUENCY) : frequency;
+    return lexicon.hskLevels.getLevel(simplified, reading)
+      ? Math.max(frequency, MINIMUM_HSK_FREQUENCY)
+      : frequency;
   }
 
   function addWord(spelling: string, word: LexiconWord, frequency: number): void {
@@ -88,20 +90,35 @@ export function createHeadwordIndex(lexicon: Lexicon): HeadwordIndex {
     for (const word of words) {
       const frequency = getFrequency(word);
       // "xx5" is CC-CEDICT's placeholder for a character without a Mandarin reading.
-      const hasReading = !word.reading.includes('xx') && word.reading.split(' ').length === [...simplified].length;
+      const hasReading =
+        !word.reading.includes('xx') && word.reading.split(' ').length === [...simplified].length;
       const isExcluded = frequency === 0 && frequencyOverrides.has(simplified);
       if (!hasReading || isExcluded) continue;
       for (const spelling of listSpellings(word, foldingTable)) addWord(spelling, word, frequency);
     }
   }
   const partsOfSpeech = readValuesByWord('annotation/parts-of-speech.txt');
-  return { foldingTable, headwords, addedHeadwords: new Map(), maxAddedLength: 0, maxLengthByPrefix, partsOfSpeech };
+  return {
+    foldingTable,
+    headwords,
+    addedHeadwords: new Map(),
+    maxAddedLength: 0,
+    maxLengthByPrefix,
+    partsOfSpeech,
+  };
 }
 
 function toLexiconWord({ hanzi, traditional, pinyin }: AddedWord): LexiconWord {
   const reading = parsePinyin(pinyin) ?? '';
   const entry = { simplified: hanzi, traditional, reading, isProperNoun: false, definitions: '' };
-  return { simplified: hanzi, reading, entries: [entry], isCommonReading: false, frequency: ADDED_WORD_FREQUENCY, partOfSpeech: 'n' };
+  return {
+    simplified: hanzi,
+    reading,
+    entries: [entry],
+    isCommonReading: false,
+    frequency: ADDED_WORD_FREQUENCY,
+    partOfSpeech: 'n',
+  };
 }
 
 /** Returns an index that also knows `addedWords`. An added reading of a known word ranks last. */
@@ -110,7 +127,8 @@ export function addWords(index: HeadwordIndex, addedWords: AddedWord[]): Headwor
   for (const word of addedWords.map(toLexiconWord)) {
     extendedIndex.maxAddedLength = Math.max(extendedIndex.maxAddedLength, word.simplified.length);
     for (const spelling of listSpellings(word, index.foldingTable)) {
-      const { words = [], cost = getCost(ADDED_WORD_FREQUENCY) } = findHeadword(extendedIndex, spelling) ?? {};
+      const { words = [], cost = getCost(ADDED_WORD_FREQUENCY) } =
+        findHeadword(extendedIndex, spelling) ?? {};
       extendedIndex.addedHeadwords.set(spelling, { words: [...words, word], cost });
     }
   }

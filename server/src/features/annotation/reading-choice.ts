@@ -17,10 +17,15 @@ type Reading = Pick<ReadSegment, 'word' | 'syllables' | 'isLowConfidence'>;
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
 function readByCharacter(index: HeadwordIndex, simplified: string): Reading {
-  const candidatesByCharacter = [...simplified].map((character) => ({ character, words: findHeadword(index, character)?.words ?? [] }));
+  const candidatesByCharacter = [...simplified].map((character) => ({
+    character,
+    words: findHeadword(index, character)?.words ?? [],
+  }));
   return {
     word: null,
-    syllables: candidatesByCharacter.map(({ character, words }) => words[0]?.reading ?? parsePinyin(pinyin(character)) ?? UNKNOWN_SYLLABLE),
+    syllables: candidatesByCharacter.map(
+      ({ character, words }) => words[0]?.reading ?? parsePinyin(pinyin(character)) ?? UNKNOWN_SYLLABLE,
+    ),
     isLowConfidence: candidatesByCharacter.some(({ words }) => words.length !== 1),
   };
 }
@@ -28,13 +33,19 @@ function readByCharacter(index: HeadwordIndex, simplified: string): Reading {
 function readCorrection({ words, simplified }: Segment, reading: string): Reading {
   const syllables = reading.split(' ');
   const dictionaryReading = removeSandhi(simplified, syllables).join(' ');
-  const word = words.find((candidate) => candidate.reading === reading || candidate.reading === dictionaryReading);
+  const word = words.find(
+    (candidate) => candidate.reading === reading || candidate.reading === dictionaryReading,
+  );
   return { word: word ?? null, syllables, isLowConfidence: false };
 }
 
 function readByScores(words: LexiconWord[], scores: Map<string, number>): Reading {
   const [best, runnerUp] = words
-    .map((word, rank) => ({ word, rank, score: (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0) }))
+    .map((word, rank) => ({
+      word,
+      rank,
+      score: (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
+    }))
     .filter(({ word, rank }) => rank === 0 || word.isCommonReading || scores.has(word.reading))
     .sort((left, right) => right.score - left.score);
   const rivalScore = Math.max(runnerUp?.score ?? -Infinity, scores.get(SPLIT_OUTCOME) ?? -Infinity);
@@ -49,12 +60,16 @@ function readByScores(words: LexiconWord[], scores: Map<string, number>): Readin
 export function shouldSplit(segment: Segment, scores: Map<string, number>): boolean {
   const splitScore = scores.get(SPLIT_OUTCOME);
   if (splitScore === undefined || segment.correction) return false;
-  return segment.words.every((word, rank) => splitScore > (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0));
+  return segment.words.every(
+    (word, rank) => splitScore > (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
+  );
 }
 
 export function chooseReading(index: HeadwordIndex, segment: Segment, scores: Map<string, number>): Reading {
   if (segment.kind !== 'hanzi') return { word: null, syllables: [], isLowConfidence: false };
   const correctedReading = segment.correction?.pinyin && parsePinyin(segment.correction.pinyin);
   if (correctedReading) return readCorrection(segment, correctedReading);
-  return segment.words.length > 0 ? readByScores(segment.words, scores) : readByCharacter(index, segment.simplified);
+  return segment.words.length > 0
+    ? readByScores(segment.words, scores)
+    : readByCharacter(index, segment.simplified);
 }

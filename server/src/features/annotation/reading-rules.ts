@@ -30,14 +30,20 @@ function loadWordClasses(): WordClasses {
 export function loadReadingRules(): ReadingRules {
   const classes = loadWordClasses();
   const rules: ReadingRules = new Map();
-  for (const fileName of readdirSync(new URL(RULES_DIRECTORY, dataDirectory)).filter((name) => name.endsWith('.txt'))) {
+  for (const fileName of readdirSync(new URL(RULES_DIRECTORY, dataDirectory)).filter((name) =>
+    name.endsWith('.txt'),
+  )) {
     let targets: string[] = [];
     for (const [firstField = '', ...fields] of readDataRows(RULES_DIRECTORY + fileName)) {
       if (firstField === '=') {
         targets = fields;
         continue;
       }
-      const rule = { outcome: parseReadingField(firstField), weight: Number(fields[0]), pattern: parsePattern(fields.slice(1), classes) };
+      const rule = {
+        outcome: parseReadingField(firstField),
+        weight: Number(fields[0]),
+        pattern: parsePattern(fields.slice(1), classes),
+      };
       for (const target of targets) rules.set(target, [...(rules.get(target) ?? []), rule]);
     }
   }
@@ -45,7 +51,11 @@ export function loadReadingRules(): ReadingRules {
 }
 
 /** Sums the weights of the matching rules of the word at `position`, by outcome. */
-export function scoreOutcomes(rules: ReadingRules, context: ContextWord[], position: number): Map<string, number> {
+export function scoreOutcomes(
+  rules: ReadingRules,
+  context: ContextWord[],
+  position: number,
+): Map<string, number> {
   const scores = new Map<string, number>();
   for (const { outcome, weight, pattern } of rules.get(context[position]?.text ?? '') ?? []) {
     if (matchesPattern(pattern, context, position)) scores.set(outcome, (scores.get(outcome) ?? 0) + weight);

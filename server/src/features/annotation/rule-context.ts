@@ -27,12 +27,17 @@ function getTags(index: HeadwordIndex, { kind, text, simplified, words: [word] }
 
 /** A space beside digits or Latin text ("3 只猫") is typography, and does not end the phrase. */
 function isPadding(segments: Segment[], position: number): boolean {
-  const hasAlphanumericNeighbor = segments[position - 1]?.kind === 'alphanumeric' || segments[position + 1]?.kind === 'alphanumeric';
+  const hasAlphanumericNeighbor =
+    segments[position - 1]?.kind === 'alphanumeric' || segments[position + 1]?.kind === 'alphanumeric';
   return hasAlphanumericNeighbor && segments[position]?.text === ' ';
 }
 
 export function createRuleContext(index: HeadwordIndex, segments: Segment[]): ContextWord[] {
   return segments
     .filter((_segment, position) => !isPadding(segments, position))
-    .map((segment) => ({ segment, text: segment.kind === 'separator' ? '' : segment.simplified, tags: getTags(index, segment) }));
+    .map((segment) => ({
+      segment,
+      text: segment.kind === 'separator' ? '' : segment.simplified,
+      tags: getTags(index, segment),
+    }));
 }

@@ -37,10 +37,14 @@ function expandClasses(members: string[], classes: WordClasses): string[] {
 
 function parseMatcher(source: string, classes: WordClasses): WordMatcher {
   const members = expandClasses(source.split('|'), classes);
-  const extract = (pattern: RegExp): Set<string> => new Set(members.flatMap((member) => pattern.exec(member)?.[1] ?? []));
+  const extract = (pattern: RegExp): Set<string> =>
+    new Set(members.flatMap((member) => pattern.exec(member)?.[1] ?? []));
   const texts = extract(/^(\p{sc=Han}+)$/u);
-  const invalidMember = members.find((member) => !/^(?:\p{sc=Han}+|\*\p{sc=Han}|\p{sc=Han}\*|:[a-z]+|[.^$])$/u.test(member));
-  if (invalidMember !== undefined) throw new Error(`Pattern element "${source}" has the invalid member "${invalidMember}"`);
+  const invalidMember = members.find(
+    (member) => !/^(?:\p{sc=Han}+|\*\p{sc=Han}|\p{sc=Han}\*|:[a-z]+|[.^$])$/u.test(member),
+  );
+  if (invalidMember !== undefined)
+    throw new Error(`Pattern element "${source}" has the invalid member "${invalidMember}"`);
   return {
     texts,
     maxTextLength: Math.max(0, ...[...texts].map((text) => text.length)),
@@ -63,11 +67,19 @@ export function parsePattern(sources: string[], classes: WordClasses): Pattern {
   const targetIndex = sources.indexOf('_');
   if (targetIndex === -1) throw new Error(`Pattern "${sources.join(' ')}" has no target "_"`);
   const parseAll = (side: string[]): PatternElement[] => side.map((source) => parseElement(source, classes));
-  return { before: parseAll(sources.slice(0, targetIndex)).reverse(), after: parseAll(sources.slice(targetIndex + 1)) };
+  return {
+    before: parseAll(sources.slice(0, targetIndex)).reverse(),
+    after: parseAll(sources.slice(targetIndex + 1)),
+  };
 }
 
 /** Returns the number of context words that the matcher consumes from `position`, or 0 if it does not match. */
-function countMatchedWords(matcher: WordMatcher, context: ContextWord[], position: number, direction: Direction): number {
+function countMatchedWords(
+  matcher: WordMatcher,
+  context: ContextWord[],
+  position: number,
+  direction: Direction,
+): number {
   const word = context[position];
   if (!word?.text) return matcher.matchesBoundary ? 1 : 0;
 
@@ -89,10 +101,17 @@ function countMatchedWords(matcher: WordMatcher, context: ContextWord[], positio
   return 0;
 }
 
-function matchSide(elements: PatternElement[], context: ContextWord[], start: number, direction: Direction, elementIndex = 0): boolean {
+function matchSide(
+  elements: PatternElement[],
+  context: ContextWord[],
+  start: number,
+  direction: Direction,
+  elementIndex = 0,
+): boolean {
   const element = elements[elementIndex];
   if (!element) return true;
-  const matchRest = (wordCount: number): boolean => matchSide(elements, context, start + direction * wordCount, direction, elementIndex + 1);
+  const matchRest = (wordCount: number): boolean =>
+    matchSide(elements, context, start + direction * wordCount, direction, elementIndex + 1);
 
   if (element.type === 'gap') {
     for (let wordCount = 0; wordCount <= MAX_GAP_WORDS; wordCount++) {
@@ -107,5 +126,7 @@ function matchSide(elements: PatternElement[], context: ContextWord[], start: nu
 }
 
 export function matchesPattern(pattern: Pattern, context: ContextWord[], position: number): boolean {
-  return matchSide(pattern.after, context, position + 1, 1) && matchSide(pattern.before, context, position - 1, -1);
+  return (
+    matchSide(pattern.after, context, position + 1, 1) && matchSide(pattern.before, context, position - 1, -1)
+  );
 }

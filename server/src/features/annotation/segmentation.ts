@@ -22,17 +22,22 @@ function getCorrectionEnd({ start, text }: TokenCorrection): number {
 export function createLineText(index: HeadwordIndex, text: string, corrections: TokenCorrection[]): LineText {
   const characters = [...text];
   const matching = corrections.filter(
-    (correction) => characters.slice(correction.start, getCorrectionEnd(correction)).join('') === correction.text,
+    (correction) =>
+      characters.slice(correction.start, getCorrectionEnd(correction)).join('') === correction.text,
   );
   const isOverridden = (correction: TokenCorrection, position: number): boolean =>
     matching
       .slice(position + 1)
-      .some((later) => later.start < getCorrectionEnd(correction) && correction.start < getCorrectionEnd(later));
+      .some(
+        (later) => later.start < getCorrectionEnd(correction) && correction.start < getCorrectionEnd(later),
+      );
   return {
     text,
     characters,
     folded: foldCharacters(characters, index.foldingTable),
-    corrections: matching.filter((correction, position) => !isOverridden(correction, position)).sort((left, right) => left.start - right.start),
+    corrections: matching
+      .filter((correction, position) => !isOverridden(correction, position))
+      .sort((left, right) => left.start - right.start),
   };
 }
 
@@ -43,7 +48,9 @@ export function getSpanKey(start: number, end: number): string {
 /** A traditional form often settles the word: 髮 is only fà, and 隻 is only zhī. */
 function filterByWrittenForm(words: LexiconWord[], text: string): LexiconWord[] {
   if (words.length < 2) return words;
-  const matching = words.filter((word) => word.simplified === text || word.entries.some((entry) => entry.traditional === text));
+  const matching = words.filter(
+    (word) => word.simplified === text || word.entries.some((entry) => entry.traditional === text),
+  );
   return matching.length > 0 ? matching : words;
 }
 
@@ -55,25 +62,36 @@ function createHanziSegment(index: HeadwordIndex, line: LineText, start: number,
 }
 
 /** Finds the sequence of dictionary words with the lowest total cost, by dynamic programming from the end. */
-function segmentHanzi(index: HeadwordIndex, line: LineText, runStart: number, runEnd: number, excludedSpans: Set<string>): Segment[] {
+function segmentHanzi(
+  index: HeadwordIndex,
+  line: LineText,
+  runStart: number,
+  runEnd: number,
+  excludedSpans: Set<string>,
+): Segment[] {
   const remainingCosts: number[] = [];
   const wordEnds: number[] = [];
   for (let start = runEnd - 1; start >= runStart; start--) {
     let spelling = line.folded[start] ?? '';
-    let lowestCost = (findHeadword(index, spelling)?.cost ?? getCost(0)) + (remainingCosts[start + 1 - runStart] ?? 0);
+    let lowestCost =
+      (findHeadword(index, spelling)?.cost ?? getCost(0)) + (remainingCosts[start + 1 - runStart] ?? 0);
     let bestEnd = start + 1;
-    const maxLength = Math.max(index.maxLengthByPrefix.get(spelling + line.folded[start + 1]) ?? 1, index.maxAddedLength);
+    const maxLength = Math.max(
+      index.maxLengthByPrefix.get(spelling + line.folded[start + 1]) ?? 1,
+      index.maxAddedLength,
+    );
     for (let end = start + 2; end <= Math.min(runEnd, start + maxLength); end++) {
       spelling += line.folded[end - 1];
       const cost = (findHeadword(index, spelling)?.cost ?? Infinity) + (remainingCosts[end - runStart] ?? 0);
-      if (cost < lowestCost && !excludedSpans.has(getSpanKey(start, end))) [lowestCost, bestEnd] = [cost, end];
+      if (cost < lowestCost && !excludedSpans.has(getSpanKey(start, end)))
+        [lowestCost, bestEnd] = [cost, end];
     }
     remainingCosts[start - runStart] = lowestCost;
     wordEnds[start - runStart] = bestEnd;
   }
 
   const segments: Segment[] = [];
-  for (let start = runStart; start < runEnd; ) {
+  for (let start = runStart; start < runEnd;) {
     const end = wordEnds[start - runStart] ?? runEnd;
     segments.push(createHanziSegment(index, line, start, end));
     start = end;
@@ -81,10 +99,18 @@ function segmentHanzi(index: HeadwordIndex, line: LineText, runStart: number, ru
   return segments;
 }
 
-function segmentAroundCorrections(index: HeadwordIndex, line: LineText, runStart: number, runEnd: number, excludedSpans: Set<string>): Segment[] {
+function segmentAroundCorrections(
+  index: HeadwordIndex,
+  line: LineText,
+  runStart: number,
+  runEnd: number,
+  excludedSpans: Set<string>,
+): Segment[] {
   const segments: Segment[] = [];
   let start = runStart;
-  for (const correction of line.corrections.filter((candidate) => candidate.start >= runStart && candidate.start < runEnd)) {
+  for (const correction of line.corrections.filter(
+    (candidate) => candidate.start >= runStart && candidate.start < runEnd,
+  )) {
     segments.push(...segmentHanzi(index, line, start, correction.start, excludedSpans));
     start = getCorrectionEnd(correction);
     segments.push({ ...createHanziSegment(index, line, correction.start, start), correction });
@@ -101,7 +127,14 @@ export function segmentLine(index: HeadwordIndex, line: LineText, excludedSpans:
     if (groups?.hanzi) {
       segments.push(...segmentAroundCorrections(index, line, start, end, excludedSpans));
     } else {
-      segments.push({ start, end, text, kind: groups?.alphanumeric ? 'alphanumeric' : 'separator', simplified: text, words: [] });
+      segments.push({
+        start,
+        end,
+        text,
+        kind: groups?.alphanumeric ? 'alphanumeric' : 'separator',
+        simplified: text,
+        words: [],
+      });
     }
     start = end;
   }

@@ -32,13 +32,18 @@ function isFourthTone({ character, syllable = '' }: Position): boolean {
 
 /** Matches 看一看 and 好不好, but not 一天一天 or 不离不离. */
 function isBetweenRepeatedWord(positions: Position[], index: number): boolean {
-  const [beforePrevious, previous, current, next] = [-2, -1, 0, 1].map((offset) => positions[index + offset]?.character);
+  const [beforePrevious, previous, current, next] = [-2, -1, 0, 1].map(
+    (offset) => positions[index + offset]?.character,
+  );
   return previous === next && previous !== current && beforePrevious !== current;
 }
 
 function keepsFirstTone(positions: Position[], index: number): boolean {
   const [previous, current, next] = [positions[index - 1], positions[index], positions[index + 1]];
-  const followingText = positions.slice(index + 1, index + 3).map((position) => position.character).join('');
+  const followingText = positions
+    .slice(index + 1, index + 3)
+    .map((position) => position.character)
+    .join('');
   const previousCharacter = previous?.character ?? '';
   if (ORDINAL_PREFIXES.test(previousCharacter) || previousCharacter === '一') return true;
   if (DIGIT_OR_POSITION.test(followingText)) return true;
@@ -46,7 +51,11 @@ function keepsFirstTone(positions: Position[], index: number): boolean {
   return next?.segment !== current?.segment || WORD_FINAL_PREFIXES.test(previousCharacter);
 }
 
-function getSpokenSyllable(positions: Position[], index: number, { character, syllable = '', segment }: Position): string {
+function getSpokenSyllable(
+  positions: Position[],
+  index: number,
+  { character, syllable = '', segment }: Position,
+): string {
   const isYi = character === '一' && syllable === 'yi1';
   const isBu = character === '不' && syllable === 'bu4';
   const next = positions[index + 1];
@@ -61,10 +70,15 @@ function getSpokenSyllable(positions: Position[], index: number, { character, sy
 
 /** Returns the syllables of each segment, with the tones that 一 and 不 have in this line. */
 export function applySandhi(segments: ReadSegment[]): string[][] {
-  if (!segments.some((segment) => /[一不]/.test(segment.simplified))) return segments.map((segment) => segment.syllables);
+  if (!segments.some((segment) => /[一不]/.test(segment.simplified)))
+    return segments.map((segment) => segment.syllables);
 
   const positions = segments.flatMap((segment): Position[] =>
-    [...(segment.kind === 'hanzi' ? segment.simplified : segment.text)].map((character, offset) => ({ character, syllable: segment.syllables[offset], segment })),
+    [...(segment.kind === 'hanzi' ? segment.simplified : segment.text)].map((character, offset) => ({
+      character,
+      syllable: segment.syllables[offset],
+      segment,
+    })),
   );
   const spoken = positions.map((position, index) => getSpokenSyllable(positions, index, position));
   return segments.map((segment) => spoken.slice(segment.start, segment.start + segment.syllables.length));

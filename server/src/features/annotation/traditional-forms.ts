@@ -5,7 +5,8 @@ import type { ReadSegment } from './segment.js';
 
 /** A line is traditional if a word is written in a traditional form, and none in a form that is only simplified. */
 function isTraditionalLine(segments: ReadSegment[]): boolean {
-  const isWrittenAsTraditional = ({ word, text }: ReadSegment): boolean => word?.entries.some((entry) => entry.traditional === text) ?? true;
+  const isWrittenAsTraditional = ({ word, text }: ReadSegment): boolean =>
+    word?.entries.some((entry) => entry.traditional === text) ?? true;
   return (
     segments.some((segment) => segment.text !== segment.simplified) &&
     segments.every((segment) => segment.text !== segment.simplified || isWrittenAsTraditional(segment))
@@ -15,7 +16,9 @@ function isTraditionalLine(segments: ReadSegment[]): boolean {
 /** Returns the traditional form of each segment: the editor's own if there is one, else that of the word's sense. */
 export function getTraditionalForms(segments: ReadSegment[]): string[] {
   const isTraditional = isTraditionalLine(segments);
-  const getConvertedCharacters = once(() => [...convertToTraditional(segments.map((segment) => segment.simplified).join(''))]);
+  const getConvertedCharacters = once(() => [
+    ...convertToTraditional(segments.map((segment) => segment.simplified).join('')),
+  ]);
 
   return segments.map(({ kind, text, simplified, word, correction, start, end }) => {
     if (correction?.traditional) return correction.traditional;

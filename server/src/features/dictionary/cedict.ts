@@ -16,12 +16,15 @@ export function readCedictText(): string {
 }
 
 export function parseCedict(text: string): CedictEntry[] {
-  return Array.from(text.matchAll(ENTRY_PATTERN), ([, traditional = '', simplified = '', pinyin = '', definitions = '']) => ({
-    traditional,
-    simplified,
-    // Latin letters inside a word (T恤 "T xu4") have no tone number and keep their case.
-    reading: pinyin.replace(/[A-Z](?=[a-z:]*\d)/g, (letter) => letter.toLowerCase()),
-    isProperNoun: /^[A-Z][a-z:]*\d/.test(pinyin),
-    definitions,
-  }));
+  return Array.from(
+    text.matchAll(ENTRY_PATTERN),
+    ([, traditional = '', simplified = '', pinyin = '', definitions = '']) => ({
+      traditional,
+      simplified,
+      // Latin letters inside a word (T恤 "T xu4") have no tone number and keep their case.
+      reading: pinyin.replace(/[A-Z](?=[a-z:]*\d)/g, (letter) => letter.toLowerCase()),
+      isProperNoun: /^[A-Z][a-z:]*\d/.test(pinyin),
+      definitions,
+    }),
+  );
 }

@@ -11,7 +11,9 @@ export interface CorpusStatistic {
 export function loadCorpusStatistics(isIncluded: (word: string) => boolean): Map<string, CorpusStatistic> {
   const path = createRequire(import.meta.url).resolve('@node-rs/jieba/dict.txt');
   const statistics = new Map<string, CorpusStatistic>();
-  for (const [, word = '', frequency, partOfSpeech = ''] of readFileSync(path, 'utf8').matchAll(/^(\S+) (\d+) (\w+)/gm)) {
+  for (const [, word = '', frequency, partOfSpeech = ''] of readFileSync(path, 'utf8').matchAll(
+    /^(\S+) (\d+) (\w+)/gm,
+  )) {
     if (isIncluded(word)) statistics.set(word, { frequency: Number(frequency), partOfSpeech });
   }
   return statistics;

@@ -60,6 +60,11 @@ async function writeWords({ database, catalogue, reportProgress }: DictionaryImp
 
 /** Imports CC-CEDICT with HSK levels. Returns false if the database was already up to date. */
 export function importDictionary(options: DictionaryImportOptions): Promise<boolean> {
-  const contents = [ROW_FORMAT_VERSION, readCedictText(), readDataText(HSK_LEVELS_PATH), readDataText(READING_ORDER_PATH)];
+  const contents = [
+    ROW_FORMAT_VERSION,
+    readCedictText(),
+    readDataText(HSK_LEVELS_PATH),
+    readDataText(READING_ORDER_PATH),
+  ];
   return importIfChanged(options.database, { name: 'cedict', contents }, () => writeWords(options));
 }

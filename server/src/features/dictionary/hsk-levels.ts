@@ -52,7 +52,10 @@ export function loadHskLevels(): HskLevels {
     const prefixLevels = [0];
     for (let end = 1; end <= characters.length; end++) {
       const levels = prefixLevels.map((prefixLevel, start) =>
-        Math.max(prefixLevel, findListedOrContainingLevel(characters.slice(start, end).join(''), syllables.slice(start, end))),
+        Math.max(
+          prefixLevel,
+          findListedOrContainingLevel(characters.slice(start, end).join(''), syllables.slice(start, end)),
+        ),
       );
       prefixLevels.push(Math.min(...levels));
     }

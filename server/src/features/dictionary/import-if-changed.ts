@@ -19,6 +19,9 @@ export async function importIfChanged(
   if (lastImport?.contentHash === contentHash) return false;
 
   await importData();
-  await database.insert(dataImports).values({ name, contentHash }).onDuplicateKeyUpdate({ set: { contentHash } });
+  await database
+    .insert(dataImports)
+    .values({ name, contentHash })
+    .onDuplicateKeyUpdate({ set: { contentHash } });
   return true;
 }

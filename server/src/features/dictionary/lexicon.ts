@@ -37,7 +37,14 @@ function groupEntries(entries: CedictEntry[]): Map<string, LexiconWord[]> {
     if (word) {
       word.entries.push(entry);
     } else {
-      const newWord = { simplified, reading, entries: [entry], isCommonReading: true, frequency: 0, partOfSpeech: '' };
+      const newWord = {
+        simplified,
+        reading,
+        entries: [entry],
+        isCommonReading: true,
+        frequency: 0,
+        partOfSpeech: '',
+      };
       wordsBySimplified.set(simplified, words.concat(newWord));
     }
   }
@@ -59,16 +66,24 @@ function countSyllableFrequencies(wordsBySimplified: Map<string, LexiconWord[]>)
   return frequencies;
 }
 
-function rankReadings(words: LexiconWord[], listedReadings: string[] | undefined, syllableFrequencies: Map<string, number>): LexiconWord[] {
+function rankReadings(
+  words: LexiconWord[],
+  listedReadings: string[] | undefined,
+  syllableFrequencies: Map<string, number>,
+): LexiconWord[] {
   const getWeight = (word: LexiconWord): number => {
     const isOrdinary = word.entries.some((entry) => !entry.isProperNoun && hasOrdinaryDefinition(entry));
-    return ((syllableFrequencies.get(word.simplified + word.reading) ?? 0) + 1) * (isOrdinary ? 1 : COMMON_READING_RATIO);
+    return (
+      ((syllableFrequencies.get(word.simplified + word.reading) ?? 0) + 1) *
+      (isOrdinary ? 1 : COMMON_READING_RATIO)
+    );
   };
   const getListedRank = (word: LexiconWord): number =>
     listedReadings?.includes(word.reading) ? listedReadings.indexOf(word.reading) : words.length;
   const highestWeight = Math.max(...words.map(getWeight));
   for (const word of words) {
-    word.isCommonReading = listedReadings?.includes(word.reading) ?? getWeight(word) >= highestWeight * COMMON_READING_RATIO;
+    word.isCommonReading =
+      listedReadings?.includes(word.reading) ?? getWeight(word) >= highestWeight * COMMON_READING_RATIO;
   }
   return sortBy(words, [getListedRank, (word) => -getWeight(word)]);
 }
@@ -86,7 +101,10 @@ export function loadLexicon(): Lexicon {
   );
   for (const [simplified, words] of wordsBySimplified) {
     if (words.length > 1) {
-      wordsBySimplified.set(simplified, rankReadings(words, readingOrder.get(simplified), syllableFrequencies));
+      wordsBySimplified.set(
+        simplified,
+        rankReadings(words, readingOrder.get(simplified), syllableFrequencies),
+      );
     }
   }
   return { wordsBySimplified, hskLevels: loadHskLevels() };

@@ -2,8 +2,10 @@ import { uniq } from 'es-toolkit';
 import type { CedictEntry } from './cedict.js';
 import { formatPinyin } from './readings.js';
 
-const PRONUNCIATION_OR_CLASSIFIER_NOTE = /^(?:CL:|\(?(?:also|Taiwan|colloquial|coll\.|old|Japanese) pr\. |also written )/;
-const CROSS_REFERENCE = /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){0,2}variant of|see(?: also)?|used in|same as) [^\sa-z]/;
+const PRONUNCIATION_OR_CLASSIFIER_NOTE =
+  /^(?:CL:|\(?(?:also|Taiwan|colloquial|coll\.|old|Japanese) pr\. |also written )/;
+const CROSS_REFERENCE =
+  /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){0,2}variant of|see(?: also)?|used in|same as) [^\sa-z]/;
 const NAME_ONLY = /^(?:(?:[\w-]+ ){0,2}surname \S+$|used in (?:\w+ )?names|used in transliteration)/;
 const OBSCURE_OR_VULGAR = /\((?:archaic|old|vulgar|classical)\)/;
 const REFERENCED_WORD = /(?:variant of|see|same as) (?:[^\s|[]+\|)?([^\s|[,]+)(?:\[([^\]]+)\])?/;
@@ -14,7 +16,9 @@ function removeMarkup(definition: string): string {
     .replace(/[,;]?\s*CL:\S+/g, '')
     .replace(/[^\s|(,"]+\|(?=\S)/g, '')
     .replace(/(\S?)\[([^\]]*\d[^\]]*)\]/g, (_match, previous: string, reading: string) =>
-      previous === '' || previous === '(' ? previous + formatPinyin(reading.toLowerCase().replace(/(\d)(?=[a-z])/g, '$1 ')) : previous,
+      previous === '' || previous === '('
+        ? previous + formatPinyin(reading.toLowerCase().replace(/(\d)(?=[a-z])/g, '$1 '))
+        : previous,
     )
     .replace(/\(bound form\) ?/g, '')
     .replace(/\bsb\b/g, 'someone')
@@ -23,7 +27,9 @@ function removeMarkup(definition: string): string {
 }
 
 function splitDefinitions(entry: CedictEntry): string[] {
-  return entry.definitions.split('/').filter((definition) => !PRONUNCIATION_OR_CLASSIFIER_NOTE.test(definition));
+  return entry.definitions
+    .split('/')
+    .filter((definition) => !PRONUNCIATION_OR_CLASSIFIER_NOTE.test(definition));
 }
 
 function isOrdinaryDefinition(definition: string): boolean {

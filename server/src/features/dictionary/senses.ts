@@ -36,6 +36,8 @@ export function getSenses(word: LexiconWord, lexicon: Lexicon): WordSense[] {
   const entriesByTraditional = groupBy(entries, (entry) => entry.traditional);
   return uniq(entries.map((entry) => entry.traditional)).map((traditional) => ({
     traditional,
-    meanings: uniq((entriesByTraditional[traditional] ?? []).flatMap((entry) => resolveMeanings(entry, lexicon))),
+    meanings: uniq(
+      (entriesByTraditional[traditional] ?? []).flatMap((entry) => resolveMeanings(entry, lexicon)),
+    ),
   }));
 }

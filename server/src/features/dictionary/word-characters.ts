@@ -28,7 +28,9 @@ function describeCharacters(word: WordRow, readingsByCharacter: Record<string, W
     const traditional = traditionalCharacters[index] ?? hanzi;
     const pinyin = syllables[index] ?? '';
     const row = selectReading(readingsByCharacter[hanzi] ?? [], pinyin);
-    const sense = row?.isEnglishEdited ? undefined : row?.senses.find((candidate) => candidate.traditional === traditional);
+    const sense = row?.isEnglishEdited
+      ? undefined
+      : row?.senses.find((candidate) => candidate.traditional === traditional);
     return {
       hanzi,
       traditional,
@@ -41,7 +43,10 @@ function describeCharacters(word: WordRow, readingsByCharacter: Record<string, W
 }
 
 /** Returns each word's characters, in the reading and sense that the word uses, by word id. */
-export async function loadCharacters(database: Database, wordRows: WordRow[]): Promise<Map<string, WordCharacter[]>> {
+export async function loadCharacters(
+  database: Database,
+  wordRows: WordRow[],
+): Promise<Map<string, WordCharacter[]>> {
   const characterRows = await database
     .select()
     .from(words)

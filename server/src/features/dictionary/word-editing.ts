@@ -20,8 +20,15 @@ interface AddedWordFields {
 }
 
 /** Returns one item for each reading and sense of a simplified form, most frequent first. */
-export async function listWordAlternatives(database: Queryable, simplified: string): Promise<WordAlternative[]> {
-  const rows = await database.select().from(words).where(eq(words.hanzi, simplified)).orderBy(words.readingRank);
+export async function listWordAlternatives(
+  database: Queryable,
+  simplified: string,
+): Promise<WordAlternative[]> {
+  const rows = await database
+    .select()
+    .from(words)
+    .where(eq(words.hanzi, simplified))
+    .orderBy(words.readingRank);
   return rows.flatMap((row) =>
     row.senses.map((sense) => ({
       wordId: row.id,
@@ -43,7 +50,13 @@ export function listAddedWords(database: Queryable): Promise<AddedWord[]> {
     .where(eq(words.source, 'editor'));
 }
 
-export function createAddedWordRow({ hanzi, traditional, reading, meaningsEn, meaningsEs }: AddedWordFields): NewWordRow {
+export function createAddedWordRow({
+  hanzi,
+  traditional,
+  reading,
+  meaningsEn,
+  meaningsEs,
+}: AddedWordFields): NewWordRow {
   return {
     id: createWordId(hanzi, reading),
     hanzi,

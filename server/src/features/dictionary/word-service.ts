@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, inArray, getTableColumns } from 'drizzle-orm';
 
 import { words, type WordRow } from '../../db/schema/dictionary.js';
 import { songWords } from '../../db/schema/songs.js';
@@ -15,6 +15,8 @@ const SONG_WORDS_CACHE_BYTES = 48 * 1024 * 1024;
 
 export interface WordService {
   getWord(wordId: string): Promise<CachedJson<Word>>;
+  /** Skips unknown ids. The result is not cached. */
+  listWords(wordIds: string[]): Promise<Word[]>;
   /** Returns every word of a published song. Their `songLines` come from other songs. */
   getSongWords(songId: string): Promise<CachedJson<SongWords>>;
 }
@@ -60,6 +62,10 @@ export function createWordService({ database, catalogue }: WordServiceOptions): 
         if (!word) throw new ApiError('not_found', `No word has id "${wordId}"`);
         return word;
       });
+    },
+
+    async listWords(wordIds) {
+      return loadWords(await database.select().from(words).where(inArray(words.id, wordIds)));
     },
 
     async getSongWords(songId) {

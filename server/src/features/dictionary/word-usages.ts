@@ -18,7 +18,10 @@ function toExample({ id, hanzi, en, es, tokens, source, credit }: ExampleRow): E
 }
 
 /** Returns the best visible examples, by word id. */
-export async function loadExamples(database: Database, wordIds: string[]): Promise<Record<string, Example[]>> {
+export async function loadExamples(
+  database: Database,
+  wordIds: string[],
+): Promise<Record<string, Example[]>> {
   const bestLinks = database
     .select({ exampleId: exampleWords.exampleId, sortOrder: exampleWords.sortOrder })
     .from(exampleWords)
@@ -34,7 +37,10 @@ export async function loadExamples(database: Database, wordIds: string[]): Promi
     .innerJoin(examples, eq(examples.id, bestLinks.exampleId))
     .where(inArray(words.id, wordIds))
     .orderBy(bestLinks.sortOrder, bestLinks.exampleId);
-  return mapValues(groupBy(rows, (row) => row.wordId), (wordRows) => wordRows.map((row) => toExample(row.example)));
+  return mapValues(
+    groupBy(rows, (row) => row.wordId),
+    (wordRows) => wordRows.map((row) => toExample(row.example)),
+  );
 }
 
 /** Returns lines of published songs other than `excludedSongId` that use each word, by word id. */
@@ -47,7 +53,9 @@ export async function loadSongLines(
   const firstUses = database
     .select({ lineId: songWords.lineId })
     .from(songWords)
-    .where(and(eq(songWords.wordId, words.id), excludedSongId ? ne(songWords.songId, excludedSongId) : undefined))
+    .where(
+      and(eq(songWords.wordId, words.id), excludedSongId ? ne(songWords.songId, excludedSongId) : undefined),
+    )
     .orderBy(songWords.wordId, songWords.songId)
     .limit(SONG_LINES_PER_WORD)
     .as('first_uses');
@@ -57,10 +65,12 @@ export async function loadSongLines(
     .crossJoinLateral(firstUses)
     .innerJoin(lyricLines, eq(lyricLines.id, firstUses.lineId))
     .where(inArray(words.id, wordIds));
-  return mapValues(groupBy(rows, (row) => row.wordId), (wordRows) =>
-    wordRows.flatMap(({ line }) => {
-      const song = catalogueIndex.findEntry(line.songId)?.song;
-      return song ? [{ song, line: toLyricLine(line) }] : [];
-    }),
+  return mapValues(
+    groupBy(rows, (row) => row.wordId),
+    (wordRows) =>
+      wordRows.flatMap(({ line }) => {
+        const song = catalogueIndex.findEntry(line.songId)?.song;
+        return song ? [{ song, line: toLyricLine(line) }] : [];
+      }),
   );
 }
