@@ -58,6 +58,22 @@ CREATE TABLE `rate_limits` (
 	CONSTRAINT `rate_limits_key` PRIMARY KEY(`key`)
 );
 --> statement-breakpoint
+CREATE TABLE `reports` (
+	`sequence` bigint AUTO_INCREMENT NOT NULL,
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`kind` enum('pinyin','translation','timing','grammar','tutor_answer') NOT NULL,
+	`language` enum('en','es') NOT NULL,
+	`song_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`line_hanzi` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`subject` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`note` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `reports_sequence` PRIMARY KEY(`sequence`),
+	CONSTRAINT `reports_id_unique` UNIQUE(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `sign_in_codes` (
 	`email_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
 	`code_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -118,6 +134,35 @@ CREATE TABLE `songs` (
 	CONSTRAINT `songs_version` UNIQUE(`version`)
 );
 --> statement-breakpoint
+CREATE TABLE `grammar_breakdowns` (
+	`line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`language` enum('en','es') NOT NULL,
+	`source_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`breakdown` json NOT NULL,
+	CONSTRAINT `grammar_breakdowns_line_id_language_pk` PRIMARY KEY(`line_id`,`language`)
+);
+--> statement-breakpoint
+CREATE TABLE `tutor_exchanges` (
+	`sequence` bigint AUTO_INCREMENT NOT NULL,
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`message_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`question` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`answer` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`quota_date` varchar(10) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `tutor_exchanges_sequence` PRIMARY KEY(`sequence`),
+	CONSTRAINT `tutor_exchanges_message` UNIQUE(`user_id`,`message_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `tutor_quota_days` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`date` varchar(10) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`time_zone` varchar(64) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`resets_at` datetime(3) NOT NULL,
+	CONSTRAINT `tutor_quota_days_user_id` PRIMARY KEY(`user_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
 	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -140,9 +185,16 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reports` ADD CONSTRAINT `reports_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `tutor_exchanges` ADD CONSTRAINT `tutor_exchanges_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `tutor_quota_days` ADD CONSTRAINT `tutor_quota_days_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `example_words_order` ON `example_words` (`word_id`,`sort_order`,`example_id`);--> statement-breakpoint
 CREATE INDEX `words_hanzi` ON `words` (`hanzi`);--> statement-breakpoint
 CREATE INDEX `words_source` ON `words` (`source`);--> statement-breakpoint
-CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);
+CREATE INDEX `reports_user` ON `reports` (`user_id`);--> statement-breakpoint
+CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);--> statement-breakpoint
+CREATE INDEX `tutor_exchanges_line` ON `tutor_exchanges` (`user_id`,`line_id`);--> statement-breakpoint
+CREATE INDEX `tutor_exchanges_quota_date` ON `tutor_exchanges` (`user_id`,`quota_date`);

@@ -27,6 +27,7 @@ export const limits = {
   displayNameLength: 40,
   requestNoteLength: 300,
   rejectReasonLength: 300,
+  reportNoteLength: 300,
   openRequests: 5,
   tutorQuestionLength: 500,
   tutorQuestionsPerDay: 20,

@@ -6,6 +6,9 @@ import { registerHealthRoutes } from './features/health/health-routes.js';
 import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
 import { registerSongRoutes } from './features/songs/song-routes.js';
+import { registerGrammarRoutes } from './features/grammar/grammar-routes.js';
+import { registerReportRoutes } from './features/reports/report-routes.js';
+import { registerTutorRoutes } from './features/tutor/tutor-routes.js';
 import { createApiRouter, type ApiRouter } from './http/api-router.js';
 import type { Services } from './services.js';
 
@@ -18,5 +21,8 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerSongRoutes(router, services.songService);
   registerWordRoutes(router, services.wordService);
   registerMediaRoutes(router, services.mediaService);
+  registerGrammarRoutes(router, services.grammarService);
+  registerTutorRoutes(router, services.tutorService);
+  registerReportRoutes(router, services.reportService);
   return router;
 }

@@ -6,12 +6,20 @@ import { createWordService, type WordService } from './features/dictionary/word-
 import { createMediaService, type MediaService } from './features/media/media-service.js';
 import { createMediaStore } from './features/media/media-store.js';
 import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
+import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
+import { createReportService, type ReportService } from './features/reports/report-service.js';
+import { createSongPublisher, type SongPublisher } from './features/songs/song-publisher.js';
+import { createTutorService, type TutorService } from './features/tutor/tutor-service.js';
 import { createCatalogue, type Catalogue } from './features/songs/catalogue.js';
 import { createSongService, type SongService } from './features/songs/song-service.js';
 
 export interface Services {
   catalogue: Catalogue;
   songService: SongService;
+  songPublisher: SongPublisher;
+  grammarService: GrammarService;
+  tutorService: TutorService;
+  reportService: ReportService;
   wordService: WordService;
   mediaService: MediaService;
   sessionService: SessionService;
@@ -28,12 +36,19 @@ export function createServices(dependencies: Dependencies): Services {
     catalogue,
     listLearnedWordIds: () => Promise.resolve([]),
   });
+  const songPublisher = createSongPublisher({ ...dependencies, catalogue });
+  const grammarService = createGrammarService({ ...dependencies, songService });
+  const tutorService = createTutorService({ ...dependencies, songService });
   const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
   const mediaService = createMediaService({ ...dependencies, catalogue, mediaStore });
 
   return {
     catalogue,
     songService,
+    songPublisher,
+    grammarService,
+    tutorService,
+    reportService: createReportService({ ...dependencies, songService, grammarService, tutorService }),
     wordService: createWordService({ ...dependencies, catalogue }),
     mediaService,
     sessionService,

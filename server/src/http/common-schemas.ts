@@ -31,3 +31,11 @@ export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** Pages a list by its auto-increment column. */
+export const sequenceCursorQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional(),
+});

@@ -1,0 +1,24 @@
+import type { Language } from '../../http/common-schemas.js';
+import type { LineContext } from '../../integrations/ai/ai-client.js';
+import type { TextToken } from '../annotation/token-schemas.js';
+import type { LineInSong } from './song-service.js';
+
+export function joinPinyin(tokens: TextToken[]): string {
+  return tokens.flatMap((token) => token.pinyin || []).join(' ');
+}
+
+/** Describes a line for the AI client. */
+export function toLineContext(
+  { song, line, previousLine, nextLine }: LineInSong,
+  language: Language,
+): LineContext {
+  return {
+    songTitle: `${song.titleHanzi} (${song.title})`,
+    hanzi: line.hanzi,
+    pinyin: joinPinyin(line.tokens),
+    translation: (language === 'es' && line.translationEs) || line.translationEn,
+    words: line.tokens.map((token) => token.text),
+    previousLine: previousLine?.hanzi ?? null,
+    nextLine: nextLine?.hanzi ?? null,
+  };
+}
