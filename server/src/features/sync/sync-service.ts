@@ -1,0 +1,93 @@
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
+
+import type { Database } from '../../db/database.js';
+import {
+  playlists,
+  syncStates,
+  userSettings,
+  vocabEntries,
+  type PlaylistRow,
+  type UserSettingRow,
+  type VocabEntryRow,
+} from '../../db/schema/sync.js';
+import { serializePlaylist } from '../playlists/playlist-service.js';
+import { decodeSettings } from '../settings/settings-service.js';
+import { serializeVocabEntry } from '../vocab/vocab-repository.js';
+import type { SyncDependencies } from './run-mutation.js';
+import type { ChangePage, ChangeQuery } from './sync-schemas.js';
+
+export interface SyncService {
+  listChanges(userId: string, query: ChangeQuery): Promise<ChangePage>;
+}
+
+interface ChangedRows {
+  entryRows: VocabEntryRow[];
+  playlistRows: PlaylistRow[];
+  settingRows: UserSettingRow[];
+}
+
+interface SequenceRange {
+  userId: string;
+  afterSequence: number;
+  lastSequence: number;
+}
+
+function matchRange(
+  table: typeof vocabEntries | typeof playlists | typeof userSettings,
+  { userId, afterSequence, lastSequence }: SequenceRange,
+): SQL | undefined {
+  return and(eq(table.userId, userId), gt(table.sequence, afterSequence), lte(table.sequence, lastSequence));
+}
+
+/** Returns the first `limit` changed entries and all other changes up to the last of them. */
+async function readChangedRows(
+  database: Database,
+  range: SequenceRange,
+  limit: number,
+): Promise<ChangedRows & { cursor: number }> {
+  if (range.afterSequence === range.lastSequence) {
+    return { entryRows: [], playlistRows: [], settingRows: [], cursor: range.lastSequence };
+  }
+  const entryRows = await database
+    .select()
+    .from(vocabEntries, { forceIndex: 'vocab_entries_feed' })
+    .where(matchRange(vocabEntries, range))
+    .orderBy(vocabEntries.sequence)
+    .limit(limit);
+  const cursor = entryRows[limit - 1]?.sequence ?? range.lastSequence;
+  const pageRange = { ...range, lastSequence: cursor };
+  const [playlistRows, settingRows] = await Promise.all([
+    database.select().from(playlists).where(matchRange(playlists, pageRange)),
+    database.select().from(userSettings).where(matchRange(userSettings, pageRange)),
+  ]);
+  return { entryRows, playlistRows, settingRows, cursor };
+}
+
+export function createSyncService({ database, getCurrentTime }: SyncDependencies): SyncService {
+  return {
+    async listChanges(userId, query) {
+      // Every sequence up to lastSequence is committed. A row that changes during this read moves past it.
+      const [state] = await database.select().from(syncStates).where(eq(syncStates.userId, userId));
+      const lastSequence = state?.lastSequence ?? 0;
+      // A cursor is ahead of the feed only after the database was restored from a backup.
+      const isReset = query.cursor === undefined || Number(query.cursor) > lastSequence;
+      const afterSequence = isReset ? 0 : Number(query.cursor);
+      const rows = await readChangedRows(database, { userId, afterSequence, lastSequence }, query.limit);
+
+      const [deletedEntries, liveEntries] = partition(rows.entryRows, (row) => row.isDeleted);
+      const [deletedPlaylists, livePlaylists] = partition(rows.playlistRows, (row) => row.isDeleted);
+      return {
+        vocabEntries: liveEntries.map(serializeVocabEntry),
+        deletedWordIds: deletedEntries.map((row) => row.wordId),
+        playlists: livePlaylists.map(serializePlaylist),
+        deletedPlaylistIds: deletedPlaylists.map((row) => row.id),
+        settings: decodeSettings(rows.settingRows),
+        cursor: String(rows.cursor),
+        hasMore: rows.cursor < lastSequence,
+        isReset,
+        serverTime: getCurrentTime().toISOString(),
+      };
+    },
+  };
+}
