@@ -74,6 +74,7 @@ export const vocabEntries = mysqlTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.wordId] }),
     index('vocab_entries_feed').on(table.userId, table.sequence),
+    index('vocab_entries_interval').on(table.userId, table.intervalDays),
   ],
 );
 

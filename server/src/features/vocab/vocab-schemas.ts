@@ -25,7 +25,7 @@ const sourceSongSchema = z
   .object({
     title: z.string(),
     titleScripts: z.object({ simplified: z.string(), traditional: z.string() }),
-    artworkUrl: z.string().nullable(),
+    artworkUrl: z.string(),
   })
   .meta({ id: 'SourceSong' });
 
