@@ -27,14 +27,14 @@ const syncedColumns = {
   updatedAt: instant().notNull(),
 };
 
-/** One row per user. Every write to the tables below locks it first. */
+/** One row per user who has made a change. */
 export const syncStates = mysqlTable(
   'sync_states',
   {
     ...ownerColumns,
-    lastSequence: bigint({ mode: 'number' }).notNull().default(0),
+    lastSequence: bigint({ mode: 'number' }).notNull(),
     /** Maintained by every write, so that the limit check does not count rows. */
-    savedWordCount: int().notNull().default(0),
+    savedWordCount: int().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId] })],
 );

@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns';
 import { and, eq, lt } from 'drizzle-orm';
 
-import type { Transaction } from '../../db/database.js';
+import type { Queryable, Transaction } from '../../db/database.js';
 import { appliedMutations, syncStates } from '../../db/schema/sync.js';
 import type { Dependencies } from '../../dependencies.js';
+import { lockUser } from '../account/user-records.js';
 
 const MUTATION_RETENTION_DAYS = 180;
 const MAX_PRUNED_MUTATIONS = 100;
@@ -20,15 +21,12 @@ export interface MutationContext {
   allocateSequence(): number;
 }
 
-async function lockSyncState(
-  transaction: Transaction,
+export async function readSyncState(
+  queryable: Queryable,
   userId: string,
 ): Promise<typeof syncStates.$inferSelect> {
-  // The no-op upsert takes the row lock whether or not the row exists, without deadlocking.
-  await transaction.insert(syncStates).values({ userId }).onDuplicateKeyUpdate({ set: { userId } });
-  const [state] = await transaction.select().from(syncStates).where(eq(syncStates.userId, userId));
-  if (!state) throw new Error(`sync_states has no row for userId ${userId} after its upsert`);
-  return state;
+  const [state] = await queryable.select().from(syncStates).where(eq(syncStates.userId, userId));
+  return state ?? { userId, lastSequence: 0, savedWordCount: 0 };
 }
 
 /** Returns false when `mutationId` was applied before. */
@@ -62,7 +60,8 @@ export function runMutation(
   applyMutation: (context: MutationContext) => Promise<void>,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    const state = await lockSyncState(transaction, userId);
+    await lockUser(transaction, userId);
+    const state = await readSyncState(transaction, userId);
     const now = getCurrentTime();
     let { lastSequence } = state;
     const context: MutationContext = {
@@ -77,9 +76,7 @@ export function runMutation(
 
     await applyMutation(context);
     if (lastSequence === state.lastSequence) return;
-    await transaction
-      .update(syncStates)
-      .set({ lastSequence, savedWordCount: context.savedWordCount })
-      .where(eq(syncStates.userId, userId));
+    const fields = { lastSequence, savedWordCount: context.savedWordCount };
+    await transaction.insert(syncStates).values({ userId, ...fields }).onDuplicateKeyUpdate({ set: fields });
   });
 }

@@ -4,7 +4,6 @@ import { partition } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import {
   playlists,
-  syncStates,
   userSettings,
   vocabEntries,
   type PlaylistRow,
@@ -14,7 +13,7 @@ import {
 import { serializePlaylist } from '../playlists/playlist-service.js';
 import { decodeSettings } from '../settings/settings-service.js';
 import { serializeVocabEntry } from '../vocab/vocab-repository.js';
-import type { SyncDependencies } from './run-mutation.js';
+import { readSyncState, type SyncDependencies } from './run-mutation.js';
 import type { ChangePage, ChangeQuery } from './sync-schemas.js';
 
 export interface SyncService {
@@ -68,8 +67,7 @@ export function createSyncService({ database, getCurrentTime }: SyncDependencies
   return {
     async listChanges(userId, query) {
       // Every sequence up to lastSequence is committed. A row that changes during this read moves past it.
-      const [state] = await database.select().from(syncStates).where(eq(syncStates.userId, userId));
-      const lastSequence = state?.lastSequence ?? 0;
+      const { lastSequence } = await readSyncState(database, userId);
       // A cursor is ahead of the feed only after the database was restored from a backup.
       const isReset = query.cursor === undefined || Number(query.cursor) > lastSequence;
       const afterSequence = isReset ? 0 : Number(query.cursor);

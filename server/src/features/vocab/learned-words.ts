@@ -2,8 +2,9 @@ import { and, eq, gte } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../../db/database.js';
-import { syncStates, vocabEntries } from '../../db/schema/sync.js';
+import { vocabEntries } from '../../db/schema/sync.js';
 import { limits } from '../../limits.js';
+import { readSyncState } from '../sync/run-mutation.js';
 
 const MAX_CACHED_WORD_IDS = 500_000;
 
@@ -15,8 +16,7 @@ export function createLearnedWordLister(database: Database): (user: { id: string
   });
 
   return async ({ id: userId }) => {
-    const [state] = await database.select().from(syncStates).where(eq(syncStates.userId, userId));
-    if (!state) return [];
+    const state = await readSyncState(database, userId);
     const cached = cache.get(userId);
     if (cached?.sequence === state.lastSequence) return cached.wordIds;
 
