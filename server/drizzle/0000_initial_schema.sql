@@ -134,6 +134,72 @@ CREATE TABLE `songs` (
 	CONSTRAINT `songs_version` UNIQUE(`version`)
 );
 --> statement-breakpoint
+CREATE TABLE `applied_mutations` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`mutation_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`applied_at` datetime(3) NOT NULL,
+	CONSTRAINT `applied_mutations_user_id_mutation_id_pk` PRIMARY KEY(`user_id`,`mutation_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `lookups` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`word_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`song_session_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`looked_up_at` datetime(3) NOT NULL,
+	CONSTRAINT `lookups_user_id_word_id_song_session_id_pk` PRIMARY KEY(`user_id`,`word_id`,`song_session_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `playlists` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`sequence` bigint NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`name` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`song_ids` json NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	`is_deleted` boolean NOT NULL,
+	CONSTRAINT `playlists_user_id_id_pk` PRIMARY KEY(`user_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_states` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`last_sequence` bigint NOT NULL,
+	`saved_word_count` int NOT NULL,
+	CONSTRAINT `sync_states_user_id_pk` PRIMARY KEY(`user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `user_settings` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`sequence` bigint NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`name` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`encoded_value` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	CONSTRAINT `user_settings_user_id_name_pk` PRIMARY KEY(`user_id`,`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `vocab_entries` (
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`sequence` bigint NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`word_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`word` json NOT NULL,
+	`source_song_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`source_line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`source_song` json,
+	`source_line` json,
+	`origin` enum('manual','auto') NOT NULL,
+	`lookup_count` int NOT NULL,
+	`due_at` datetime(3) NOT NULL,
+	`interval_days` double NOT NULL,
+	`ease` double NOT NULL,
+	`first_reviewed_at` datetime(3),
+	`schedule_updated_at` datetime(3),
+	`created_at` datetime(3) NOT NULL,
+	`is_deleted` boolean NOT NULL,
+	`last_deleted_at` datetime(3),
+	CONSTRAINT `vocab_entries_user_id_word_id_pk` PRIMARY KEY(`user_id`,`word_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `grammar_breakdowns` (
 	`line_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
 	`language` enum('en','es') NOT NULL,
@@ -188,6 +254,12 @@ ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN K
 ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `applied_mutations` ADD CONSTRAINT `applied_mutations_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `lookups` ADD CONSTRAINT `lookups_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `playlists` ADD CONSTRAINT `playlists_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `sync_states` ADD CONSTRAINT `sync_states_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `user_settings` ADD CONSTRAINT `user_settings_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `vocab_entries` ADD CONSTRAINT `vocab_entries_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `tutor_exchanges` ADD CONSTRAINT `tutor_exchanges_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `tutor_quota_days` ADD CONSTRAINT `tutor_quota_days_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -196,5 +268,9 @@ CREATE INDEX `words_hanzi` ON `words` (`hanzi`);--> statement-breakpoint
 CREATE INDEX `words_source` ON `words` (`source`);--> statement-breakpoint
 CREATE INDEX `reports_user` ON `reports` (`user_id`);--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);--> statement-breakpoint
+CREATE INDEX `applied_mutations_age` ON `applied_mutations` (`user_id`,`applied_at`);--> statement-breakpoint
+CREATE INDEX `playlists_feed` ON `playlists` (`user_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `vocab_entries_feed` ON `vocab_entries` (`user_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `vocab_entries_interval` ON `vocab_entries` (`user_id`,`interval_days`);--> statement-breakpoint
 CREATE INDEX `tutor_exchanges_line` ON `tutor_exchanges` (`user_id`,`line_id`);--> statement-breakpoint
 CREATE INDEX `tutor_exchanges_quota_date` ON `tutor_exchanges` (`user_id`,`quota_date`);

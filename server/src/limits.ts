@@ -19,6 +19,9 @@ export const limits = {
   searchQueryLength: 100,
   songIdsPerRequest: 100,
   savedWords: 20_000,
+  wordsPerBatch: 500,
+  /** A word counts as known once its review interval reaches this. */
+  learnedIntervalDays: 21,
   playlists: 200,
   songsPerPlaylist: 1000,
   playlistNameLength: 40,

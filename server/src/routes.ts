@@ -7,8 +7,13 @@ import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
 import { registerSongRoutes } from './features/songs/song-routes.js';
 import { registerGrammarRoutes } from './features/grammar/grammar-routes.js';
+import { registerPlaylistRoutes } from './features/playlists/playlist-routes.js';
 import { registerReportRoutes } from './features/reports/report-routes.js';
+import { registerSettingsRoutes } from './features/settings/settings-routes.js';
+import { registerSyncRoutes } from './features/sync/sync-routes.js';
 import { registerTutorRoutes } from './features/tutor/tutor-routes.js';
+import { registerLookupRoutes } from './features/vocab/lookup-routes.js';
+import { registerVocabRoutes } from './features/vocab/vocab-routes.js';
 import { createApiRouter, type ApiRouter } from './http/api-router.js';
 import type { Services } from './services.js';
 
@@ -24,5 +29,10 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerGrammarRoutes(router, services.grammarService);
   registerTutorRoutes(router, services.tutorService);
   registerReportRoutes(router, services.reportService);
+  registerVocabRoutes(router, services.vocabService);
+  registerLookupRoutes(router, services.lookupService);
+  registerPlaylistRoutes(router, services.playlistService);
+  registerSettingsRoutes(router, services.settingsService);
+  registerSyncRoutes(router, services.syncService);
   return router;
 }

@@ -7,11 +7,17 @@ import { createMediaService, type MediaService } from './features/media/media-se
 import { createMediaStore } from './features/media/media-store.js';
 import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
 import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
+import { createPlaylistService, type PlaylistService } from './features/playlists/playlist-service.js';
 import { createReportService, type ReportService } from './features/reports/report-service.js';
+import { createSettingsService, type SettingsService } from './features/settings/settings-service.js';
 import { createSongPublisher, type SongPublisher } from './features/songs/song-publisher.js';
 import { createTutorService, type TutorService } from './features/tutor/tutor-service.js';
 import { createCatalogue, type Catalogue } from './features/songs/catalogue.js';
 import { createSongService, type SongService } from './features/songs/song-service.js';
+import { createSyncService, type SyncService } from './features/sync/sync-service.js';
+import { createLearnedWordLister } from './features/vocab/learned-words.js';
+import { createLookupService, type LookupService } from './features/vocab/lookup-service.js';
+import { createVocabService, type VocabService } from './features/vocab/vocab-service.js';
 
 export interface Services {
   catalogue: Catalogue;
@@ -25,6 +31,11 @@ export interface Services {
   sessionService: SessionService;
   authService: AuthService;
   accountService: AccountService;
+  vocabService: VocabService;
+  lookupService: LookupService;
+  playlistService: PlaylistService;
+  settingsService: SettingsService;
+  syncService: SyncService;
   purchaseService: PurchaseService;
 }
 
@@ -34,7 +45,7 @@ export function createServices(dependencies: Dependencies): Services {
   const songService = createSongService({
     ...dependencies,
     catalogue,
-    listLearnedWordIds: () => Promise.resolve([]),
+    listLearnedWordIds: createLearnedWordLister(dependencies.database),
   });
   const songPublisher = createSongPublisher({ ...dependencies, catalogue });
   const grammarService = createGrammarService({ ...dependencies, songService });
@@ -54,6 +65,11 @@ export function createServices(dependencies: Dependencies): Services {
     sessionService,
     authService: createAuthService(dependencies, sessionService),
     accountService: createAccountService(dependencies),
+    vocabService: createVocabService(dependencies),
+    lookupService: createLookupService(dependencies),
+    playlistService: createPlaylistService(dependencies),
+    settingsService: createSettingsService(dependencies),
+    syncService: createSyncService(dependencies),
     purchaseService: createPurchaseService(dependencies),
   };
 }

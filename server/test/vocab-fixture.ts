@@ -1,5 +1,5 @@
 import { lyricLines, songs } from '../src/db/schema/songs.js';
-import { words } from '../src/db/schema/words.js';
+import { words } from '../src/db/schema/dictionary.js';
 import { createTestServer } from './test-server.js';
 
 export const START_TIME = Date.parse('2026-03-01T12:00:00Z');
@@ -56,8 +56,12 @@ export async function createVocabFixture({ wordCount = 3 } = {}) {
   server.clock.setTime(START_TIME);
   const wordIds = Array.from({ length: wordCount }, (_, index) => `word-${index}`);
   const queen = { hanzi: '后', traditional: '後', pinyin: 'hòu', tones: [4] };
-  await server.database.insert(words).values([...wordIds.map((id) => createWordRow(id)), createWordRow('queen', queen)]);
-  await server.database.insert(songs).values([0, 1, 2].map((index) => createSongRow(`song-${index}`, index + 1)));
+  await server.database
+    .insert(words)
+    .values([...wordIds.map((id) => createWordRow(id)), createWordRow('queen', queen)]);
+  await server.database
+    .insert(songs)
+    .values([0, 1, 2].map((index) => createSongRow(`song-${index}`, index + 1)));
   await server.database.insert(lyricLines).values({
     id: 'line-0',
     songId: 'song-0',
@@ -67,8 +71,24 @@ export async function createVocabFixture({ wordCount = 3 } = {}) {
     hanzi: '时间后',
     translationEn: 'The queen of time',
     tokens: [
-      { text: '时间', simplified: '时间', traditional: '時間', pinyin: 'shí jiān', tones: [2, 1], wordId: 'word-0', estimatedLevel: 2 },
-      { text: '后', simplified: '后', traditional: '后', pinyin: 'hòu', tones: [4], wordId: 'queen', estimatedLevel: null },
+      {
+        text: '时间',
+        simplified: '时间',
+        traditional: '時間',
+        pinyin: 'shí jiān',
+        tones: [2, 1],
+        wordId: 'word-0',
+        estimatedLevel: 2,
+      },
+      {
+        text: '后',
+        simplified: '后',
+        traditional: '后',
+        pinyin: 'hòu',
+        tones: [4],
+        wordId: 'queen',
+        estimatedLevel: null,
+      },
     ],
   });
   return { server, wordIds, ...(await server.signIn()) };

@@ -42,7 +42,9 @@ it('ignores an edit that is older than the stored one', async () => {
   const { client } = await createPlaylistFixture();
   await client.patch('/playlists/ballads').send({ name: 'Newer', updatedAt: getTimeAt(-10) });
 
-  const { body } = await client.patch('/playlists/ballads').send({ name: 'Older', updatedAt: getTimeAt(-20) });
+  const { body } = await client
+    .patch('/playlists/ballads')
+    .send({ name: 'Older', updatedAt: getTimeAt(-20) });
 
   expect(body.name).toBe('Newer');
 });
@@ -51,7 +53,10 @@ it('stays deleted when an older edit arrives', async () => {
   const { client } = await createPlaylistFixture();
   await client.delete('/playlists/ballads').expect(204);
 
-  await client.patch('/playlists/ballads').send({ name: 'Older', updatedAt: getTimeAt(-20) }).expect(410);
+  await client
+    .patch('/playlists/ballads')
+    .send({ name: 'Older', updatedAt: getTimeAt(-20) })
+    .expect(410);
 
   expect((await client.get('/playlists')).body.items).toEqual([]);
 });
@@ -59,7 +64,10 @@ it('stays deleted when an older edit arrives', async () => {
 it('counts an emoji sequence in a name as one character', async () => {
   const { client } = await createVocabFixture();
 
-  await client.post('/playlists').send({ name: '👩‍🎤'.repeat(limits.playlistNameLength) }).expect(201);
+  await client
+    .post('/playlists')
+    .send({ name: '👩‍🎤'.repeat(limits.playlistNameLength) })
+    .expect(201);
 });
 
 it.each([
@@ -78,10 +86,20 @@ it.each([
 
 it('admits exactly one of several concurrent playlists at the limit', async () => {
   const { client, server, user } = await createVocabFixture();
-  const row = { userId: user.id, name: 'A', songIds: [], isDeleted: false, sequence: 0, createdAt: new Date(), updatedAt: new Date() };
+  const row = {
+    userId: user.id,
+    name: 'A',
+    songIds: [],
+    isDeleted: false,
+    sequence: 0,
+    createdAt: new Date(),
+    updatedAt: new Date(),
+  };
   await server.database
     .insert(playlists)
-    .values(Array.from({ length: limits.playlists - 1 }, (_, index) => ({ ...row, id: `playlist-${index}` })));
+    .values(
+      Array.from({ length: limits.playlists - 1 }, (_, index) => ({ ...row, id: `playlist-${index}` })),
+    );
 
   const responses = await Promise.all([1, 2, 3].map(() => client.post('/playlists').send({ name: 'B' })));
 

@@ -24,8 +24,22 @@ export interface PlaylistService {
 
 type PlaylistContent = Pick<PlaylistRow, 'id' | 'name' | 'songIds' | 'isDeleted'>;
 
-export function serializePlaylist({ id, userId, name, songIds, createdAt, updatedAt }: PlaylistRow): Playlist {
-  return { id, userId, name, songIds, createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() };
+export function serializePlaylist({
+  id,
+  userId,
+  name,
+  songIds,
+  createdAt,
+  updatedAt,
+}: PlaylistRow): Playlist {
+  return {
+    id,
+    userId,
+    name,
+    songIds,
+    createdAt: createdAt.toISOString(),
+    updatedAt: updatedAt.toISOString(),
+  };
 }
 
 function matchLivePlaylists(userId: string): SQL | undefined {
@@ -47,7 +61,10 @@ function createNotFoundError(id: string): ApiError {
 async function assertSongsExist(queryable: Queryable, songIds: string[]): Promise<void> {
   if (songIds.length === 0) return;
   const rows = await queryable.select({ id: songs.id }).from(songs).where(inArray(songs.id, songIds));
-  const [unknownId] = difference(songIds, rows.map((row) => row.id));
+  const [unknownId] = difference(
+    songIds,
+    rows.map((row) => row.id),
+  );
   if (unknownId) throw new ApiError('invalid_request', `body.songIds: no song has id "${unknownId}"`);
 }
 

@@ -50,7 +50,10 @@ export function createSettingsService(dependencies: SyncDependencies): SettingsS
             .values({ userId, name, ...fields })
             .onDuplicateKeyUpdate({ set: fields });
           if (USER_FIELD_NAMES.has(name)) {
-            await transaction.update(users).set({ [name]: value }).where(eq(users.id, userId));
+            await transaction
+              .update(users)
+              .set({ [name]: value })
+              .where(eq(users.id, userId));
           }
         }
       });

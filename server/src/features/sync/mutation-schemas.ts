@@ -14,7 +14,9 @@ export const mutationSchema = z.object({
   mutationId: idSchema.optional().describe('A request that repeats an applied mutationId changes nothing.'),
   updatedAt: timestampSchema
     .optional()
-    .describe('When the edit was made. The newest edit wins. Defaults to, and is clamped to, the server time.'),
+    .describe(
+      'When the edit was made. The newest edit wins. Defaults to, and is clamped to, the server time.',
+    ),
 });
 
 export type Mutation = z.infer<typeof mutationSchema>;

@@ -77,6 +77,9 @@ export function runMutation(
     await applyMutation(context);
     if (lastSequence === state.lastSequence) return;
     const fields = { lastSequence, savedWordCount: context.savedWordCount };
-    await transaction.insert(syncStates).values({ userId, ...fields }).onDuplicateKeyUpdate({ set: fields });
+    await transaction
+      .insert(syncStates)
+      .values({ userId, ...fields })
+      .onDuplicateKeyUpdate({ set: fields });
   });
 }

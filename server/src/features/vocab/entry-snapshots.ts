@@ -3,7 +3,7 @@ import { pick, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.js';
 import { lyricLines, songs, type LyricLineRow } from '../../db/schema/songs.js';
-import { words } from '../../db/schema/words.js';
+import { words } from '../../db/schema/dictionary.js';
 import { ApiError } from '../../http/api-error.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
 import type { EntrySnapshot } from './vocab-conflict-rules.js';
@@ -18,13 +18,24 @@ async function findLines(queryable: Queryable, lineIds: string[]): Promise<Map<s
 async function findPublishedSongs(queryable: Queryable, songIds: string[]): Promise<Map<string, SourceSong>> {
   if (songIds.length === 0) return new Map();
   const rows = await queryable
-    .select({ id: songs.id, title: songs.title, titleScripts: songs.titleScripts, artworkUrl: songs.artworkUrl })
+    .select({
+      id: songs.id,
+      title: songs.title,
+      titleScripts: songs.titleScripts,
+      artworkUrl: songs.artworkUrl,
+    })
     .from(songs)
     .where(and(inArray(songs.id, songIds), eq(songs.status, 'published')));
   return new Map(rows.map(({ id, ...song }) => [id, song]));
 }
 
-function createSourceLine({ startMs, endMs, translationEn, translationEs, tokens }: LyricLineRow): SourceLine {
+function createSourceLine({
+  startMs,
+  endMs,
+  translationEn,
+  translationEs,
+  tokens,
+}: LyricLineRow): SourceLine {
   // Parsing drops the word times, which a review card does not use.
   return { startMs, endMs, translationEn, translationEs, tokens: textTokenSchema.array().parse(tokens) };
 }
@@ -40,8 +51,16 @@ export async function createEntrySnapshots(
   const wordRows = await queryable
     .select()
     .from(words)
-    .where(inArray(words.id, references.map((reference) => reference.wordId)));
-  const linesById = await findLines(queryable, uniq(references.flatMap(({ sourceLineId }) => sourceLineId ?? [])));
+    .where(
+      inArray(
+        words.id,
+        references.map((reference) => reference.wordId),
+      ),
+    );
+  const linesById = await findLines(
+    queryable,
+    uniq(references.flatMap(({ sourceLineId }) => sourceLineId ?? [])),
+  );
   const sources = references.map(({ wordId, sourceSongId, sourceLineId }) => {
     const line = sourceLineId ? linesById.get(sourceLineId) : undefined;
     return { wordId, line, songId: line?.songId ?? sourceSongId };

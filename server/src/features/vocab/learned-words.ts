@@ -24,7 +24,9 @@ export function createLearnedWordLister(database: Database): (user: { id: string
     const rows = await database
       .select({ wordId: vocabEntries.wordId })
       .from(vocabEntries)
-      .where(and(eq(vocabEntries.userId, userId), gte(vocabEntries.intervalDays, limits.learnedIntervalDays)));
+      .where(
+        and(eq(vocabEntries.userId, userId), gte(vocabEntries.intervalDays, limits.learnedIntervalDays)),
+      );
     const wordIds = rows.map((row) => row.wordId);
     cache.set(userId, { sequence: state.lastSequence, wordIds });
     return wordIds;

@@ -48,7 +48,11 @@ it('counts from zero after the entry is deleted', async () => {
 
   const lookups = await postLookups(client, ['d', 'e', 'f']);
 
-  expect(lookups.map(({ count, isAutoSaved }) => [count, isAutoSaved])).toEqual([[1, false], [2, false], [3, true]]);
+  expect(lookups.map(({ count, isAutoSaved }) => [count, isAutoSaved])).toEqual([
+    [1, false],
+    [2, false],
+    [3, true],
+  ]);
 });
 
 it('does not bring back a deleted word with lookups from before the delete', async () => {

@@ -13,19 +13,27 @@ function applyEdit(entry, { type, timeMs }) {
 }
 
 function getOutcome(edits) {
-  const { isDeleted, intervalDays, updatedAt } = edits.reduce(applyEdit, applySave(undefined, content, new Date(0)));
+  const { isDeleted, intervalDays, updatedAt } = edits.reduce(
+    applyEdit,
+    applySave(undefined, content, new Date(0)),
+  );
   return { isDeleted, intervalDays, updatedAt };
 }
 
 it('reaches the same entry in whatever order the edits arrive', () => {
   const editsArbitrary = fc.uniqueArray(
-    fc.record({ type: fc.constantFrom('save', 'review', 'delete'), timeMs: fc.integer({ min: 1, max: 100 }) }),
+    fc.record({
+      type: fc.constantFrom('save', 'review', 'delete'),
+      timeMs: fc.integer({ min: 1, max: 100 }),
+    }),
     { selector: (edit) => edit.timeMs },
   );
 
   fc.assert(
     fc.property(editsArbitrary, (edits) => {
-      expect(getOutcome(edits)).toEqual(getOutcome(edits.toSorted((first, second) => first.timeMs - second.timeMs)));
+      expect(getOutcome(edits)).toEqual(
+        getOutcome(edits.toSorted((first, second) => first.timeMs - second.timeMs)),
+      );
     }),
     { seed: 3, numRuns: 1000 },
   );

@@ -42,7 +42,11 @@ export function serializeVocabEntry(row: VocabEntryRow): VocabEntry {
 }
 
 /** Includes tombstones. */
-export function findEntryRows(queryable: Queryable, userId: string, wordIds: string[]): Promise<VocabEntryRow[]> {
+export function findEntryRows(
+  queryable: Queryable,
+  userId: string,
+  wordIds: string[],
+): Promise<VocabEntryRow[]> {
   return queryable
     .select()
     .from(vocabEntries)
@@ -78,7 +82,10 @@ export function isSaved(entry: EntryState | undefined): entry is EntryState {
 
 /** Writes the changed entries in one statement and enforces the limit on saved words. */
 export async function writeEntries(context: MutationContext, changes: EntryChange[]): Promise<void> {
-  const addedCount = sumBy(changes, ({ previous, next }) => Number(isSaved(next)) - Number(isSaved(previous)));
+  const addedCount = sumBy(
+    changes,
+    ({ previous, next }) => Number(isSaved(next)) - Number(isSaved(previous)),
+  );
   context.savedWordCount += addedCount;
   if (addedCount > 0 && context.savedWordCount > limits.savedWords) {
     throw new ApiError('vocab_limit_reached', `A user can save at most ${limits.savedWords} words`);

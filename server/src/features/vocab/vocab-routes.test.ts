@@ -20,7 +20,10 @@ describe('POST /vocab', () => {
   it('creates a new card that is due at once, with the word and its source', async () => {
     const { client } = await createVocabFixture();
 
-    const { body } = await client.post('/vocab').send({ wordId: 'word-0', sourceLineId: 'line-0' }).expect(201);
+    const { body } = await client
+      .post('/vocab')
+      .send({ wordId: 'word-0', sourceLineId: 'line-0' })
+      .expect(201);
 
     expect(body).toMatchObject({
       origin: 'manual',
@@ -31,7 +34,11 @@ describe('POST /vocab', () => {
       word: { hanzi: '时间', traditional: '時間', meaningsEs: ['tiempo'], hskLevel: 2 },
       sourceSongId: 'song-0',
       sourceSong: { title: 'Time' },
-      sourceLine: { startMs: 1000, translationEn: 'The queen of time', tokens: [{ text: '时间' }, { text: '后' }] },
+      sourceLine: {
+        startMs: 1000,
+        translationEn: 'The queen of time',
+        tokens: [{ text: '时间' }, { text: '后' }],
+      },
     });
   });
 
@@ -66,7 +73,10 @@ describe('POST /vocab', () => {
     const { client, server } = await createVocabFixture();
     await server.database.update(songs).set({ status: 'draft' });
 
-    const { body } = await client.post('/vocab').send({ wordId: 'word-0', sourceLineId: 'line-0' }).expect(201);
+    const { body } = await client
+      .post('/vocab')
+      .send({ wordId: 'word-0', sourceLineId: 'line-0' })
+      .expect(201);
 
     expect(body).toMatchObject({ sourceSong: null, sourceLine: null });
   });
@@ -90,11 +100,14 @@ describe('POST /vocab', () => {
     await client.post('/vocab').send({ wordId: 'word-1' }).expect(201);
   });
 
-  it.each(['yesterday', '0001-01-01T00:00:00Z', '9999-12-31T23:59:59-12:00'])('refuses updatedAt %s', async (updatedAt) => {
-    const { client } = await createVocabFixture();
+  it.each(['yesterday', '0001-01-01T00:00:00Z', '9999-12-31T23:59:59-12:00'])(
+    'refuses updatedAt %s',
+    async (updatedAt) => {
+      const { client } = await createVocabFixture();
 
-    await client.post('/vocab').send({ wordId: 'word-0', updatedAt }).expect(400);
-  });
+      await client.post('/vocab').send({ wordId: 'word-0', updatedAt }).expect(400);
+    },
+  );
 });
 
 describe('POST /vocab/batch', () => {
@@ -118,7 +131,11 @@ describe('GET /vocab', () => {
     const { body: firstPage } = await client.get('/vocab?limit=2');
     const { body: lastPage } = await client.get(`/vocab?limit=2&cursor=${firstPage.nextCursor}`);
 
-    expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual(['word-0', 'word-2', 'word-3']);
+    expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual([
+      'word-0',
+      'word-2',
+      'word-3',
+    ]);
     expect(lastPage.nextCursor).toBeNull();
   });
 
@@ -146,7 +163,10 @@ describe('PATCH /vocab/{id}', () => {
     const { client } = await createSavedWordFixture();
     await client.delete('/vocab/word-0').query({ updatedAt: getTimeAt(-10) });
 
-    await client.patch('/vocab/word-0').send({ ...review, updatedAt: getTimeAt(-20) }).expect(410);
+    await client
+      .patch('/vocab/word-0')
+      .send({ ...review, updatedAt: getTimeAt(-20) })
+      .expect(410);
 
     await client.get('/vocab/word-0').expect(404);
   });
@@ -191,7 +211,8 @@ describe('PATCH /vocab/{id}', () => {
 describe('learned words', () => {
   it('count toward knownPercent from an interval of 21 days until the word is deleted', async () => {
     const { client } = await createSavedWordFixture();
-    const getKnownPercent = async () => (await client.get('/songs?hskLevel=1&ids=song-0')).body.items[0].knownPercent;
+    const getKnownPercent = async () =>
+      (await client.get('/songs?hskLevel=1&ids=song-0')).body.items[0].knownPercent;
 
     const percents = [await getKnownPercent()];
     await client.patch('/vocab/word-0').send({ intervalDays: 21 });

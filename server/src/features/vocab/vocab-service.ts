@@ -59,7 +59,10 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
         const previous = rows.find((row) => row.wordId === snapshot.wordId);
         const lookupCount = lookupTotals.find((total) => total.wordId === snapshot.wordId)?.count ?? 0;
         const editTime = resolveEditTime(updatedAt, now, previous?.updatedAt);
-        return { previous, next: applySave(previous, { ...snapshot, origin: 'manual', lookupCount }, editTime) };
+        return {
+          previous,
+          next: applySave(previous, { ...snapshot, origin: 'manual', lookupCount }, editTime),
+        };
       });
       await writeEntries(context, changes);
     });
@@ -73,7 +76,11 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
         .select()
         .from(vocabEntries)
         .where(
-          and(eq(vocabEntries.userId, userId), gt(vocabEntries.wordId, cursor), eq(vocabEntries.isDeleted, false)),
+          and(
+            eq(vocabEntries.userId, userId),
+            gt(vocabEntries.wordId, cursor),
+            eq(vocabEntries.isDeleted, false),
+          ),
         )
         .orderBy(vocabEntries.wordId)
         .limit(limit + 1);
@@ -100,7 +107,9 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
           throw createNotFoundError(wordId);
         }
         const editTime = resolveEditTime(update.updatedAt, context.now, previous.updatedAt);
-        await writeEntries(context, [{ previous, next: applySchedule(previous, parseSchedule(update), editTime) }]);
+        await writeEntries(context, [
+          { previous, next: applySchedule(previous, parseSchedule(update), editTime) },
+        ]);
       });
       return getEditedEntry(userId, wordId);
     },
@@ -110,7 +119,9 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
         const [previous] = await findEntryRows(context.transaction, userId, [wordId]);
         if (!previous) throw createNotFoundError(wordId);
         const editTime = resolveEditTime(updatedAt, context.now, previous.updatedAt);
-        await writeEntries(context, [{ previous, next: { ...applyDelete(previous, editTime), lookupCount: 0 } }]);
+        await writeEntries(context, [
+          { previous, next: { ...applyDelete(previous, editTime), lookupCount: 0 } },
+        ]);
       }),
   };
 }

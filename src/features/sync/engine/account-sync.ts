@@ -86,7 +86,11 @@ export class AccountSync {
     const mutations: Mutation[] = [];
     for (const edit of edits) {
       const previous = mutations.at(-1) ?? queuedMutations.at(-1);
-      mutations.push({ id: createId(), edit, ...stampEdit(this.replica.checkpoint.clock, getDeviceTime(), previous) });
+      mutations.push({
+        id: createId(),
+        edit,
+        ...stampEdit(this.replica.checkpoint.clock, getDeviceTime(), previous),
+      });
     }
     if (!this.account) {
       this.queue.dequeue(queuedMutations.slice(0, -MAX_GUEST_MUTATIONS));

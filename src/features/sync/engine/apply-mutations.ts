@@ -71,5 +71,10 @@ export function applyMutations(records: SyncedRecords, mutations: Mutation[]): S
         break;
     }
   }
-  return { entriesByWordId: entries.current, playlistsById: playlists.current, songsById: songs.current, settings };
+  return {
+    entriesByWordId: entries.current,
+    playlistsById: playlists.current,
+    songsById: songs.current,
+    settings,
+  };
 }

@@ -38,6 +38,9 @@ export const entryPageFormat: PageFormat<VocabEntry> = {
   decodeRecord(encoded) {
     const entry = encoded as EncodedEntry;
     const { sourceLine } = entry;
-    return { ...entry, sourceLine: sourceLine && { ...sourceLine, tokens: sourceLine.tokens.map(decodeToken) } };
+    return {
+      ...entry,
+      sourceLine: sourceLine && { ...sourceLine, tokens: sourceLine.tokens.map(decodeToken) },
+    };
   },
 };

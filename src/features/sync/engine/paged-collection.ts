@@ -73,7 +73,9 @@ export class PagedCollection<Value> {
   /** Writes the changed pages. After a failure, the next call writes the rest. Do not call `update` meanwhile. */
   async flush(): Promise<void> {
     for (const pageIndexes of chunkArray([...this.dirtyPageIndexes], PAGES_PER_BATCH)) {
-      await this.storage.multiSet(pageIndexes.map((index) => [this.keyPrefix + index, this.serializePage(index)]));
+      await this.storage.multiSet(
+        pageIndexes.map((index) => [this.keyPrefix + index, this.serializePage(index)]),
+      );
       for (const pageIndex of pageIndexes) this.dirtyPageIndexes.delete(pageIndex);
     }
   }
@@ -97,7 +99,10 @@ export class PagedCollection<Value> {
   private parsePage(text: string | null | undefined): [string, Value][] | null {
     const { decodeRecord = (encoded) => encoded as Value } = this.format;
     try {
-      return (JSON.parse(text ?? '') as [string, unknown][]).map(([id, encoded]) => [id, decodeRecord(encoded)]);
+      return (JSON.parse(text ?? '') as [string, unknown][]).map(([id, encoded]) => [
+        id,
+        decodeRecord(encoded),
+      ]);
     } catch {
       return null;
     }

@@ -108,6 +108,9 @@ export class SyncEngine {
   private async removeOtherReplicas(userId: string): Promise<void> {
     const { storage } = this.environment;
     const keys = await listKeys(storage, REPLICAS_PREFIX);
-    await removeKeys(storage, keys.filter((key) => !key.startsWith(getReplicaPrefix(userId))));
+    await removeKeys(
+      storage,
+      keys.filter((key) => !key.startsWith(getReplicaPrefix(userId))),
+    );
   }
 }

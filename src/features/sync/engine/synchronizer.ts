@@ -95,7 +95,9 @@ export class Synchronizer {
   private reportAutoSaves(previousRecords: SyncedRecords): void {
     const { entriesByWordId } = this.options.replica.records;
     const lookedUpWordIds = new Set(
-      [...this.sentMutations].flatMap(({ edit }) => (edit.type === 'recordLookup' ? edit.reference.wordId : [])),
+      [...this.sentMutations].flatMap(({ edit }) =>
+        edit.type === 'recordLookup' ? edit.reference.wordId : [],
+      ),
     );
     const entries = [...lookedUpWordIds]
       .flatMap((wordId) => entriesByWordId.get(wordId) ?? [])
