@@ -1,8 +1,14 @@
+import { about } from './about';
 import { common } from './common';
 import { errors } from './errors';
+import { library } from './library';
+import { settings } from './settings';
 
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
 export const stringsByNamespace = {
+  about,
   common,
   errors,
+  library,
+  settings,
 };
