@@ -12,6 +12,8 @@ import { Root } from '@/root';
 import { browserTokenStorage } from './browser-token-storage';
 
 const DEFAULT_API_PORT = '3000';
+/** Set by the end-to-end tests, so that one exported preview works on any port. */
+const testApiUrl = (globalThis as { TONELARK_API_URL?: string }).TONELARK_API_URL;
 const isBrowser = Platform.OS === 'web';
 
 /** The API runs on the machine that serves the bundle, so a phone on the same network reaches both. */
@@ -21,7 +23,7 @@ function getDevelopmentApiUrl(): string {
 }
 
 const services: Services = {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl(),
+  apiUrl: testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl(),
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
 };
 

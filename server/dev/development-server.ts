@@ -24,6 +24,8 @@ export async function runDevelopmentServer(dependencies: Dependencies): Promise<
 
   // Only the browser preview needs CORS.
   const app = express().use(cors({ maxAge: 7200, exposedHeaders: '*' }), createApp(dependencies, services));
+  // Tells `npm run dev` to start Expo.
+  process.send?.('seeded');
   await serveUntilSignal(app, dependencies);
   await inbox.stop();
 }

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from './e2e/support/base-config';
+
+export default defineConfig(baseConfig, { testDir: 'e2e', testIgnore: 'screenshots/**' });
