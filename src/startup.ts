@@ -1,3 +1,4 @@
+import { loadSession } from '@/features/account/session-store';
 import { loadSettings } from '@/features/settings/settings-store';
 import { setApiUrl } from '@/lib/api/client';
 import { loadFonts } from '@/lib/fonts';
@@ -10,7 +11,7 @@ export async function startApp(services: Services): Promise<void> {
   connectQueriesToDeviceState();
 
   // Each task has a usable default, so a failure is logged and does not prevent the launch.
-  const results = await Promise.allSettled([loadFonts(), loadSettings()]);
+  const results = await Promise.allSettled([loadFonts(), loadSettings(), loadSession(services.tokenStorage)]);
   for (const result of results) {
     if (result.status === 'rejected') console.error('A startup task failed', result.reason);
   }

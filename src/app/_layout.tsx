@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/toast';
+import { useUserRefresh } from '@/features/account/use-user-refresh';
 import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
 
 /** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactElement {
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
+  useUserRefresh();
 
   return (
     <>
@@ -22,6 +24,7 @@ export default function RootLayout(): ReactElement {
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <ToastHost />
     </>

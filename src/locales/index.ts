@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { library } from './library';
 import { settings } from './settings';
+import { signIn } from './sign-in';
 
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
 export const stringsByNamespace = {
@@ -11,4 +12,5 @@ export const stringsByNamespace = {
   errors,
   library,
   settings,
+  signIn,
 };

@@ -1,0 +1,56 @@
+import { defineStrings } from './define-strings';
+
+export const signIn = defineStrings({
+  en: {
+    title: 'Sign in',
+    emailTitle: 'Keep what you learn',
+    emailMessage: 'Save words, build playlists and ask the tutor, on all your devices.',
+    email: 'Email',
+    emailHint: 'No password: we email you a code. New here? This creates your account.',
+    emailInvalid: 'Enter an email address, like name@example.com',
+    sendCode: 'Send code',
+    enterCode: 'I already have a code',
+    rateLimited: {
+      one: 'You can ask for another code in a minute.',
+      other: 'Too many codes requested. Try again in %{count} minutes.',
+    },
+    sessionExpired: 'You were signed out. Sign in again to carry on.',
+    codeTitle: 'Check your email',
+    codeMessage: 'Enter the 6-digit code we sent to %{email}',
+    code: '6-digit code',
+    codeInvalid: {
+      one: 'That code isn’t right. 1 try left.',
+      other: 'That code isn’t right. %{count} tries left.',
+    },
+    resend: 'Send a new code',
+    resendIn: 'New code available in %{time}',
+    codeResent: 'New code sent',
+    changeEmail: 'Use a different email',
+  },
+  es: {
+    title: 'Iniciar sesión',
+    emailTitle: 'Guarda lo que aprendes',
+    emailMessage: 'Guarda palabras, crea listas y pregunta al tutor en todos tus dispositivos.',
+    email: 'Correo electrónico',
+    emailHint: 'Sin contraseña: te enviamos un código. ¿Primera vez? Así se crea tu cuenta.',
+    emailInvalid: 'Escribe un correo, como nombre@example.com',
+    sendCode: 'Enviar código',
+    enterCode: 'Ya tengo un código',
+    rateLimited: {
+      one: 'Podrás pedir otro código en un minuto.',
+      other: 'Has pedido demasiados códigos. Inténtalo en %{count} minutos.',
+    },
+    sessionExpired: 'Tu sesión se cerró. Vuelve a iniciarla para continuar.',
+    codeTitle: 'Revisa tu correo',
+    codeMessage: 'Escribe el código de 6 dígitos que enviamos a %{email}',
+    code: 'Código de 6 dígitos',
+    codeInvalid: {
+      one: 'El código no es correcto. Queda 1 intento.',
+      other: 'El código no es correcto. Quedan %{count} intentos.',
+    },
+    resend: 'Enviar otro código',
+    resendIn: 'Podrás pedir otro en %{time}',
+    codeResent: 'Código nuevo enviado',
+    changeEmail: 'Usar otro correo',
+  },
+});
