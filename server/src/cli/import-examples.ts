@@ -19,7 +19,12 @@ await runDatabaseCommand(async (database) => {
   }
 
   const annotator = createAnnotator();
-  const options = { database, catalogue: createCatalogue({ database }), annotator, reportProgress: console.log };
+  const options = {
+    database,
+    catalogue: createCatalogue({ database }),
+    annotator,
+    reportProgress: console.log,
+  };
   const { selectedCount, skippedCounts } = await importTatoebaExamples(options, file).finally(() =>
     annotator.close(),
   );

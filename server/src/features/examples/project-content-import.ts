@@ -65,5 +65,7 @@ export function importProjectContent(options: ExampleImportOptions): Promise<boo
     .filter((path) => /\.(tsv|txt)$/.test(path))
     .sort();
   const contents = [ROW_FORMAT_VERSION, readCedictText(), ...dataPaths.map(readDataText)];
-  return importIfChanged(options.database, { name: 'project-content', contents }, () => writeContent(options));
+  return importIfChanged(options.database, { name: 'project-content', contents }, () =>
+    writeContent(options),
+  );
 }

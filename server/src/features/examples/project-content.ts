@@ -40,7 +40,9 @@ function readTables<Row>(directory: string, rowSchema: z.ZodType<Row>): Row[] {
 function parseCorrections(hanzi: string, readings = ''): TokenCorrection[] {
   const characters = [...hanzi];
   return [...readings.matchAll(/(\S+)=(\S+)/g)].flatMap(([, text = '', reading = '']) => {
-    const starts = [...characters.keys()].filter((start) => characters.slice(start).join('').startsWith(text));
+    const starts = [...characters.keys()].filter((start) =>
+      characters.slice(start).join('').startsWith(text),
+    );
     if (starts.length === 0) throw new Error(`readings names "${text}", which is not in "${hanzi}"`);
     return starts.map((start) => ({ start, text, pinyin: parseReadingField(reading) }));
   });

@@ -22,11 +22,11 @@ export interface TatoebaImportResult {
 }
 
 function toExampleSentence(
-  { id, hanzi, translations: [translation = null] }: TatoebaSentence,
+  { id, hanzi, translations }: TatoebaSentence,
   language: TranslationLanguage,
 ): ExampleSentence {
   const credit = `tatoeba.org #${id}, CC BY 2.0 FR`;
-  return { hanzi, en: null, es: null, [language]: translation, source: 'tatoeba', credit };
+  return { hanzi, en: null, es: null, [language]: translations[0], source: 'tatoeba', credit };
 }
 
 /** Returns the sentences that pass every filter, by example id, and the reason for each of the others. */
@@ -70,7 +70,10 @@ function selectBestIds(candidates: Map<string, AnnotatedExample>): Set<string> {
 }
 
 async function listImportedIds(database: Database): Promise<Set<string>> {
-  const rows = await database.select({ id: examples.id }).from(examples).where(eq(examples.source, 'tatoeba'));
+  const rows = await database
+    .select({ id: examples.id })
+    .from(examples)
+    .where(eq(examples.source, 'tatoeba'));
   return new Set(rows.map((row) => row.id));
 }
 
