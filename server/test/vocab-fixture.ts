@@ -1,4 +1,4 @@
-import { lyricLines, songs } from '../src/db/schema/songs.js';
+import { catalogueState, lyricLines, songs } from '../src/db/schema/songs.js';
 import { words } from '../src/db/schema/dictionary.js';
 import { createTestServer } from './test-server.js';
 
@@ -56,6 +56,7 @@ export async function createVocabFixture({ wordCount = 3 } = {}) {
   server.clock.setTime(START_TIME);
   const wordIds = Array.from({ length: wordCount }, (_, index) => `word-${index}`);
   const queen = { hanzi: '后', traditional: '後', pinyin: 'hòu', tones: [4] };
+  await server.database.insert(catalogueState).values({ id: 1, version: 3 });
   await server.database
     .insert(words)
     .values([...wordIds.map((id) => createWordRow(id)), createWordRow('queen', queen)]);

@@ -12,6 +12,7 @@ export interface SyncEnvironment {
   storage: KeyValueStorage;
   getDeviceTime(): number;
   createId(): string;
+  onStateChange(state: SyncState): void;
   onEvent(event: SyncEvent): void;
 }
 

@@ -1,4 +1,6 @@
-import type { EntrySnapshot, Mutation, Playlist, Song, SyncedRecords, VocabEntry } from './sync-types';
+import type { Song } from '@/lib/api/types';
+
+import type { EntrySnapshot, Mutation, Playlist, SyncedRecords, VocabEntry } from './sync-types';
 
 const INITIAL_EASE = 2.5;
 

@@ -1,3 +1,5 @@
+import type { Song } from '@/lib/api/types';
+
 import { entryPageFormat } from './entry-page-format';
 import { PagedCollection } from './paged-collection';
 import type { ClockMeasurement } from './server-clock';
@@ -5,7 +7,6 @@ import type {
   ChangePage,
   KeyValueStorage,
   Playlist,
-  Song,
   SyncedRecords,
   SyncedSettings,
   VocabEntry,

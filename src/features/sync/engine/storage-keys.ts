@@ -2,7 +2,7 @@ import type { KeyValueStorage } from './sync-types';
 
 /** Changing the format of a stored value needs a new version, and a migration of the old version's queues. */
 const STORAGE_VERSION = 1;
-const ROOT_PREFIX = `sync/v${STORAGE_VERSION}/`;
+const ROOT_PREFIX = `tonelark:sync:v${STORAGE_VERSION}/`;
 
 /** Owns the lookups and setting changes that were made signed out. */
 export const GUEST_ID = 'guest';

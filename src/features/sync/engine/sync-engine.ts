@@ -1,5 +1,3 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { AccountSync, type Account, type SyncEnvironment } from './account-sync';
 import { REPLICAS_PREFIX, getQueuePrefix, getReplicaPrefix, listKeys, removeKeys } from './storage-keys';
 import type { Edit, SyncState } from './sync-types';
@@ -16,7 +14,6 @@ function createSerialRunner(): <Result>(task: () => Promise<Result>) => Promise<
 
 /** Keeps the signed-in account's records on the device. It has no timers: the caller decides when to synchronize. */
 export class SyncEngine {
-  readonly store: StoreApi<SyncState>;
   private current: AccountSync;
   private readonly runStorageTask = createSerialRunner();
   private runSyncTask = createSerialRunner();
@@ -24,25 +21,28 @@ export class SyncEngine {
 
   constructor(private readonly environment: SyncEnvironment) {
     this.current = this.createAccountSync(null);
-    this.store = createStore(() => this.current.getState());
+  }
+
+  getState(): SyncState {
+    return this.current.getState();
   }
 
   get userId(): string | null {
     return this.current.account?.userId ?? null;
   }
 
-  /** The previous account's records leave `store` at once; the new one's load with the next edit or sync. */
+  /** The previous account's records leave the state at once; the new one's load with the next edit or sync. */
   switchAccount(account: Account | null): void {
     this.current.close();
     this.current = this.createAccountSync(account);
     this.runSyncTask = createSerialRunner();
     this.waitingSync = null;
-    this.store.setState(this.current.getState());
+    this.environment.onStateChange(this.current.getState());
   }
 
   /**
    * Queues the edits that `createEdits` derives from the current state. It resolves once they are in storage, and only
-   * then shows them in `store`.
+   * then shows them in the state.
    */
   edit(createEdits: (state: SyncState) => Edit[]): Promise<void> {
     const accountSync = this.current;
@@ -91,7 +91,7 @@ export class SyncEngine {
 
   private createAccountSync(account: Account | null): AccountSync {
     const accountSync: AccountSync = new AccountSync(this.environment, account, () => {
-      if (accountSync === this.current) this.store.setState(accountSync.getState());
+      if (accountSync === this.current) this.environment.onStateChange(accountSync.getState());
     });
     return accountSync;
   }

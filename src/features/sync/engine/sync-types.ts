@@ -1,8 +1,5 @@
-import type { components } from '@/lib/api/schema.generated';
+import type { Schemas, Song } from '@/lib/api/types';
 
-type Schemas = components['schemas'];
-
-export type Song = Schemas['Song'];
 export type SyncedSettings = Schemas['SyncedSettings'];
 export type ChangePage = Schemas['ChangePage'];
 export type RejectionCode = Schemas['ErrorCode'];
