@@ -1,5 +1,6 @@
 import { loadSession } from '@/features/account/session-store';
 import { loadSettings } from '@/features/settings/settings-store';
+import { startSync } from '@/features/sync/start-sync';
 import { setApiUrl } from '@/lib/api/client';
 import { loadFonts } from '@/lib/fonts';
 import { connectQueriesToDeviceState } from '@/lib/query-client';
@@ -15,4 +16,5 @@ export async function startApp(services: Services): Promise<void> {
   for (const result of results) {
     if (result.status === 'rejected') console.error('A startup task failed', result.reason);
   }
+  startSync();
 }

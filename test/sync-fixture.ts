@@ -1,10 +1,10 @@
-import { useSessionStore } from '@/features/account/session-store';
 import { createSyncApi } from '@/features/sync/engine/sync-api';
 import { syncEngine } from '@/features/sync/sync-store';
 import { callApi } from '@/lib/api/client';
 import type { Schemas, Song } from '@/lib/api/types';
 
 import { mockApiRoute } from './fake-api';
+import { signInTestUser } from './test-session';
 
 const USER_ID = 'user-1';
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
@@ -15,7 +15,15 @@ export function createVocabEntry(fields: Partial<Schemas['VocabEntry']> = {}): S
     id: wordId,
     userId: USER_ID,
     wordId,
-    word: { hanzi: '时间', traditional: '時間', pinyin: 'shí jiān', tones: [2, 1], meaningsEn: ['time'], meaningsEs: ['tiempo'], hskLevel: 2 },
+    word: {
+      hanzi: '时间',
+      traditional: '時間',
+      pinyin: 'shí jiān',
+      tones: [2, 1],
+      meaningsEn: ['time'],
+      meaningsEs: ['tiempo'],
+      hskLevel: 2,
+    },
     sourceSongId: null,
     sourceLineId: null,
     sourceSong: null,
@@ -33,7 +41,15 @@ export function createVocabEntry(fields: Partial<Schemas['VocabEntry']> = {}): S
 }
 
 export function createPlaylistRecord(fields: Partial<Schemas['Playlist']> = {}): Schemas['Playlist'] {
-  return { id: 'playlist-1', userId: USER_ID, name: 'Ballads', songIds: [], createdAt: CREATED_AT, updatedAt: CREATED_AT, ...fields };
+  return {
+    id: 'playlist-1',
+    userId: USER_ID,
+    name: 'Ballads',
+    songIds: [],
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    ...fields,
+  };
 }
 
 export function createChangePage(fields: Partial<Schemas['ChangePage']> = {}): Schemas['ChangePage'] {
@@ -51,23 +67,19 @@ export function createChangePage(fields: Partial<Schemas['ChangePage']> = {}): S
   };
 }
 
-export function createSession(userId = USER_ID): Schemas['Session'] {
-  return {
-    token: `token-of-${userId}`,
-    user: { id: userId, email: 'learner@example.test', displayName: 'Learner', role: 'learner', uiLanguage: 'en', theme: 'system', showPinyin: true, adsRemoved: false, createdAt: CREATED_AT },
-  };
-}
-
 /**
  * Signs in with these records on the server and waits for the real engine to download them. No write route is mocked,
  * so later edits stay queued, as they do offline, and show in `useSyncStore`.
  */
-export async function signInWithRecords({ songs, ...changes }: Partial<Schemas['ChangePage']> & { songs?: Song[] } = {}): Promise<void> {
+export async function signInWithRecords({
+  songs,
+  ...changes
+}: Partial<Schemas['ChangePage']> & { songs?: Song[] } = {}): Promise<void> {
   mockApiRoute('GET /sync/changes', ({ query }) => createChangePage(query.cursor ? {} : changes));
   if (songs) mockApiRoute('GET /songs', () => ({ items: songs, nextCursor: null }));
-  useSessionStore.setState(createSession());
   syncEngine.switchAccount({ userId: USER_ID, api: createSyncApi(callApi) });
   await syncEngine.synchronize();
+  await signInTestUser({ id: USER_ID });
 }
 
 beforeEach(() => syncEngine.switchAccount(null));

@@ -4,6 +4,7 @@ import { errors } from './errors';
 import { library } from './library';
 import { settings } from './settings';
 import { signIn } from './sign-in';
+import { sync } from './sync';
 
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
 export const stringsByNamespace = {
@@ -13,4 +14,5 @@ export const stringsByNamespace = {
   library,
   settings,
   signIn,
+  sync,
 };

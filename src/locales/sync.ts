@@ -7,7 +7,10 @@ export const sync = defineStrings({
       other: '%{count} words you looked up often were saved to your vocabulary',
     },
     rejected: {
-      words: { one: 'A word couldn’t be saved to your account.', other: '%{count} words couldn’t be saved to your account.' },
+      words: {
+        one: 'A word couldn’t be saved to your account.',
+        other: '%{count} words couldn’t be saved to your account.',
+      },
       playlist: 'Your change to “%{name}” couldn’t be saved to your account.',
       other: 'One of your changes couldn’t be saved to your account.',
     },
@@ -29,7 +32,10 @@ export const sync = defineStrings({
       other: '%{count} palabras que consultas a menudo se guardaron en tu vocabulario',
     },
     rejected: {
-      words: { one: 'No se pudo guardar una palabra en tu cuenta.', other: 'No se pudieron guardar %{count} palabras en tu cuenta.' },
+      words: {
+        one: 'No se pudo guardar una palabra en tu cuenta.',
+        other: 'No se pudieron guardar %{count} palabras en tu cuenta.',
+      },
       playlist: 'No se pudo guardar en tu cuenta el cambio en «%{name}».',
       other: 'No se pudo guardar uno de tus cambios en tu cuenta.',
     },

@@ -2,7 +2,11 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Song } from '@/lib/api/types';
 
-import { createNewPlaylistEdits, createPlaylistChangeEdits, type PlaylistChange } from './engine/playlist-edits';
+import {
+  createNewPlaylistEdits,
+  createPlaylistChangeEdits,
+  type PlaylistChange,
+} from './engine/playlist-edits';
 import { runEdit } from './run-edit';
 
 export function createPlaylist(name: string, songs: Song[] = []): Promise<boolean> {

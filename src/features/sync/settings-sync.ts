@@ -41,7 +41,8 @@ export function startSettingsSync(): () => void {
   const stopSending = useSettingsStore.subscribe((next, previous) => {
     const changes = isApplyingAccountSettings ? null : getChangedSettings(next, previous);
     // The settings store's own write fails at the same time and shows the toast.
-    if (changes) queueChange(changes).catch((error: unknown) => console.warn('Queueing settings failed', error));
+    if (changes)
+      queueChange(changes).catch((error: unknown) => console.warn('Queueing settings failed', error));
   });
   const stopReceiving = useSyncStore.subscribe((next, previous) => {
     if (next.settings !== previous.settings) applyAccountSettings();

@@ -13,5 +13,10 @@ export function SyncBanner(): ReactElement | null {
   const count = useSyncStore((state) => state.pendingEditCount);
   if (isOnline) return null;
 
-  return <Banner icon="cloud-offline-outline" message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')} />;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')}
+    />
+  );
 }

@@ -30,7 +30,7 @@ export function writeSchedule(wordId: string, schedule: ReviewSchedule): Promise
 /** Never prompts for sign-in or shows an error. The server counts a word once per `songSessionId`. */
 export function recordLookup(lookup: { wordId: string; songSessionId: string; source?: WordSource }): void {
   const { wordId, songSessionId, source } = lookup;
-  queueEdits(() => [{ type: 'recordLookup', reference: createReference(wordId, source), songSessionId }]).catch(
-    (error: unknown) => console.warn(`Queueing the lookup of wordId "${wordId}" failed`, error),
-  );
+  queueEdits(() => [
+    { type: 'recordLookup', reference: createReference(wordId, source), songSessionId },
+  ]).catch((error: unknown) => console.warn(`Queueing the lookup of wordId "${wordId}" failed`, error));
 }

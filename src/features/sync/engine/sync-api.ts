@@ -20,7 +20,11 @@ function getReference({ wordId, sourceSongId, sourceLineId }: WordReference): Wo
   return { wordId, sourceSongId, sourceLineId };
 }
 
-function sendEdit(call: CallApi, edit: Edit, mutation: { mutationId: string; updatedAt: string }): Promise<unknown> {
+function sendEdit(
+  call: CallApi,
+  edit: Edit,
+  mutation: { mutationId: string; updatedAt: string },
+): Promise<unknown> {
   switch (edit.type) {
     case 'saveWords': {
       const body = { words: edit.snapshots.map(getReference), ...mutation };

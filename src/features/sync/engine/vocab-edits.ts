@@ -25,15 +25,17 @@ export function createReference(wordId: string, source?: WordSource): WordRefere
 
 function createSourceLine(line: WordSource['line']): EntrySnapshot['sourceLine'] {
   const { startMs, endMs, translationEn, translationEs } = line;
-  const tokens = line.tokens.map(({ text, simplified, traditional, pinyin, tones, wordId, estimatedLevel }) => ({
-    text,
-    simplified,
-    traditional,
-    pinyin,
-    tones,
-    wordId,
-    estimatedLevel,
-  }));
+  const tokens = line.tokens.map(
+    ({ text, simplified, traditional, pinyin, tones, wordId, estimatedLevel }) => ({
+      text,
+      simplified,
+      traditional,
+      pinyin,
+      tones,
+      wordId,
+      estimatedLevel,
+    }),
+  );
   return { startMs, endMs, translationEn, translationEs, tokens };
 }
 
@@ -45,7 +47,9 @@ function createSnapshot({ word, source }: WordToSave): EntrySnapshot {
   return {
     ...createReference(id, source),
     word: { hanzi, traditional, pinyin, tones, meaningsEn, meaningsEs, hskLevel },
-    sourceSong: song ? { title: song.title, titleScripts: song.titleScripts, artworkUrl: song.artworkUrl } : null,
+    sourceSong: song
+      ? { title: song.title, titleScripts: song.titleScripts, artworkUrl: song.artworkUrl }
+      : null,
     sourceLine: source ? createSourceLine(source.line) : null,
   };
 }
@@ -55,7 +59,10 @@ export function createSaveEdits({ entriesByWordId }: SyncedRecords, words: WordT
   if (entriesByWordId.size + newWords.length > limits.savedWords) {
     throw new LimitError('savedWords', entriesByWordId.size + newWords.length);
   }
-  return chunkArray(newWords.map(createSnapshot), WORDS_PER_EDIT).map((snapshots) => ({ type: 'saveWords', snapshots }));
+  return chunkArray(newWords.map(createSnapshot), WORDS_PER_EDIT).map((snapshots) => ({
+    type: 'saveWords',
+    snapshots,
+  }));
 }
 
 /** A word that another device deleted while its card was on screen stays deleted. */
@@ -65,5 +72,7 @@ export function createScheduleEdits(
   { dueAt, intervalDays, ease, firstReviewedAt }: ReviewSchedule,
 ): Edit[] {
   const entry = entriesByWordId.get(wordId);
-  return entry ? [{ type: 'writeEntry', entry: { ...entry, dueAt, intervalDays, ease, firstReviewedAt } }] : [];
+  return entry
+    ? [{ type: 'writeEntry', entry: { ...entry, dueAt, intervalDays, ease, firstReviewedAt } }]
+    : [];
 }
