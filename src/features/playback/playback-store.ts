@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import type { AudioState } from './audio-engine';
+import type { LineMode } from './line-mode';
+
+interface PlaybackState extends AudioState {
+  rate: number;
+  lineMode: LineMode;
+  /** A replay or the pause mode has stopped playback, and the line stays highlighted. */
+  isPausedAtLineEnd: boolean;
+  hasEnded: boolean;
+  /** The line of another screen that has the audio at the moment. */
+  excerpt: { id: string; isBuffering: boolean } | null;
+}
+
+/** Written only by the playback controller and the excerpt player. */
+export const usePlaybackStore = create<PlaybackState>(() => ({
+  isPlaying: false,
+  status: 'ready',
+  rate: 1,
+  lineMode: 'continuous',
+  isPausedAtLineEnd: false,
+  hasEnded: false,
+  excerpt: null,
+}));

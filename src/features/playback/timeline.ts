@@ -1,0 +1,41 @@
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+export interface TimedLine extends TimeRange {
+  tokens: readonly { startMs?: number | null }[];
+}
+
+/**
+ * Returns the last line with startMs <= positionMs, so a gap keeps the previous line.
+ * Returns -1 before the first line.
+ */
+export function findLineIndex(lines: readonly TimeRange[], positionMs: number): number {
+  let lowIndex = 0;
+  let highIndex = lines.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((lines[middleIndex]?.startMs ?? Infinity) <= positionMs) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex - 1;
+}
+
+/** Counts the tokens up to the last one that has started. A line without word times gives 0. */
+export function countSungTokens(line: TimedLine | undefined, positionMs: number): number {
+  const tokens = line?.tokens ?? [];
+  return tokens.findLastIndex((token) => (token.startMs ?? Infinity) <= positionMs) + 1;
+}
+
+/** Returns the next position at which the highlight changes, or Infinity after the last one. */
+export function findNextBoundaryMs(lines: readonly TimedLine[], positionMs: number): number {
+  const lineIndex = findLineIndex(lines, positionMs);
+  const tokenStarts = (lines[lineIndex]?.tokens ?? [])
+    .map((token) => token.startMs ?? Infinity)
+    .filter((startMs) => startMs > positionMs);
+  return Math.min(lines[lineIndex + 1]?.startMs ?? Infinity, ...tokenStarts);
+}
