@@ -2,7 +2,7 @@ import {
   advanceTime,
   createAudioSource,
   createPlaybackFixture,
-} from '../../../test/playback-fixture';
+} from '@test/playback-fixture';
 import { usePlaybackStore } from './playback-store';
 
 jest.useFakeTimers();

@@ -96,6 +96,10 @@ export class AudioEngine {
     if (this.state.isPlaying && this.loadState === 'loaded') this.player.playbackRate = rate;
   }
 
+  setVolume(volume: number): void {
+    this.player.volume = volume;
+  }
+
   /** Exact, but blocks the JavaScript thread on Android: for single events, not for polling. */
   readPositionMs(): number {
     const isSettled = this.loadState === 'loaded' && !this.clock.isSeekPending;

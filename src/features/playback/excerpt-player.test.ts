@@ -3,7 +3,7 @@ import {
   createAudioSource,
   createPlaybackFixture,
   getLineIndex,
-} from '../../../test/playback-fixture';
+} from '@test/playback-fixture';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,4 @@
 import type { AudioEngine, AudioSource } from './audio-engine';
-import { usePlaybackStore } from './playback-store';
 import type { TimeRange } from './timeline';
 
 export interface Excerpt extends TimeRange {
@@ -22,10 +21,6 @@ export function startExcerpt(
     },
     onStateChange: ({ status }) => {
       if (status === 'error') onFinish('failed');
-      else
-        usePlaybackStore.setState({
-          excerpt: { id: excerpt.id, isBuffering: status === 'buffering' },
-        });
     },
     onEnd: () => onFinish('completed'),
   };

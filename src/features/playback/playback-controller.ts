@@ -11,6 +11,8 @@ import {
   type TimeRange,
 } from './timeline';
 
+const DUCKED_VOLUME = 0.15;
+
 interface Suspension {
   positionMs: number;
   wasPlaying: boolean;
@@ -107,6 +109,11 @@ export class PlaybackController {
     if (!usePlaybackStore.getState().isPausedAtLineEnd) this.resetRange();
   }
 
+  /** Lowers the music while other audio, such as speech, plays over it. */
+  setDucking(isDucked: boolean): void {
+    this.engine.setVolume(isDucked ? DUCKED_VOLUME : 1);
+  }
+
   setLyricDelay(lyricDelayMs: number): void {
     this.lyricDelayMs = lyricDelayMs;
   }
@@ -123,6 +130,7 @@ export class PlaybackController {
       wasPlaying: this.engine.state.isPlaying,
     };
     this.releaseSuspension('cancelled');
+    usePlaybackStore.setState({ excerptId: excerpt.id });
     return new Promise((resolve) => {
       this.suspension = { positionMs, wasPlaying, resolve };
       startExcerpt(this.engine, excerpt, (result) => this.finishExcerpt(result));
@@ -144,7 +152,7 @@ export class PlaybackController {
     this.suspension?.resolve(result);
     this.suspension = null;
     this.engine.listener = this.listener;
-    usePlaybackStore.setState({ excerpt: null });
+    usePlaybackStore.setState({ excerptId: null });
   }
 
   private getPositionMs(): number {

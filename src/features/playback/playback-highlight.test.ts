@@ -7,7 +7,7 @@ import {
   getLineIndex,
   SECOND_LINE,
   THIRD_LINE,
-} from '../../../test/playback-fixture';
+} from '@test/playback-fixture';
 import { usePositionStore } from './position-store';
 
 jest.useFakeTimers();

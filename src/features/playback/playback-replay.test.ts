@@ -6,7 +6,7 @@ import {
   getLineIndex,
   SECOND_LINE,
   THIRD_LINE,
-} from '../../../test/playback-fixture';
+} from '@test/playback-fixture';
 import type { PlaybackController } from './playback-controller';
 import { usePlaybackStore } from './playback-store';
 

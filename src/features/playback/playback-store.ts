@@ -10,10 +10,10 @@ interface PlaybackState extends AudioState {
   isPausedAtLineEnd: boolean;
   hasEnded: boolean;
   /** The line of another screen that has the audio at the moment. */
-  excerpt: { id: string; isBuffering: boolean } | null;
+  excerptId: string | null;
 }
 
-/** Written only by the playback controller and the excerpt player. */
+/** Written only by the playback controller. */
 export const usePlaybackStore = create<PlaybackState>(() => ({
   isPlaying: false,
   status: 'ready',
@@ -21,5 +21,5 @@ export const usePlaybackStore = create<PlaybackState>(() => ({
   lineMode: 'continuous',
   isPausedAtLineEnd: false,
   hasEnded: false,
-  excerpt: null,
+  excerptId: null,
 }));

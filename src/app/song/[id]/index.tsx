@@ -1,0 +1,1 @@
+export { SongLinkScreen as default } from '@/features/player/song-link-screen';

@@ -1,0 +1,115 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/hooks/use-colors';
+
+import { AnnotatedWord, getMaxFontScale } from './annotated-word';
+import { type AnnotatedToken, groupIntoClusters, type Script, type TextSegment } from './text-clusters';
+import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
+
+type TokenPredicate<Token> = (token: Token, tokenIndex: number) => boolean;
+
+const CHINESE_LANGUAGE_PROPS = { lang: 'zh', accessibilityLanguage: 'zh-CN' };
+
+const MemoizedWord = memo(AnnotatedWord);
+
+export interface AnnotatedTextProps<Token extends AnnotatedToken> {
+  tokens: readonly Token[];
+  size?: AnnotatedTextSize;
+  script?: Script;
+  align?: 'left' | 'center';
+  color?: ColorName;
+  showToneColors?: boolean;
+  /** The default shows pinyin above every word. */
+  hasPinyin?: TokenPredicate<Token>;
+  isHighlighted?: TokenPredicate<Token>;
+  /** Marks saved words. A token with isLowConfidence is marked without it. */
+  isUnderlined?: TokenPredicate<Token>;
+  /** Tells screen readers what an underline or a low-confidence mark means. */
+  underlineLabel?: string;
+  /** Makes each word a button. Touches anywhere else pass through to the view behind. */
+  onTokenPress?: (tokenIndex: number) => void;
+  onTokenLongPress?: (tokenIndex: number) => void;
+}
+
+/** Draws Chinese text with each syllable centred above its character. */
+export function AnnotatedText<Token extends AnnotatedToken>({
+  tokens,
+  size = 'medium',
+  script = 'simplified',
+  align = 'center',
+  color = 'text',
+  showToneColors = false,
+  hasPinyin,
+  isHighlighted,
+  isUnderlined,
+  underlineLabel,
+  onTokenPress,
+  onTokenLongPress,
+}: AnnotatedTextProps<Token>): ReactElement {
+  const colors = useColors();
+  const clusters = groupIntoClusters(tokens, script);
+
+  function renderSegment({ tokenIndex, text }: TextSegment, segmentIndex: number): ReactElement | null {
+    const token = tokens[tokenIndex];
+    if (!token) return null;
+    const isTokenHighlighted = isHighlighted?.(token, tokenIndex) ?? false;
+    const textColor = colors[isTokenHighlighted && !showToneColors ? 'accentText' : color];
+
+    if (token.pinyin === '') {
+      return (
+        <Text
+          key={segmentIndex}
+          maxFontSizeMultiplier={getMaxFontScale(size)}
+          style={[textSizeStyles[size].hanzi, styles.plainText, { color: textColor }]}
+        >
+          {text}
+        </Text>
+      );
+    }
+    return (
+      <MemoizedWord
+        key={segmentIndex}
+        token={token}
+        tokenIndex={tokenIndex}
+        text={text}
+        size={size}
+        colors={colors}
+        textColor={textColor}
+        showPinyin={hasPinyin?.(token, tokenIndex) ?? true}
+        showToneColors={showToneColors}
+        isHighlighted={isTokenHighlighted}
+        isUnderlined={isUnderlined?.(token, tokenIndex) ?? false}
+        underlineLabel={underlineLabel}
+        onPress={onTokenPress}
+        onLongPress={onTokenLongPress}
+      />
+    );
+  }
+
+  // Without buttons, a screen reader reads the line as one sentence rather than cell by cell.
+  const sentenceProps = !onTokenPress && {
+    accessible: true,
+    role: 'group' as const,
+    'aria-label': tokens.map((token) => token[script]).join(''),
+  };
+
+  return (
+    <View {...CHINESE_LANGUAGE_PROPS} {...sentenceProps} style={[styles.line, align === 'center' && styles.centered]}>
+      {clusters.map((cluster, clusterIndex) => (
+        <View key={clusterIndex} style={styles.cluster}>
+          {cluster.map(renderSegment)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 2, pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center' },
+  cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%', pointerEvents: 'box-none' },
+  // The margin equals a word's underline, so both share a baseline.
+  plainText: { flexShrink: 1, marginBottom: 2, pointerEvents: 'none' },
+});

@@ -1,0 +1,2 @@
+export { AnnotatedText, type AnnotatedTextProps } from './annotated-text';
+export type { AnnotatedToken } from './text-clusters';

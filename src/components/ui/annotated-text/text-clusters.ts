@@ -1,0 +1,38 @@
+import type { TextToken } from '@/lib/api/types';
+
+export type Script = 'simplified' | 'traditional';
+
+export interface AnnotatedToken extends Pick<TextToken, Script | 'pinyin' | 'tones'> {
+  wordId?: string | null;
+  isLowConfidence?: boolean;
+}
+
+/** A word with its reading, or a part of a token without one. */
+export interface TextSegment {
+  tokenIndex: number;
+  text: string;
+}
+
+const WRAPPABLE_SEGMENT_PATTERN = /\S+\s*|\s+/gu;
+const NO_BREAK_BEFORE_PATTERN = /^[\s,.!?;:)\]}%~，。、！？；：）】》〉」』”’…—～·]/u;
+const NO_BREAK_AFTER_PATTERN = /[([{（【《〈「『“‘]$/u;
+
+function splitToken(token: AnnotatedToken, tokenIndex: number, script: Script): TextSegment[] {
+  const text = token[script];
+  const texts = token.pinyin === '' ? (text.match(WRAPPABLE_SEGMENT_PATTERN) ?? []) : [text];
+  return texts.map((segmentText) => ({ tokenIndex, text: segmentText }));
+}
+
+/** Groups a line into clusters that wrap as units, so punctuation stays with its word. */
+export function groupIntoClusters(tokens: readonly AnnotatedToken[], script: Script): TextSegment[][] {
+  const clusters: TextSegment[][] = [];
+  for (const segment of tokens.flatMap((token, index) => splitToken(token, index, script))) {
+    const lastCluster = clusters.at(-1);
+    const isAttached =
+      NO_BREAK_BEFORE_PATTERN.test(segment.text) ||
+      NO_BREAK_AFTER_PATTERN.test(lastCluster?.at(-1)?.text ?? '');
+    if (lastCluster && isAttached) lastCluster.push(segment);
+    else clusters.push([segment]);
+  }
+  return clusters;
+}

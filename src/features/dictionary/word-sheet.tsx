@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Banner } from '@/components/ui/banner';
+import { Sheet } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
+import { LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/hooks/use-translation';
+import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
+import type { Word } from '@/lib/api/types';
+
+import { getWordMeanings } from './localized-content';
+import { SpeakButton } from './speak-button';
+import { WordCharacters } from './word-characters';
+import { WordExamples } from './word-examples';
+import { WordHeading } from './word-heading';
+import { useWord } from './word-queries';
+import type { WordSelection } from './word-selection';
+import { WordSongLines } from './word-song-lines';
+
+/** Leaves room above the sheet for the line that was tapped. */
+export const WORD_SHEET_HEIGHT_RATIO = 0.62;
+
+interface WordSheetProps {
+  /** Null while the sheet is closed. */
+  selection: WordSelection | null;
+  onClose: () => void;
+}
+
+export function WordSheet({ selection, onClose }: WordSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen={selection !== null} onClose={onClose} title={t('dictionary.title')} isTitleHidden maxHeightRatio={WORD_SHEET_HEIGHT_RATIO}>
+      {selection && <WordSheetContent selection={selection} />}
+    </Sheet>
+  );
+}
+
+function WordSheetContent({ selection }: { selection: WordSelection }): ReactElement {
+  const { token, source } = selection;
+  const sourceSongId = source?.song.id ?? null;
+  const { word, error, refetch } = useWord(token.wordId, sourceSongId);
+
+  return (
+    <>
+      <WordHeading token={token} word={word}>
+        {word && <SpeakButton word={word} />}
+      </WordHeading>
+      {word ? (
+        <>
+          <WordMeanings word={word} />
+          <WordExamples word={word} />
+          <WordSongLines word={word} sourceSongId={sourceSongId} />
+          <WordCharacters word={word} />
+        </>
+      ) : (
+        <WordFallback hasEntry={token.wordId !== null} error={error} onRetry={refetch} />
+      )}
+    </>
+  );
+}
+
+function WordMeanings({ word }: { word: Word }): ReactElement {
+  const { language } = useTranslation();
+  const meanings = getWordMeanings(word, language);
+
+  return (
+    <YStack gap={2}>
+      {meanings.map((meaning, index) => (
+        <Text key={index} variant="bodyLarge">
+          {meanings.length > 1 ? `${index + 1}. ${meaning}` : meaning}
+        </Text>
+      ))}
+    </YStack>
+  );
+}
+
+interface WordFallbackProps {
+  hasEntry: boolean;
+  error: unknown;
+  onRetry: () => void;
+}
+
+function WordFallback({ hasEntry, error, onRetry }: WordFallbackProps): ReactElement {
+  const { t } = useTranslation();
+
+  if (!hasEntry || getErrorCode(error) === 'not_found') {
+    return <Banner icon="book-outline" message={t('dictionary.noEntry')} />;
+  }
+  if (error) {
+    return <Banner icon="alert-circle-outline" message={getErrorMessage(error, t)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+  }
+  return (
+    <LoadingState>
+      <YStack gap="$md">
+        <Skeleton width="60%" height={18} />
+        <Skeleton width="40%" height={18} />
+        <Skeleton height={160} borderRadius={20} />
+      </YStack>
+    </LoadingState>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/layout';
+import { getLineTranslation } from '@/features/dictionary/localized-content';
+import { LyricText } from '@/features/dictionary/lyric-text';
+import { playback } from '@/features/playback/playback';
+import { usePositionStore } from '@/features/playback/position-store';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { useColors } from '@/hooks/use-colors';
+import { useTranslation } from '@/hooks/use-translation';
+import type { LyricLine } from '@/lib/api/types';
+
+export interface WordPosition {
+  lineIndex: number;
+  tokenIndex: number;
+}
+
+interface LyricRowProps {
+  line: LyricLine;
+  lineIndex: number;
+  /** The word that the Word Sheet shows, when it is in this line. */
+  selectedTokenIndex: number | null;
+  onWordPress: (position: WordPosition) => void;
+}
+
+/** Subscribes to the position itself, so a tick renders only the rows whose highlight changes. */
+export const LyricRow = memo(function LyricRow({ line, lineIndex, selectedTokenIndex, onWordPress }: LyricRowProps): ReactElement {
+  const { t, language } = useTranslation();
+  const colors = useColors();
+  const showTranslation = useSettingsStore((settings) => settings.showTranslation);
+  const sungTokenCount = usePositionStore((position) => (position.lineIndex === lineIndex ? position.sungTokenCount : null));
+  const isCurrent = sungTokenCount !== null;
+  const isEmphasized = isCurrent || selectedTokenIndex !== null;
+  const translation = showTranslation ? getLineTranslation(line, language) : '';
+
+  function isHighlighted(_token: unknown, tokenIndex: number): boolean {
+    return selectedTokenIndex === null ? tokenIndex < (sungTokenCount ?? 0) : tokenIndex === selectedTokenIndex;
+  }
+
+  return (
+    <View testID={`lyric-line-${lineIndex}`} style={styles.row}>
+      {/* A sibling behind the words, not their parent: screen readers cannot reach nested buttons. */}
+      <Pressable
+        role="button"
+        aria-label={t(isCurrent ? 'player.replayCurrentLine' : 'player.replayLine', { number: lineIndex + 1 })}
+        onPress={() => playback.playRange(line)}
+        style={({ pressed }) => [styles.background, (isEmphasized || pressed) && { backgroundColor: colors.accentTint }]}
+      >
+        <View style={!isCurrent && styles.hidden}>
+          <Icon name="refresh" size={16} color="textMuted" />
+        </View>
+      </Pressable>
+      <LyricText
+        tokens={line.tokens}
+        color={isEmphasized ? 'text' : 'textMuted'}
+        isHighlighted={isHighlighted}
+        onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
+      />
+      {translation !== '' && (
+        <Text variant="label" weight="regular" align="center" color={isEmphasized ? 'text' : 'textMuted'} style={styles.translation}>
+          {translation}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: 10,
+    borderRadius: radii.lg,
+  },
+  hidden: { opacity: 0 },
+  translation: { marginTop: 2, paddingHorizontal: spacing.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { CoverImage } from '@/components/ui/cover-image';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import { useTranslation } from '@/hooks/use-translation';
+import type { Song } from '@/lib/api/types';
+import { navigateBack } from '@/lib/navigate-back';
+
+interface PlayerHeaderProps {
+  song: Song;
+  onOptionsPress: () => void;
+}
+
+export function PlayerHeader({ song, onOptionsPress }: PlayerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const script = useSettingsStore((settings) => settings.script);
+
+  return (
+    <XStack alignItems="center" gap={10} paddingHorizontal="$lg" paddingVertical="$sm">
+      <IconButton icon="chevron-down" label={t('player.close')} onPress={navigateBack} />
+      <CoverImage url={song.artworkUrl} size={40} borderRadius={10} />
+      <YStack flex={1}>
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {song.titleScripts[script]}
+        </Text>
+        <Text variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {`${song.title} · ${song.artistScripts[script]}`}
+        </Text>
+      </YStack>
+      <IconButton icon="ellipsis-horizontal" label={t('player.options')} onPress={onOptionsPress} />
+    </XStack>
+  );
+}

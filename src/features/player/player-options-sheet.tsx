@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { CardGroup } from '@/components/ui/card';
+import { SegmentedRow } from '@/components/ui/segmented-row';
+import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { playback } from '@/features/playback/playback';
+import { usePlaybackStore } from '@/features/playback/playback-store';
+import { useTranslation } from '@/hooks/use-translation';
+
+import { formatRate, PLAYBACK_RATES } from './playback-rates';
+
+interface PlayerOptionsSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('player.options')} maxHeightRatio={0.7}>
+      <PlaybackOptions />
+    </Sheet>
+  );
+}
+
+function PlaybackOptions(): ReactElement {
+  const { t, language } = useTranslation();
+  const rate = usePlaybackStore((state) => state.rate);
+  const lineMode = usePlaybackStore((state) => state.lineMode);
+
+  return (
+    <CardGroup title={t('player.playback')}>
+      <SegmentedRow
+        label={t('player.speed')}
+        options={PLAYBACK_RATES.map((value) => ({ value, label: formatRate(value, language) }))}
+        value={rate}
+        onChange={(value) => playback.setRate(value)}
+      />
+      <SwitchRow
+        title={t('player.pauseAfterLine')}
+        subtitle={t('player.pauseAfterLineHelp')}
+        value={lineMode === 'pause'}
+        onChange={(isOn) => playback.setLineMode(isOn ? 'pause' : 'continuous')}
+      />
+    </CardGroup>
+  );
+}

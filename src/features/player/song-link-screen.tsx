@@ -1,0 +1,33 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ErrorState, LoadingState } from '@/components/ui/states';
+import { startSong } from '@/features/playback/song-actions';
+import { useSong } from '@/features/playback/song-queries';
+import { getErrorCode } from '@/lib/api/api-error';
+import { navigateBack } from '@/lib/navigate-back';
+
+import { SongUnavailable } from './song-unavailable';
+
+/** The target of tonelark://song/<id>: loads the song and gives way to the player. */
+export function SongLinkScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: song, error, refetch } = useSong(id);
+
+  useEffect(() => {
+    if (!song) return;
+    startSong(song);
+    router.dismissTo('/player');
+  }, [song]);
+
+  if (['not_found', 'invalid_request'].includes(getErrorCode(error))) return <SongUnavailable onClose={navigateBack} />;
+
+  return (
+    <Screen>
+      <ScreenHeader title="" />
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+    </Screen>
+  );
+}
