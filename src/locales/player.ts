@@ -2,7 +2,7 @@ import { defineStrings } from './define-strings';
 
 export const player = defineStrings({
   en: {
-    play: 'Play', pause: 'Pause', stop: 'Stop playing', stopExcerpt: 'Stop',
+    song: 'Song', play: 'Play', pause: 'Pause', stop: 'Stop playing', stopExcerpt: 'Stop',
     open: 'Now playing: %{title}', close: 'Close player',
     previousLine: 'Previous line', nextLine: 'Next line', nextSong: 'Next song',
     replayLine: 'Replay line %{number}', replayCurrentLine: 'Replay line %{number}, current line',
@@ -17,7 +17,7 @@ export const player = defineStrings({
     songUnavailable: 'This song isn’t available', songUnavailableHelp: 'It’s no longer in the library. Words you saved from it are still yours.',
   },
   es: {
-    play: 'Reproducir', pause: 'Pausar', stop: 'Dejar de reproducir', stopExcerpt: 'Detener',
+    song: 'Canción', play: 'Reproducir', pause: 'Pausar', stop: 'Dejar de reproducir', stopExcerpt: 'Detener',
     open: 'Sonando: %{title}', close: 'Cerrar el reproductor',
     previousLine: 'Verso anterior', nextLine: 'Verso siguiente', nextSong: 'Canción siguiente',
     replayLine: 'Repetir el verso %{number}', replayCurrentLine: 'Repetir el verso %{number}, verso actual',

@@ -6,13 +6,17 @@ import { createPersistStorage } from '@/lib/storage';
 
 const MAX_RECENT_SONG_COUNT = 10;
 
-/** The songs last played on this device, newest first. */
-export const useRecentSongsStore = create<{ songs: Song[] }>()(
+const useRecentSongsStore = create<{ songs: Song[] }>()(
   persist(() => ({ songs: [] as Song[] }), {
     name: 'recent-songs',
     storage: createPersistStorage((error) => console.warn('Storing the recent songs failed', error)),
   }),
 );
+
+/** The songs last played on this device, newest first. */
+export function useRecentSongs(): Song[] {
+  return useRecentSongsStore((state) => state.songs);
+}
 
 export function addRecentSong(song: Song): void {
   useRecentSongsStore.setState(({ songs }) => {

@@ -4,7 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { CoverImage } from '@/components/ui/cover-image';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useSettingsStore } from '@/features/settings/settings-store';
+import { useSongNames } from '@/features/settings/use-song-names';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Song } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigate-back';
@@ -16,7 +16,7 @@ interface PlayerHeaderProps {
 
 export function PlayerHeader({ song, onOptionsPress }: PlayerHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const script = useSettingsStore((settings) => settings.script);
+  const { titleHanzi, artist } = useSongNames(song);
 
   return (
     <XStack alignItems="center" gap={10} paddingHorizontal="$lg" paddingVertical="$sm">
@@ -24,10 +24,10 @@ export function PlayerHeader({ song, onOptionsPress }: PlayerHeaderProps): React
       <CoverImage url={song.artworkUrl} size={40} borderRadius={10} />
       <YStack flex={1}>
         <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {song.titleScripts[script]}
+          {titleHanzi}
         </Text>
         <Text variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {`${song.title} · ${song.artistScripts[script]}`}
+          {`${song.title} · ${artist}`}
         </Text>
       </YStack>
       <IconButton icon="ellipsis-horizontal" label={t('player.options')} onPress={onOptionsPress} />

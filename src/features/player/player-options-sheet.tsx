@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { playback } from '@/features/playback/playback';
 import { usePlaybackStore } from '@/features/playback/playback-store';
+import { DisplayOptions } from '@/features/settings/display-options';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { formatRate, PLAYBACK_RATES } from './playback-rates';
@@ -21,6 +22,7 @@ export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps)
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('player.options')} maxHeightRatio={0.7}>
       <PlaybackOptions />
+      <DisplayOptions />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { startSong } from '@/features/playback/song-actions';
 import { useSong } from '@/features/playback/song-queries';
+import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode } from '@/lib/api/api-error';
 import { navigateBack } from '@/lib/navigate-back';
 
@@ -13,6 +14,7 @@ import { SongUnavailable } from './song-unavailable';
 
 /** The target of tonelark://song/<id>: loads the song and gives way to the player. */
 export function SongLinkScreen(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: song, error, refetch } = useSong(id);
 
@@ -26,7 +28,7 @@ export function SongLinkScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="" />
+      <ScreenHeader title={t('player.song')} />
       {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
     </Screen>
   );
