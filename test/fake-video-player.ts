@@ -76,10 +76,7 @@ export class FakeVideoPlayer {
     this.currentTime = 0;
     if (!source) return;
     const hasFailed = this.failingUris.some((uri) => source.uri?.includes(uri));
-    this.loadTimer = setTimeout(
-      () => this.setStatus(hasFailed ? 'error' : 'readyToPlay'),
-      LOAD_DURATION_MS,
-    );
+    this.loadTimer = setTimeout(() => this.setStatus(hasFailed ? 'error' : 'readyToPlay'), LOAD_DURATION_MS);
   }
 
   setStatus(status: VideoPlayerStatus): void {

@@ -48,7 +48,6 @@ export async function createPlaybackFixture(
   return {
     player,
     controller,
-    playUntil: (positionMs) =>
-      advanceTime(Math.ceil((positionMs - player.positionMs) / player.playbackRate)),
+    playUntil: (positionMs) => advanceTime(Math.ceil((positionMs - player.positionMs) / player.playbackRate)),
   };
 }

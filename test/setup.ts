@@ -27,6 +27,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   jest.requireActual('./mocks/flash-list-layout'),
 );
 jest.mock('expo-router', () => jest.requireActual('./mocks/expo-router'));
+jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -45,7 +45,11 @@ export function createSong(overrides: Partial<Song> = {}): Song {
 }
 
 /** Line n lasts from 2n + 1 to 2n + 3 seconds. */
-export function createLine(index: number, tokens: TextToken[], overrides: Partial<LyricLine> = {}): LyricLine {
+export function createLine(
+  index: number,
+  tokens: TextToken[],
+  overrides: Partial<LyricLine> = {},
+): LyricLine {
   const id = overrides.id ?? `line-${index}`;
   return {
     id,
@@ -56,7 +60,12 @@ export function createLine(index: number, tokens: TextToken[], overrides: Partia
     hanzi: tokens.map((token) => token.text).join(''),
     translationEn: `Translation ${index + 1}`,
     translationEs: null,
-    tokens: tokens.map((token, tokenIndex) => ({ ...token, id: `${id}-${tokenIndex}`, lineId: id, index: tokenIndex })),
+    tokens: tokens.map((token, tokenIndex) => ({
+      ...token,
+      id: `${id}-${tokenIndex}`,
+      lineId: id,
+      index: tokenIndex,
+    })),
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/toast';
 import { useUserRefresh } from '@/features/account/use-user-refresh';
+import { PlaybackHost } from '@/features/playback/playback-host';
 import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
 
 /** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
@@ -24,8 +25,13 @@ export default function RootLayout(): ReactElement {
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="player"
+          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
+      <PlaybackHost />
       <ToastHost />
     </>
   );

@@ -1,7 +1,9 @@
 import { about } from './about';
 import { common } from './common';
+import { dictionary } from './dictionary';
 import { errors } from './errors';
 import { library } from './library';
+import { player } from './player';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { sync } from './sync';
@@ -10,8 +12,10 @@ import { sync } from './sync';
 export const stringsByNamespace = {
   about,
   common,
+  dictionary,
   errors,
   library,
+  player,
   settings,
   signIn,
   sync,

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Dock } from '@/components/ui/dock';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TAB_BAR_HEIGHT, TabBar } from '@/components/ui/tab-bar';
+import { NowPlayingBar } from '@/features/player/now-playing-bar';
 import { DockHeightContext } from '@/hooks/use-bottom-inset';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -26,6 +27,7 @@ export default function TabsLayout(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(tabBarProps) => (
           <Dock onHeightChange={setDockHeight}>
+            <NowPlayingBar />
             <TabBar {...tabBarProps} />
           </Dock>
         )}

@@ -12,7 +12,9 @@ type LyricTextProps<Token extends AnnotatedToken> = Omit<
 >;
 
 /** A lyric line with every display setting applied: size, pinyin that fades, and saved words marked. */
-export function LyricText<Token extends AnnotatedToken & LevelledWord>(props: LyricTextProps<Token>): ReactElement {
+export function LyricText<Token extends AnnotatedToken & LevelledWord>(
+  props: LyricTextProps<Token>,
+): ReactElement {
   const lyricSize = useSettingsStore((settings) => settings.lyricSize);
   const showPinyin = useSettingsStore((settings) => settings.showPinyin);
   const hideKnownPinyin = useSettingsStore((settings) => settings.hideKnownPinyin);

@@ -9,7 +9,11 @@ import type { Word } from '@/lib/api/types';
 import { findMandarinVoice, speakHanzi } from './mandarin-speech';
 
 /** Absent for a word that a speech engine, given only the hanzi, would say in another reading. */
-export function SpeakButton({ word }: { word: Pick<Word, 'hanzi' | 'isDefaultReading'> }): ReactElement | null {
+export function SpeakButton({
+  word,
+}: {
+  word: Pick<Word, 'hanzi' | 'isDefaultReading'>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const voiceQuery = useQuery({ queryKey: ['mandarin-voice'], queryFn: findMandarinVoice });
   if (!word.isDefaultReading) return null;
@@ -21,7 +25,9 @@ export function SpeakButton({ word }: { word: Pick<Word, 'hanzi' | 'isDefaultRea
       showToast({ message: t('dictionary.noVoiceHelp'), type: 'error' });
       return;
     }
-    await speakHanzi(word.hanzi, voice, () => showToast({ message: t('dictionary.speechFailed'), type: 'error' }));
+    await speakHanzi(word.hanzi, voice, () =>
+      showToast({ message: t('dictionary.speechFailed'), type: 'error' }),
+    );
   }
 
   const hasNoVoice = !voiceQuery.isPending && !voiceQuery.data;

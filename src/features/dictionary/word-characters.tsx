@@ -15,9 +15,20 @@ export function WordCharacters({ word }: { word: Word }): ReactElement | null {
   return (
     <CardGroup title={t('dictionary.characters')}>
       {word.characters.map(({ hanzi, traditional, pinyin, tone, meaningEn, meaningEs }, index) => (
-        <XStack key={index} alignItems="center" gap="$sm" paddingLeft="$sm" paddingRight="$lg" paddingVertical="$sm">
+        <XStack
+          key={index}
+          alignItems="center"
+          gap="$sm"
+          paddingLeft="$sm"
+          paddingRight="$lg"
+          paddingVertical="$sm"
+        >
           <YStack minWidth={56}>
-            <LearnerText tokens={[{ simplified: hanzi, traditional, pinyin, tones: [tone] }]} size="small" showToneColors />
+            <LearnerText
+              tokens={[{ simplified: hanzi, traditional, pinyin, tones: [tone] }]}
+              size="small"
+              showToneColors
+            />
           </YStack>
           <YStack flex={1}>
             <Text>{(language === 'es' && meaningEs) || meaningEn}</Text>

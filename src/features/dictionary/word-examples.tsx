@@ -18,7 +18,12 @@ export function WordExamples({ word }: { word: Word }): ReactElement | null {
         const attribution = example.source === 'ai' ? t('dictionary.aiExample') : example.credit;
         return (
           <YStack key={example.id} testID="word-example" paddingHorizontal={14} paddingVertical={10}>
-            <LearnerText tokens={example.tokens} size="example" align="left" isHighlighted={(token) => token.wordId === word.id} />
+            <LearnerText
+              tokens={example.tokens}
+              size="example"
+              align="left"
+              isHighlighted={(token) => token.wordId === word.id}
+            />
             <YStack gap={2} paddingHorizontal={2}>
               <Text color="textMuted">{example[language] ?? example.en ?? example.es}</Text>
               {attribution !== null && (

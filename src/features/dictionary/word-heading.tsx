@@ -21,7 +21,9 @@ export function WordHeading({ token, word, children }: WordHeadingProps): ReactE
   const script = useSettingsStore((settings) => settings.script);
   // The dictionary's reading, without the line's tone changes. The traditional form is the
   // token's, because it depends on the sense.
-  const headword = word ? { ...token, simplified: word.hanzi, pinyin: word.pinyin, tones: word.tones } : token;
+  const headword = word
+    ? { ...token, simplified: word.hanzi, pinyin: word.pinyin, tones: word.tones }
+    : token;
   const otherForm = script === 'simplified' ? headword.traditional : headword.simplified;
 
   return (
@@ -35,9 +37,13 @@ export function WordHeading({ token, word, children }: WordHeadingProps): ReactE
         </XStack>
       </XStack>
       <XStack flexWrap="wrap" gap="$sm">
-        {word && word.hskLevel !== null && <Badge variant="accent" label={t('common.hskLevel', { level: word.hskLevel })} />}
+        {word && word.hskLevel !== null && (
+          <Badge variant="accent" label={t('common.hskLevel', { level: word.hskLevel })} />
+        )}
         {word?.hskLevel === null && <Badge label={t('common.notInHsk')} />}
-        <Badge label={t('dictionary.tones', { count: headword.tones.length, tones: headword.tones.join(' · ') })} />
+        <Badge
+          label={t('dictionary.tones', { count: headword.tones.length, tones: headword.tones.join(' · ') })}
+        />
         {otherForm !== headword[script] && <Badge label={otherForm} />}
       </XStack>
     </YStack>

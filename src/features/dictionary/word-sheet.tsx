@@ -32,7 +32,13 @@ export function WordSheet({ selection, onClose }: WordSheetProps): ReactElement 
   const { t } = useTranslation();
 
   return (
-    <Sheet isOpen={selection !== null} onClose={onClose} title={t('dictionary.title')} isTitleHidden maxHeightRatio={WORD_SHEET_HEIGHT_RATIO}>
+    <Sheet
+      isOpen={selection !== null}
+      onClose={onClose}
+      title={t('dictionary.title')}
+      isTitleHidden
+      maxHeightRatio={WORD_SHEET_HEIGHT_RATIO}
+    >
       {selection && <WordSheetContent selection={selection} />}
     </Sheet>
   );
@@ -90,7 +96,13 @@ function WordFallback({ hasEntry, error, onRetry }: WordFallbackProps): ReactEle
     return <Banner icon="book-outline" message={t('dictionary.noEntry')} />;
   }
   if (error) {
-    return <Banner icon="alert-circle-outline" message={getErrorMessage(error, t)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={getErrorMessage(error, t)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    );
   }
   return (
     <LoadingState>

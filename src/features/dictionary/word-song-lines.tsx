@@ -30,7 +30,11 @@ export function WordSongLines({ word, sourceSongId }: WordSongLinesProps): React
           <YStack flex={1}>
             <Text variant="bodyLarge">
               {line.tokens.map((token, index) => (
-                <Text key={index} variant="bodyLarge" color={token.wordId === word.id ? 'accentText' : 'text'}>
+                <Text
+                  key={index}
+                  variant="bodyLarge"
+                  color={token.wordId === word.id ? 'accentText' : 'text'}
+                >
                   {token[script]}
                 </Text>
               ))}

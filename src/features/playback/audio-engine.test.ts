@@ -1,8 +1,4 @@
-import {
-  advanceTime,
-  createAudioSource,
-  createPlaybackFixture,
-} from '@test/playback-fixture';
+import { advanceTime, createAudioSource, createPlaybackFixture } from '@test/playback-fixture';
 import { usePlaybackStore } from './playback-store';
 
 jest.useFakeTimers();

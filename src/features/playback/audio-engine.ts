@@ -30,9 +30,7 @@ export interface AudioListener {
 export class AudioEngine {
   state: AudioState = { isPlaying: false, status: 'ready' };
   listener: AudioListener | null = null;
-  readonly clock = new PositionClock((positionMs, isJump) =>
-    this.listener?.onPosition(positionMs, isJump),
-  );
+  readonly clock = new PositionClock((positionMs, isJump) => this.listener?.onPosition(positionMs, isJump));
 
   private source: AudioSource | null = null;
   private loadState: 'unloaded' | 'loading' | 'loaded' = 'unloaded';

@@ -1,9 +1,4 @@
-import {
-  advanceTime,
-  createAudioSource,
-  createPlaybackFixture,
-  getLineIndex,
-} from '@test/playback-fixture';
+import { advanceTime, createAudioSource, createPlaybackFixture, getLineIndex } from '@test/playback-fixture';
 
 jest.useFakeTimers();
 

@@ -40,7 +40,12 @@ export function PlaybackHost(): ReactElement {
 
   return (
     <View aria-hidden style={styles.hidden}>
-      <VideoView player={videoPlayer} nativeControls={false} allowsVideoFrameAnalysis={false} style={styles.hidden} />
+      <VideoView
+        player={videoPlayer}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        style={styles.hidden}
+      />
     </View>
   );
 }

@@ -9,7 +9,10 @@ import { playback } from './playback';
 import { addRecentSong } from './recent-songs-store';
 import { selectNextSong, startSongSession, useSongStore } from './song-store';
 
-export type AudioSong = Pick<Song, 'audioUrl' | 'artworkUrl' | 'durationMs' | 'titleScripts' | 'artistScripts'>;
+export type AudioSong = Pick<
+  Song,
+  'audioUrl' | 'artworkUrl' | 'durationMs' | 'titleScripts' | 'artistScripts'
+>;
 
 export function createAudioSource(song: AudioSong): AudioSource {
   const { script } = useSettingsStore.getState();

@@ -8,7 +8,9 @@ export function useSong(id: string): UseQueryResult<Song> {
   return useQuery({
     queryKey: ['song', id],
     queryFn: () =>
-      fetchWithOfflineCache(`song:${id}`, () => callApi((api) => api.GET('/songs/{id}', { params: { path: { id } } }))),
+      fetchWithOfflineCache(`song:${id}`, () =>
+        callApi((api) => api.GET('/songs/{id}', { params: { path: { id } } })),
+      ),
   });
 }
 

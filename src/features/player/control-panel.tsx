@@ -32,13 +32,35 @@ export function ControlPanel({ song }: { song: Song }): ReactElement {
       </YStack>
       <XStack alignItems="center" justifyContent="space-between">
         <XStack width={SIDE_CONTROL_WIDTH} justifyContent="center">
-          <PanelButton icon="repeat" label={t('player.loopLine')} isOn={isLooping} onPress={() => playback.setLineMode(isLooping ? 'continuous' : 'loop')} />
+          <PanelButton
+            icon="repeat"
+            label={t('player.loopLine')}
+            isOn={isLooping}
+            onPress={() => playback.setLineMode(isLooping ? 'continuous' : 'loop')}
+          />
         </XStack>
-        <IconButton icon="play-back" iconSize={28} label={t('player.previousLine')} variant="plain" color="text" onPress={() => playback.skipLines(-1)} />
+        <IconButton
+          icon="play-back"
+          iconSize={28}
+          label={t('player.previousLine')}
+          variant="plain"
+          color="text"
+          onPress={() => playback.skipLines(-1)}
+        />
         <PlayButton variant="primary" size={60} />
-        <IconButton icon="play-forward" iconSize={28} label={t('player.nextLine')} variant="plain" color="text" onPress={() => playback.skipLines(1)} />
+        <IconButton
+          icon="play-forward"
+          iconSize={28}
+          label={t('player.nextLine')}
+          variant="plain"
+          color="text"
+          onPress={() => playback.skipLines(1)}
+        />
         <XStack width={SIDE_CONTROL_WIDTH} justifyContent="center">
-          <PanelButton label={t('player.speedValue', { rate: rateText })} onPress={() => playback.setRate(getNextRate(rate))}>
+          <PanelButton
+            label={t('player.speedValue', { rate: rateText })}
+            onPress={() => playback.setRate(getNextRate(rate))}
+          >
             {rateText}
           </PanelButton>
         </XStack>
@@ -49,5 +71,10 @@ export function ControlPanel({ song }: { song: Song }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  panel: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -28,16 +28,31 @@ export interface LyricListProps {
   onWordPress: (position: WordPosition) => void;
 }
 
-export function LyricList({ lines, credit, viewportHeight, uncoveredHeight, selectedWord, isSheetOpen, onWordPress }: LyricListProps): ReactElement {
+export function LyricList({
+  lines,
+  credit,
+  viewportHeight,
+  uncoveredHeight,
+  selectedWord,
+  isSheetOpen,
+  onWordPress,
+}: LyricListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<LyricLine>>(null);
   const isAnimated = !useReducedMotion();
 
   function scrollToLine(lineIndex: number, animated: boolean): void {
-    void listRef.current?.scrollToIndex({ index: Math.max(0, lineIndex), viewPosition: REST_POSITION, animated });
+    void listRef.current?.scrollToIndex({
+      index: Math.max(0, lineIndex),
+      viewPosition: REST_POSITION,
+      animated,
+    });
   }
 
-  const { handleTouchStart, handleTouchEnd } = useAutoScroll((lineIndex) => scrollToLine(lineIndex, isAnimated), isSheetOpen);
+  const { handleTouchStart, handleTouchEnd } = useAutoScroll(
+    (lineIndex) => scrollToLine(lineIndex, isAnimated),
+    isSheetOpen,
+  );
 
   useEffect(() => {
     const list = listRef.current;

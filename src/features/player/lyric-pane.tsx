@@ -52,8 +52,14 @@ export function LyricPane({ ambientColor, ...listProps }: LyricPaneProps): React
     <View style={styles.pane} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       <LinearGradient colors={[ambientColor, background]} style={StyleSheet.absoluteFill} />
       {renderContent()}
-      <LinearGradient colors={[ambientColor, `${ambientColor}00`]} style={[styles.fade, { top: 0, height: topFadeHeight }]} />
-      <LinearGradient colors={[`${background}00`, background]} style={[styles.fade, { bottom: 0, height: FADE_HEIGHT }]} />
+      <LinearGradient
+        colors={[ambientColor, `${ambientColor}00`]}
+        style={[styles.fade, { top: 0, height: topFadeHeight }]}
+      />
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        style={[styles.fade, { bottom: 0, height: FADE_HEIGHT }]}
+      />
     </View>
   );
 }

@@ -27,17 +27,26 @@ interface LyricRowProps {
 }
 
 /** Subscribes to the position itself, so a tick renders only the rows whose highlight changes. */
-export const LyricRow = memo(function LyricRow({ line, lineIndex, selectedTokenIndex, onWordPress }: LyricRowProps): ReactElement {
+export const LyricRow = memo(function LyricRow({
+  line,
+  lineIndex,
+  selectedTokenIndex,
+  onWordPress,
+}: LyricRowProps): ReactElement {
   const { t, language } = useTranslation();
   const colors = useColors();
   const showTranslation = useSettingsStore((settings) => settings.showTranslation);
-  const sungTokenCount = usePositionStore((position) => (position.lineIndex === lineIndex ? position.sungTokenCount : null));
+  const sungTokenCount = usePositionStore((position) =>
+    position.lineIndex === lineIndex ? position.sungTokenCount : null,
+  );
   const isCurrent = sungTokenCount !== null;
   const isEmphasized = isCurrent || selectedTokenIndex !== null;
   const translation = showTranslation ? getLineTranslation(line, language) : '';
 
   function isHighlighted(_token: unknown, tokenIndex: number): boolean {
-    return selectedTokenIndex === null ? tokenIndex < (sungTokenCount ?? 0) : tokenIndex === selectedTokenIndex;
+    return selectedTokenIndex === null
+      ? tokenIndex < (sungTokenCount ?? 0)
+      : tokenIndex === selectedTokenIndex;
   }
 
   return (
@@ -45,9 +54,14 @@ export const LyricRow = memo(function LyricRow({ line, lineIndex, selectedTokenI
       {/* A sibling behind the words, not their parent: screen readers cannot reach nested buttons. */}
       <Pressable
         role="button"
-        aria-label={t(isCurrent ? 'player.replayCurrentLine' : 'player.replayLine', { number: lineIndex + 1 })}
+        aria-label={t(isCurrent ? 'player.replayCurrentLine' : 'player.replayLine', {
+          number: lineIndex + 1,
+        })}
         onPress={() => playback.playRange(line)}
-        style={({ pressed }) => [styles.background, (isEmphasized || pressed) && { backgroundColor: colors.accentTint }]}
+        style={({ pressed }) => [
+          styles.background,
+          (isEmphasized || pressed) && { backgroundColor: colors.accentTint },
+        ]}
       >
         <View style={!isCurrent && styles.hidden}>
           <Icon name="refresh" size={16} color="textMuted" />
@@ -60,7 +74,13 @@ export const LyricRow = memo(function LyricRow({ line, lineIndex, selectedTokenI
         onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
       />
       {translation !== '' && (
-        <Text variant="label" weight="regular" align="center" color={isEmphasized ? 'text' : 'textMuted'} style={styles.translation}>
+        <Text
+          variant="label"
+          weight="regular"
+          align="center"
+          color={isEmphasized ? 'text' : 'textMuted'}
+          style={styles.translation}
+        >
           {translation}
         </Text>
       )}

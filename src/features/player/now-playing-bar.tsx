@@ -44,7 +44,13 @@ export function NowPlayingBar(): ReactElement | null {
       </ScalePressable>
       <PlayButton variant="tinted" />
       {hasNextSong ? (
-        <IconButton icon="play-skip-forward" iconSize={20} label={t('player.nextSong')} variant="plain" onPress={playNextSong} />
+        <IconButton
+          icon="play-skip-forward"
+          iconSize={20}
+          label={t('player.nextSong')}
+          variant="plain"
+          onPress={playNextSong}
+        />
       ) : (
         <IconButton icon="close" label={t('player.stop')} variant="plain" onPress={closeSong} />
       )}
@@ -69,6 +75,13 @@ function CurrentLine({ song }: { song: Song }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', height: 58, paddingRight: spacing.xs },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 10, paddingHorizontal: spacing.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 10,
+    paddingHorizontal: spacing.sm,
+  },
   texts: { flex: 1 },
 });

@@ -13,7 +13,11 @@ export function PlayerActions(): ReactElement {
 
   return (
     <XStack justifyContent="space-evenly">
-      <PanelButton label={t('player.pinyin')} isOn={showPinyin} onPress={() => updateSettings({ showPinyin: !showPinyin })}>
+      <PanelButton
+        label={t('player.pinyin')}
+        isOn={showPinyin}
+        onPress={() => updateSettings({ showPinyin: !showPinyin })}
+      >
         {`拼 ${t('player.pinyin')}`}
       </PanelButton>
     </XStack>

@@ -20,7 +20,9 @@ export function PlayerLayout({ ambientColor, header, lyrics, controls }: PlayerL
   const { background } = useColors();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const controlsView = <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>{controls}</View>;
+  const controlsView = (
+    <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>{controls}</View>
+  );
 
   if (width <= height) {
     return (
@@ -33,8 +35,14 @@ export function PlayerLayout({ ambientColor, header, lyrics, controls }: PlayerL
   }
 
   return (
-    <LinearGradient colors={[ambientColor, background]} style={[styles.row, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <ScrollView style={styles.sidePane} contentContainerStyle={[styles.sidePaneContent, { paddingTop: insets.top }]}>
+    <LinearGradient
+      colors={[ambientColor, background]}
+      style={[styles.row, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <ScrollView
+        style={styles.sidePane}
+        contentContainerStyle={[styles.sidePaneContent, { paddingTop: insets.top }]}
+      >
         {header}
         {controlsView}
       </ScrollView>
@@ -48,5 +56,11 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   sidePane: { flexGrow: 0, flexShrink: 0, width: '44%', minWidth: 316, maxWidth: 440 },
   sidePaneContent: { flexGrow: 1, justifyContent: 'space-between' },
-  controls: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTROLS_WIDTH, gap: spacing.sm, paddingHorizontal: spacing.md },
+  controls: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTROLS_WIDTH,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
 });

@@ -28,7 +28,10 @@ export function Scrubber({ durationMs }: { durationMs: number }): ReactElement {
         aria-valuemin={0}
         aria-valuemax={durationMs}
         aria-valuenow={positionMs}
-        aria-valuetext={t('player.positionValue', { position: formatDuration(positionMs), duration: formatDuration(durationMs) })}
+        aria-valuetext={t('player.positionValue', {
+          position: formatDuration(positionMs),
+          duration: formatDuration(durationMs),
+        })}
         value={positionMs}
         maximumValue={durationMs}
         tapToSeek
@@ -67,7 +70,13 @@ function StatusCaption(): ReactElement {
 
 function Caption({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.caption}>
+    <Text
+      variant="footnote"
+      color="textMuted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.caption}
+    >
       {text}
     </Text>
   );

@@ -24,7 +24,8 @@ export function SongLinkScreen(): ReactElement {
     router.dismissTo('/player');
   }, [song]);
 
-  if (['not_found', 'invalid_request'].includes(getErrorCode(error))) return <SongUnavailable onClose={navigateBack} />;
+  if (['not_found', 'invalid_request'].includes(getErrorCode(error)))
+    return <SongUnavailable onClose={navigateBack} />;
 
   return (
     <Screen>

@@ -11,7 +11,10 @@ interface TouchHandlers {
 }
 
 /** Calls scrollToLine as the highlight moves, except during a touch or a sheet and for 3.5 s after. */
-export function useAutoScroll(scrollToLine: (lineIndex: number) => void, isSheetOpen: boolean): TouchHandlers {
+export function useAutoScroll(
+  scrollToLine: (lineIndex: number) => void,
+  isSheetOpen: boolean,
+): TouchHandlers {
   const [isTouching, setIsTouching] = useState(false);
   const isSuspendedRef = useRef(false);
 

@@ -4,3 +4,6 @@ import type { components } from './schema.generated';
 export type Schemas = components['schemas'];
 
 export type Song = Schemas['Song'];
+export type LyricLine = Schemas['LyricLine'];
+export type TextToken = Schemas['TextToken'];
+export type Word = Schemas['Word'];

@@ -96,7 +96,11 @@ export function AnnotatedText<Token extends AnnotatedToken>({
   };
 
   return (
-    <View {...CHINESE_LANGUAGE_PROPS} {...sentenceProps} style={[styles.line, align === 'center' && styles.centered]}>
+    <View
+      {...CHINESE_LANGUAGE_PROPS}
+      {...sentenceProps}
+      style={[styles.line, align === 'center' && styles.centered]}
+    >
       {clusters.map((cluster, clusterIndex) => (
         <View key={clusterIndex} style={styles.cluster}>
           {cluster.map(renderSegment)}
@@ -107,7 +111,13 @@ export function AnnotatedText<Token extends AnnotatedToken>({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 2, pointerEvents: 'box-none' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: 2,
+    pointerEvents: 'box-none',
+  },
   centered: { justifyContent: 'center' },
   cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%', pointerEvents: 'box-none' },
   // The margin equals a word's underline, so both share a baseline.
