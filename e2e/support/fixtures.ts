@@ -16,6 +16,9 @@ export function createTranslate(language: string): Translate {
   return (key, parameters) => i18n.t(key, parameters);
 }
 
+/** expo-video's browser player leaves the promise of HTMLMediaElement.play() unhandled. */
+const MEDIA_REJECTION_PATTERN = /play\(\) request was interrupted|no supported source/;
+
 function setApiUrl(context) {
   return context.addInitScript((url) => Object.assign(globalThis, { TONELARK_API_URL: url }), apiUrl);
 }
@@ -26,7 +29,7 @@ export const test = baseTest.extend({
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
     await setApiUrl(context);
     await provideFixture(context);
-    expect(uncaughtErrors).toEqual([]);
+    expect(uncaughtErrors.filter(({ message }) => !MEDIA_REJECTION_PATTERN.test(message))).toEqual([]);
   },
 
   /** A page with storage of its own. */

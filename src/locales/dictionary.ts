@@ -16,6 +16,7 @@ export const dictionary = defineStrings({
     noVoiceHelp: 'This phone has no Mandarin voice. Add one in your phone’s text-to-speech settings.',
     speechFailed: 'Couldn’t say this word. Try again.',
     saved: 'Saved',
+    removed: 'Removed from your vocabulary',
   },
   es: {
     title: 'Palabra',
@@ -33,5 +34,6 @@ export const dictionary = defineStrings({
       'Este teléfono no tiene voz en mandarín. Añade una en los ajustes de texto a voz del teléfono.',
     speechFailed: 'No se pudo pronunciar la palabra. Inténtalo de nuevo.',
     saved: 'Guardada',
+    removed: 'Se quitó de tu vocabulario',
   },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
@@ -6,11 +6,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { recordLookup } from '@/features/sync/vocab-actions';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
 import type { Word } from '@/lib/api/types';
 
 import { getWordMeanings } from './localized-content';
+import { SaveButton } from './save-button';
 import { SpeakButton } from './speak-button';
 import { WordCharacters } from './word-characters';
 import { WordExamples } from './word-examples';
@@ -45,14 +47,19 @@ export function WordSheet({ selection, onClose }: WordSheetProps): ReactElement 
 }
 
 function WordSheetContent({ selection }: { selection: WordSelection }): ReactElement {
-  const { token, source } = selection;
+  const { token, source, songSessionId } = selection;
   const sourceSongId = source?.song.id ?? null;
   const { word, error, refetch } = useWord(token.wordId, sourceSongId);
+
+  useEffect(() => {
+    if (token.wordId !== null && songSessionId) recordLookup({ wordId: token.wordId, songSessionId, source });
+  }, [token.wordId, songSessionId, source]);
 
   return (
     <>
       <WordHeading token={token} word={word}>
         {word && <SpeakButton word={word} />}
+        {word && <SaveButton word={word} source={source} />}
       </WordHeading>
       {word ? (
         <>

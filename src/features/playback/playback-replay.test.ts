@@ -45,11 +45,10 @@ describe('line replay', () => {
     expect(player.playing).toBe(true);
   });
 
-  it('pauses on a tick when timers are suspended', async () => {
+  it('pauses on a tick when the timer has not fired', async () => {
     const { controller, player, playUntil } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await playUntil(FIRST_LINE.endMs - 20);
-    jest.clearAllTimers();
     player.emitTick(FIRST_LINE.endMs + 60);
     expect(player.playing).toBe(false);
   });

@@ -19,7 +19,10 @@ export const syncEngine: SyncEngine = new SyncEngine({
 /** The signed-in account's records. A collection keeps its identity until it changes. */
 export const useSyncStore = create<SyncState>(() => syncEngine.getState());
 
-export function isWordLearned({ entriesByWordId }: SyncState, wordId: string | null): boolean {
+export function isWordLearned(
+  { entriesByWordId }: Pick<SyncState, 'entriesByWordId'>,
+  wordId: string | null,
+): boolean {
   return (entriesByWordId.get(wordId ?? '')?.intervalDays ?? 0) >= limits.learnedIntervalDays;
 }
 
