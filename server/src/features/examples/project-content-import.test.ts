@@ -14,7 +14,8 @@ async function createImportFixture() {
   return {
     ...server,
     importContent: () => importProjectContent(options),
-    getWord: async (pinyin) => (await server.client.get(`/words/${getWordId('还', pinyin)}`).expect(200)).body,
+    getWord: async (pinyin) =>
+      (await server.client.get(`/words/${getWordId('还', pinyin)}`).expect(200)).body,
     async storeSentence(hanzi, source) {
       const sentence = { hanzi, en: 'Text', es: null, source, credit: null };
       const annotatedExamples = await annotateExamples(server.annotator, [sentence]);

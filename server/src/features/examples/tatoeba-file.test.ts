@@ -32,6 +32,12 @@ describe('parseTatoebaPairs', () => {
     expect(sentences[0].translations).toEqual(['"It is cold," he said.']);
   });
 
+  it('removes the quoting that a spreadsheet adds', () => {
+    const { sentences } = parseTatoebaPairs('1\t他说他很冷。\t2\t"""It is cold,"" he said."');
+
+    expect(sentences[0].translations).toEqual(['"It is cold," he said.']);
+  });
+
   it('reads the download that has Mandarin second', () => {
     const { sentences } = parseTatoebaPairs('2\tI like this cat.\t1\t我喜欢这只猫。');
 

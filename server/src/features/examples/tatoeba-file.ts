@@ -5,8 +5,10 @@ import { decodeText } from '../../text/decode-text.js';
 
 const MAX_FILE_BYTES = 100 * 1024 * 1024;
 const EXPECTED_FORMAT =
-  'Expected Tatoeba sentence pairs: 4 tab-separated columns (sentence id, Mandarin, translation id, translation).';
+  'Expected Tatoeba sentence pairs: 4 tab-separated columns without quoting (sentence id, Mandarin, translation id, translation), with ids as plain integers.';
 const PAIR_ROW = /^(\d+)\t([^\t]+)\t(\d+)\t([^\t]+)$/;
+/** Tatoeba never quotes cells, but a spreadsheet saves a cell with quotation marks as "He said ""no""." */
+const SPREADSHEET_QUOTED_CELL = /^"(?:[^"]*""[^"]*"")+[^"]*"$/;
 const HANZI = /\p{Script=Han}/u;
 
 /** Frequent words that French, German, Italian and Portuguese do not share. */
@@ -44,9 +46,13 @@ function detectLanguage(translations: string[]): TranslationLanguage {
   return language;
 }
 
+function unquoteCell(cell: string): string {
+  return SPREADSHEET_QUOTED_CELL.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
+}
+
 /** Accepts either direction of the download, Mandarin first or second. Returns null for any other row. */
 function parseRow(line: string): { id: string; hanzi: string; translation: string } | null {
-  const cells = line.split('\t').map((cell) => cell.trim());
+  const cells = line.split('\t').map((cell) => unquoteCell(cell.trim()));
   const [, firstId = '', first = '', secondId = '', second = ''] = PAIR_ROW.exec(cells.join('\t')) ?? [];
   if (HANZI.test(first)) return { id: firstId, hanzi: first, translation: second };
   if (HANZI.test(second)) return { id: secondId, hanzi: second, translation: first };

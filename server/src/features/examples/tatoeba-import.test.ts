@@ -103,7 +103,8 @@ describe('importTatoebaExamples', () => {
 
   it('changes no row when rerun', async () => {
     const { importPairs, database } = await createImportFixture();
-    const readRows = () => Promise.all([database.select().from(examples), database.select().from(exampleWords)]);
+    const readRows = () =>
+      Promise.all([database.select().from(examples), database.select().from(exampleWords)]);
     await importPairs([ENGLISH_PAIR]);
     const expectedRows = await readRows();
 
@@ -138,12 +139,21 @@ describe('importTatoebaExamples', () => {
 
     await importPairs([['我们明天下午去看电影。', 'We see a movie tomorrow.']]);
 
-    expect((await getMovieExamples()).map((example) => example.en)).toEqual(['We see a movie tomorrow.', null]);
+    expect((await getMovieExamples()).map((example) => example.en)).toEqual([
+      'We see a movie tomorrow.',
+      null,
+    ]);
   });
 
   it("leaves the project's version of a sentence unchanged", async () => {
     const { importPairs, getMovieExamples, annotator, services } = await createImportFixture();
-    const sentence = { hanzi: ENGLISH_PAIR[0], en: 'I like films.', es: null, source: 'project', credit: null };
+    const sentence = {
+      hanzi: ENGLISH_PAIR[0],
+      en: 'I like films.',
+      es: null,
+      source: 'project',
+      credit: null,
+    };
     const projectExamples = await annotateExamples(annotator, [sentence]);
     await services.catalogue.applyChange((transaction) => storeExamples(transaction, projectExamples));
 
