@@ -1,14 +1,15 @@
 import { createTamagui, createTokens } from 'tamagui';
 
 import { colorsByScheme } from '@/constants/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 
 export const tamaguiConfig = createTamagui({
-  // Tamagui requires a default token named "true" in the size and space groups.
+  // Tamagui requires a default token named "true", and the keys of size in the other groups.
   tokens: createTokens({
     space: { ...spacing, true: spacing.lg },
-    size: { true: MIN_TOUCH_SIZE },
-    radius: radii,
+    size: { ...spacing, true: spacing.lg },
+    radius: { ...radii, true: radii.md },
+    zIndex: { true: 0 },
   }),
   themes: colorsByScheme,
   settings: { disableSSR: true, styleCompat: 'react-native', defaultPosition: 'relative' },
