@@ -5,7 +5,7 @@ import { createDatabase, type Database } from '../db/database.js';
 import { assertDatabaseMigrated } from '../db/migrations.js';
 import { OperatorError } from '../operator-error.js';
 
-export async function runCommand(command: () => Promise<void>): Promise<void> {
+export async function runCommand(command: () => Promise<void> | void): Promise<void> {
   try {
     await command();
   } catch (error) {
