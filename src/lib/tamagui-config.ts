@@ -4,7 +4,7 @@ import { colorsByScheme } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
 export const tamaguiConfig = createTamagui({
-  // Tamagui requires a default token named "true", and the keys of size in the other groups.
+  // Tamagui requires these four groups, each with a default token named "true".
   tokens: createTokens({
     space: { ...spacing, true: spacing.lg },
     size: { ...spacing, true: spacing.lg },

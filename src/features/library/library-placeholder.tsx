@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState, ErrorState } from '@/components/ui/states';
+import { useTranslation } from '@/hooks/use-translation';
+
+import { SongGridSkeleton } from './song-grid-skeleton';
+import type { SongList } from './use-song-list';
+
+interface LibraryPlaceholderProps {
+  songList: SongList;
+  columnCount: number;
+  isFiltered: boolean;
+  onClearFilter: () => void;
+}
+
+/** What the grid shows when it has no songs. */
+export function LibraryPlaceholder({
+  songList,
+  columnCount,
+  isFiltered,
+  onClearFilter,
+}: LibraryPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  const { songs, error, reload } = songList;
+
+  if (songs === null) {
+    return error ? (
+      <ErrorState error={error} onRetry={reload} />
+    ) : (
+      <SongGridSkeleton columnCount={columnCount} rowCount={3} />
+    );
+  }
+
+  if (!isFiltered) {
+    return (
+      <EmptyState
+        icon="musical-notes-outline"
+        title={t('library.empty.title')}
+        message={t('library.empty.message')}
+      />
+    );
+  }
+
+  return (
+    <EmptyState icon="search" title={t('library.noMatch.title')} message={t('library.noMatch.message')}>
+      <Button label={t('library.noMatch.clear')} variant="link" size="small" onPress={onClearFilter} />
+    </EmptyState>
+  );
+}

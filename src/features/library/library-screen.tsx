@@ -1,0 +1,83 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { MAX_CONTENT_WIDTH, spacing } from '@/constants/layout';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useTranslation } from '@/hooks/use-translation';
+import type { Song } from '@/lib/api/types';
+
+import { LibraryHeader } from './library-header';
+import { LibraryPlaceholder } from './library-placeholder';
+import { CARD_MARGIN, SongCard } from './song-card';
+import { isFilterActive, type SongFilter } from './song-filter';
+import { SongGridSkeleton } from './song-grid-skeleton';
+import { useSongList } from './use-song-list';
+
+const SEARCH_DEBOUNCE_MS = 250;
+const TARGET_COLUMN_WIDTH = 190;
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const columnCount = Math.max(2, Math.floor(contentWidth / TARGET_COLUMN_WIDTH));
+
+  const [filter, setFilter] = useState<SongFilter>({ query: '', genre: null, sort: 'newest' });
+  const appliedFilter = { ...filter, query: useDebouncedValue(filter.query.trim(), SEARCH_DEBOUNCE_MS) };
+  const songList = useSongList(appliedFilter);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const listRef = useRef<FlashListRef<Song>>(null);
+  useScrollToTop(listRef);
+
+  function updateFilter(changes: Partial<SongFilter>): void {
+    setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+  }
+
+  async function refreshSongs(): Promise<void> {
+    setIsRefreshing(true);
+    await songList.reload();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader variant="large" title={t('common.tabs.library')} />
+      <FlashList
+        ref={listRef}
+        data={songList.songs}
+        numColumns={columnCount}
+        keyExtractor={(song) => song.id}
+        renderItem={({ item }) => <SongCard song={item} />}
+        ListHeaderComponent={
+          <LibraryHeader filter={filter} onFilterChange={updateFilter} songList={songList} />
+        }
+        ListEmptyComponent={
+          <LibraryPlaceholder
+            songList={songList}
+            columnCount={columnCount}
+            isFiltered={isFilterActive(appliedFilter)}
+            onClearFilter={() => updateFilter({ query: '', genre: null })}
+          />
+        }
+        ListFooterComponent={
+          songList.isLoadingNextPage ? <SongGridSkeleton columnCount={columnCount} rowCount={1} /> : null
+        }
+        onEndReached={songList.loadNextPage}
+        onEndReachedThreshold={1}
+        onRefresh={refreshSongs}
+        refreshing={isRefreshing}
+        // The default would keep a song in view, and so scroll the header away, when results are reordered.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.lg - CARD_MARGIN, paddingBottom }}
+      />
+    </Screen>
+  );
+}
