@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -6,17 +7,17 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { useSyncStore } from './sync-store';
 
-/** While offline, says that edits are kept and how many are waiting. */
+/** Goes below a screen's header. While offline, it says that edits are kept and how many are waiting. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isReady = useSyncStore((state) => state.status === 'ready');
   const count = useSyncStore((state) => state.pendingEditCount);
-  if (isOnline) return null;
+  if (isOnline || !isReady) return null;
 
   return (
-    <Banner
-      icon="cloud-offline-outline"
-      message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')}
-    />
+    <YStack paddingHorizontal="$lg" paddingBottom="$sm">
+      <Banner icon="cloud-offline-outline" message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')} />
+    </YStack>
   );
 }

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { ScalePressable } from '@/components/ui/scale-pressable';
+import { Text } from '@/components/ui/text';
+import { radii } from '@/constants/layout';
+import type { Playlist } from '@/features/sync/engine/sync-types';
+import { useTranslation } from '@/hooks/use-translation';
+
+import { PlaylistCover } from './playlist-cover';
+import { usePlayableSongs } from './playlist-hooks';
+
+export function PlaylistCard({ playlist }: { playlist: Playlist }): ReactElement {
+  const { t } = useTranslation();
+  const songs = usePlayableSongs(playlist);
+  const songCount = t('playlists.songCount', { count: playlist.songIds.length });
+
+  return (
+    <ScalePressable
+      aria-label={`${playlist.name}, ${songCount}`}
+      onPress={() => router.push({ pathname: '/playlist/[id]', params: { id: playlist.id } })}
+    >
+      <PlaylistCover songs={songs} borderRadius={radii.lg} />
+      <YStack gap={1} paddingTop="$sm">
+        <Text weight="semibold" numberOfLines={2}>
+          {playlist.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {songCount}
+        </Text>
+      </YStack>
+    </ScalePressable>
+  );
+}
