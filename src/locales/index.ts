@@ -4,6 +4,7 @@ import { dictionary } from './dictionary';
 import { errors } from './errors';
 import { library } from './library';
 import { player } from './player';
+import { playlists } from './playlists';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { sync } from './sync';
@@ -16,6 +17,7 @@ export const stringsByNamespace = {
   errors,
   library,
   player,
+  playlists,
   settings,
   signIn,
   sync,

@@ -19,10 +19,24 @@ export const playlists = defineStrings({
       required: 'Enter a name.',
       tooLong: 'Use %{limit} characters or fewer.',
     },
-    signedOut: { title: 'Keep your songs together', message: 'Sign in to make playlists of the songs you’re working through.' },
-    empty: { title: 'No playlists yet', message: 'Collect the songs you’re learning and play them in order.' },
-    noSongs: { title: 'No songs yet', message: 'Open a song and tap Playlist to add it here.', action: 'Browse songs' },
-    missing: { title: 'Playlist not found', message: 'It may have been deleted on another device.', action: 'See your playlists' },
+    signedOut: {
+      title: 'Keep your songs together',
+      message: 'Sign in to make playlists of the songs you’re working through.',
+    },
+    empty: {
+      title: 'No playlists yet',
+      message: 'Collect the songs you’re learning and play them in order.',
+    },
+    noSongs: {
+      title: 'No songs yet',
+      message: 'Open a song and tap Playlist to add it here.',
+      action: 'Browse songs',
+    },
+    missing: {
+      title: 'Playlist not found',
+      message: 'It may have been deleted on another device.',
+      action: 'See your playlists',
+    },
     song: {
       options: 'Options for %{title}',
       moved: 'Moved to position %{position} of %{count}',
@@ -53,10 +67,24 @@ export const playlists = defineStrings({
       required: 'Escribe un nombre.',
       tooLong: 'Usa %{limit} caracteres como máximo.',
     },
-    signedOut: { title: 'Reúne tus canciones', message: 'Inicia sesión para crear listas con las canciones que estás aprendiendo.' },
-    empty: { title: 'Aún no tienes listas', message: 'Reúne las canciones que estás aprendiendo y escúchalas en orden.' },
-    noSongs: { title: 'Aún no hay canciones', message: 'Abre una canción y toca Lista para añadirla aquí.', action: 'Explorar canciones' },
-    missing: { title: 'No se encontró la lista', message: 'Puede que se haya eliminado en otro dispositivo.', action: 'Ver tus listas' },
+    signedOut: {
+      title: 'Reúne tus canciones',
+      message: 'Inicia sesión para crear listas con las canciones que estás aprendiendo.',
+    },
+    empty: {
+      title: 'Aún no tienes listas',
+      message: 'Reúne las canciones que estás aprendiendo y escúchalas en orden.',
+    },
+    noSongs: {
+      title: 'Aún no hay canciones',
+      message: 'Abre una canción y toca Lista para añadirla aquí.',
+      action: 'Explorar canciones',
+    },
+    missing: {
+      title: 'No se encontró la lista',
+      message: 'Puede que se haya eliminado en otro dispositivo.',
+      action: 'Ver tus listas',
+    },
     song: {
       options: 'Opciones de %{title}',
       moved: 'Se movió a la posición %{position} de %{count}',

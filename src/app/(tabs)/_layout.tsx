@@ -37,6 +37,10 @@ export default function TabsLayout(): ReactElement {
           options={createTabOptions(t('common.tabs.library'), 'musical-notes', 'musical-notes-outline')}
         />
         <Tabs.Screen
+          name="playlists"
+          options={createTabOptions(t('common.tabs.playlists'), 'list', 'list-outline')}
+        />
+        <Tabs.Screen
           name="settings"
           options={createTabOptions(t('common.tabs.settings'), 'settings', 'settings-outline')}
         />

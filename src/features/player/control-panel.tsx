@@ -19,7 +19,12 @@ import { Scrubber } from './scrubber';
 /** Fits "0.75×", and keeps the play button centred whatever the rate. */
 const SIDE_CONTROL_WIDTH = 66;
 
-export function ControlPanel({ song }: { song: Song }): ReactElement {
+interface ControlPanelProps {
+  song: Song;
+  onPlaylistPress: () => void;
+}
+
+export function ControlPanel({ song, onPlaylistPress }: ControlPanelProps): ReactElement {
   const { t, language } = useTranslation();
   const rate = usePlaybackStore((state) => state.rate);
   const isLooping = usePlaybackStore((state) => state.lineMode === 'loop');
@@ -65,7 +70,7 @@ export function ControlPanel({ song }: { song: Song }): ReactElement {
           </PanelButton>
         </XStack>
       </XStack>
-      <PlayerActions />
+      <PlayerActions onPlaylistPress={onPlaylistPress} />
     </BlurSurface>
   );
 }

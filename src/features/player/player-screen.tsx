@@ -1,12 +1,14 @@
 import { Redirect } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { runSignedIn } from '@/features/account/run-signed-in';
 import { useSongWords } from '@/features/dictionary/word-queries';
 import type { WordSelection } from '@/features/dictionary/word-selection';
 import { WordSheet } from '@/features/dictionary/word-sheet';
 import { selectPublishedSongId, startSongSession, useSongStore } from '@/features/playback/song-store';
 import { useKeepAwakeWhilePlaying } from '@/features/playback/use-keep-awake-while-playing';
 import { useOpenSongLines } from '@/features/playback/use-open-song-lines';
+import { AddToPlaylistSheet } from '@/features/playlists/add-to-playlist-sheet';
 import { useColors } from '@/hooks/use-colors';
 import type { Song } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigate-back';
@@ -39,6 +41,7 @@ function SongPlayer({ song }: { song: Song }): ReactElement {
   const publishedSongId = useSongStore(selectPublishedSongId);
   const [openWord, setOpenWord] = useState<{ position: WordPosition; selection: WordSelection } | null>(null);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [songToAdd, setSongToAdd] = useState<Song | null>(null);
 
   // Loaded ahead, so that the Word Sheet opens without a request, offline too.
   useSongWords(publishedSongId);
@@ -66,18 +69,19 @@ function SongPlayer({ song }: { song: Song }): ReactElement {
             ambientColor={ambientColor}
             credit={song.credit}
             selectedWord={openWord && isWordInSong ? openWord.position : null}
-            isSheetOpen={openWord !== null || areOptionsOpen}
+            isSheetOpen={openWord !== null || areOptionsOpen || songToAdd !== null}
             onWordPress={openWordSheet}
           />
         }
         controls={
           <>
             <AudioNotice />
-            <ControlPanel song={song} />
+            <ControlPanel song={song} onPlaylistPress={() => void runSignedIn(() => setSongToAdd(song))} />
           </>
         }
       />
       <WordSheet selection={openWord?.selection ?? null} onClose={() => setOpenWord(null)} />
+      {songToAdd && <AddToPlaylistSheet song={songToAdd} onClose={() => setSongToAdd(null)} />}
       <PlayerOptionsSheet isOpen={areOptionsOpen} onClose={() => setAreOptionsOpen(false)} />
     </>
   );

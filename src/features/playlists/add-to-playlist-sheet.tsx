@@ -41,7 +41,12 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={t(showsForm ? 'playlists.create' : 'playlists.add.title')} maxHeightRatio={0.75}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t(showsForm ? 'playlists.create' : 'playlists.add.title')}
+      maxHeightRatio={0.75}
+    >
       {status !== 'ready' && <PlaylistsPlaceholder status={status} />}
       {showsForm && (
         <PlaylistNameForm
@@ -53,7 +58,11 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
       {status === 'ready' && !showsForm && (
         <>
           <CardGroup>
-            <Row title={t('playlists.create')} leading={<NewPlaylistTile />} onPress={() => setIsCreating(true)} />
+            <Row
+              title={t('playlists.create')}
+              leading={<NewPlaylistTile />}
+              onPress={() => setIsCreating(true)}
+            />
             {playlists.map((playlist) => (
               <PlaylistOption key={playlist.id} playlist={playlist} song={song} />
             ))}
@@ -67,7 +76,14 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
 
 function NewPlaylistTile(): ReactElement {
   return (
-    <YStack alignItems="center" justifyContent="center" width={COVER_SIZE} height={COVER_SIZE} borderRadius="$sm" backgroundColor="$accentTint">
+    <YStack
+      alignItems="center"
+      justifyContent="center"
+      width={COVER_SIZE}
+      height={COVER_SIZE}
+      borderRadius="$sm"
+      backgroundColor="$accentTint"
+    >
       <Icon name="add" size={24} color="accentText" />
     </YStack>
   );
@@ -84,13 +100,24 @@ function PlaylistOption({ playlist, song }: { playlist: Playlist; song: Song }):
       aria-checked={hasSong}
       hasHaptics
       pressedScale={0.99}
-      onPress={() => void changePlaylist(playlist.id, hasSong ? { type: 'removeSong', songId: song.id } : { type: 'addSong', song })}
+      onPress={() =>
+        void changePlaylist(
+          playlist.id,
+          hasSong ? { type: 'removeSong', songId: song.id } : { type: 'addSong', song },
+        )
+      }
     >
       <Row
         title={playlist.name}
         subtitle={t('playlists.songCount', { count: playlist.songIds.length })}
         leading={<PlaylistCover songs={songs} size={COVER_SIZE} borderRadius={radii.sm} />}
-        trailing={<Icon name={hasSong ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={hasSong ? 'accentText' : 'textMuted'} />}
+        trailing={
+          <Icon
+            name={hasSong ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={hasSong ? 'accentText' : 'textMuted'}
+          />
+        }
       />
     </ScalePressable>
   );

@@ -24,7 +24,13 @@ export function PlaylistCover({ songs, size, borderRadius }: PlaylistCoverProps)
   if (!tileIndexes) return <CoverImage url={songs[0]?.artworkUrl} size={size} borderRadius={borderRadius} />;
 
   return (
-    <XStack flexWrap="wrap" width={size ?? '100%'} aspectRatio={1} borderRadius={borderRadius} overflow="hidden">
+    <XStack
+      flexWrap="wrap"
+      width={size ?? '100%'}
+      aspectRatio={1}
+      borderRadius={borderRadius}
+      overflow="hidden"
+    >
       {tileIndexes.map((songIndex, tileIndex) => (
         <YStack key={tileIndex} width="50%">
           <CoverImage url={songs[songIndex]?.artworkUrl} size={size && size / 2} borderRadius={0} />

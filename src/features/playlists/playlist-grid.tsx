@@ -43,7 +43,11 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={() => void refreshPlaylists()}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: spacing.xs, paddingBottom }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg - CELL_PADDING,
+        paddingTop: spacing.xs,
+        paddingBottom,
+      }}
     />
   );
 }
@@ -54,7 +58,13 @@ export function PlaylistGridSkeleton(): ReactElement {
   return (
     <XStack flexWrap="wrap" marginHorizontal={-CELL_PADDING}>
       {[0, 1, 2, 3].map((index) => (
-        <YStack key={index} gap="$sm" width={`${100 / columnCount}%`} paddingHorizontal={CELL_PADDING} paddingBottom="$xl">
+        <YStack
+          key={index}
+          gap="$sm"
+          width={`${100 / columnCount}%`}
+          paddingHorizontal={CELL_PADDING}
+          paddingBottom="$xl"
+        >
           <Skeleton width="100%" aspectRatio={1} borderRadius={radii.lg} />
           <Skeleton width="70%" height={14} />
           <Skeleton width="40%" height={12} />

@@ -7,7 +7,9 @@ import type { Song } from '@/lib/api/types';
 /** Newest first. */
 export function usePlaylists(): Playlist[] {
   const playlistsById = useSyncStore((state) => state.playlistsById);
-  return [...playlistsById.values()].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  return [...playlistsById.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
 }
 
 export function isPlayable(song: Song | null | undefined): song is Song {

@@ -24,14 +24,23 @@ export function PlaylistMenu({ playlist }: { playlist: Playlist }): ReactElement
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('playlists.options')} onPress={() => setOpenSheet('actions')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('playlists.options')}
+        onPress={() => setOpenSheet('actions')}
+      />
       <ActionSheet
         isOpen={openSheet === 'actions'}
         onClose={closeSheet}
         title={playlist.name}
         actions={[
           { label: t('playlists.rename'), icon: 'pencil', onPress: () => setOpenSheet('rename') },
-          { label: t('playlists.delete'), icon: 'trash', isDestructive: true, onPress: () => setOpenSheet('delete') },
+          {
+            label: t('playlists.delete'),
+            icon: 'trash',
+            isDestructive: true,
+            onPress: () => setOpenSheet('delete'),
+          },
         ]}
       />
       <Sheet isOpen={openSheet === 'rename'} onClose={closeSheet} title={t('playlists.rename')}>

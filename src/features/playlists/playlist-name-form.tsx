@@ -16,7 +16,12 @@ interface PlaylistNameFormProps {
   onSaved: (name: string) => void;
 }
 
-export function PlaylistNameForm({ initialName = '', submitLabel, saveName, onSaved }: PlaylistNameFormProps): ReactElement {
+export function PlaylistNameForm({
+  initialName = '',
+  submitLabel,
+  saveName,
+  onSaved,
+}: PlaylistNameFormProps): ReactElement {
   const { t } = useTranslation();
   const limit = limits.playlistNameLength;
   const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });

@@ -25,7 +25,10 @@ export function PlaylistScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('playlists.title')} trailing={playlist && <PlaylistMenu playlist={playlist} />} />
+      <ScreenHeader
+        title={t('playlists.title')}
+        trailing={playlist && <PlaylistMenu playlist={playlist} />}
+      />
       <SyncBanner />
       {playlist ? (
         <PlaylistSongList playlist={playlist} />

@@ -72,7 +72,12 @@ export function PlaylistSongList({ playlist }: { playlist: Playlist }): ReactEle
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
       {selectedSong && (
-        <ActionSheet isOpen onClose={() => setSelectedSong(null)} title={selectedSong.title} actions={listSongActions(playlist, selectedSong.id)} />
+        <ActionSheet
+          isOpen
+          onClose={() => setSelectedSong(null)}
+          title={selectedSong.title}
+          actions={listSongActions(playlist, selectedSong.id)}
+        />
       )}
     </>
   );

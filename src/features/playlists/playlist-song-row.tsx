@@ -64,7 +64,9 @@ export function PlaylistSongRow({
       <ScalePressable
         aria-label={`${title}, ${subtitle}`}
         accessibilityActions={moveActions}
-        onAccessibilityAction={({ nativeEvent }) => onMove(index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
+        }
         onPress={() => (playableSong ? onPlay(playableSong) : onOpenOptions(title))}
         pressedScale={0.99}
         style={styles.song}
@@ -103,7 +105,14 @@ export function PlaylistSongRow({
 }
 
 const styles = StyleSheet.create({
-  song: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: 10, paddingVertical: 10 },
+  song: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 10,
+    paddingVertical: 10,
+  },
   title: { flexShrink: 1 },
   handle: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_SIZE },
 });

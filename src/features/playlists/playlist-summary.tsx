@@ -27,10 +27,14 @@ export function PlaylistSummary({ playlist }: { playlist: Playlist }): ReactElem
           <Text role="heading" variant="section" weight="extrabold">
             {playlist.name}
           </Text>
-          <Text color="textMuted">{firstSong ? t('playlists.summary', { songCount, minutes }) : songCount}</Text>
+          <Text color="textMuted">
+            {firstSong ? t('playlists.summary', { songCount, minutes }) : songCount}
+          </Text>
         </YStack>
       </XStack>
-      {firstSong && <Button label={t('playlists.play')} icon="play" onPress={() => playSong(firstSong, songs)} />}
+      {firstSong && (
+        <Button label={t('playlists.play')} icon="play" onPress={() => playSong(firstSong, songs)} />
+      )}
     </YStack>
   );
 }

@@ -21,7 +21,11 @@ export function PlaylistsScreen(): ReactElement {
   const playlists = usePlaylists();
   const [isCreating, setIsCreating] = useState(false);
   const hasPlaylists = status === 'ready' && playlists.length > 0;
-  const createAction = { label: t('playlists.create'), icon: 'add', onPress: () => setIsCreating(true) } as const;
+  const createAction = {
+    label: t('playlists.create'),
+    icon: 'add',
+    onPress: () => setIsCreating(true),
+  } as const;
 
   return (
     <Screen>
@@ -36,14 +40,23 @@ export function PlaylistsScreen(): ReactElement {
       ) : (
         <ScreenScrollView>
           {status === 'ready' ? (
-            <EmptyState icon="list" title={t('playlists.empty.title')} message={t('playlists.empty.message')} action={createAction} />
+            <EmptyState
+              icon="list"
+              title={t('playlists.empty.title')}
+              message={t('playlists.empty.message')}
+              action={createAction}
+            />
           ) : (
             <PlaylistsPlaceholder status={status} skeleton={<PlaylistGridSkeleton />} />
           )}
         </ScreenScrollView>
       )}
       <Sheet isOpen={isCreating} onClose={() => setIsCreating(false)} title={t('playlists.create')}>
-        <PlaylistNameForm submitLabel={t('playlists.createAction')} saveName={createPlaylist} onSaved={() => setIsCreating(false)} />
+        <PlaylistNameForm
+          submitLabel={t('playlists.createAction')}
+          saveName={createPlaylist}
+          onSaved={() => setIsCreating(false)}
+        />
       </Sheet>
     </Screen>
   );

@@ -17,7 +17,10 @@ export function SyncBanner(): ReactElement | null {
 
   return (
     <YStack paddingHorizontal="$lg" paddingBottom="$sm">
-      <Banner icon="cloud-offline-outline" message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')} />
+      <Banner
+        icon="cloud-offline-outline"
+        message={count > 0 ? t('sync.offlinePending', { count }) : t('sync.offline')}
+      />
     </YStack>
   );
 }
