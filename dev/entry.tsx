@@ -5,11 +5,14 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
 import { Root } from '@/root';
 
 import { browserTokenStorage } from './browser-token-storage';
+import { fakeAdSlot } from './fake-ad-slot';
+import { fakeBilling, FakeStoreDialog } from './fake-billing';
 
 const DEFAULT_API_PORT = '3000';
 /** Set by the end-to-end tests, so that one exported preview works on any port. */
@@ -22,9 +25,24 @@ function getDevelopmentApiUrl(): string {
   return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
 }
 
+/** Importing expo-tracking-transparency crashes the browser preview, which counts as a refusal. */
+async function requestTrackingConsent(): Promise<boolean> {
+  return !isBrowser && (await import('@/lib/tracking-consent')).requestSystemTrackingConsent();
+}
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+
 const services: Services = {
   apiUrl: testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl(),
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
+  billing: fakeBilling,
+  adSlot: fakeAdSlot,
+  requestTrackingConsent,
 };
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <>
+    <Root services={services} />
+    <FakeStoreDialog />
+  </>
+));

@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
 
+import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
+import { requestSystemTrackingConsent } from '@/lib/tracking-consent';
 import { Root } from '@/root';
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
@@ -10,6 +14,9 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 const services: Services = {
   apiUrl,
   tokenStorage: secureTokenStorage,
+  billing: null,
+  adSlot: null,
+  requestTrackingConsent: requestSystemTrackingConsent,
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { CrashBoundary } from '@/features/crash-reports/crash-boundary';
 import type { Services } from '@/lib/services';
 import { AppProviders } from '@/providers';
 import { startApp } from '@/startup';
@@ -25,7 +26,9 @@ export function Root({ services }: { services: Services }): ReactElement | null 
 
   return (
     <AppProviders services={services}>
-      <ExpoRoot context={routeContext} />
+      <CrashBoundary>
+        <ExpoRoot context={routeContext} />
+      </CrashBoundary>
     </AppProviders>
   );
 }

@@ -28,6 +28,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
 );
 jest.mock('expo-router', () => jest.requireActual('./mocks/expo-router'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
+jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 
 configure({ asyncUtilTimeout: 15_000 });

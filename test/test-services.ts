@@ -17,5 +17,12 @@ function createMemoryTokenStorage(): TokenStorage {
 }
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
-  return { apiUrl: TEST_API_URL, tokenStorage: createMemoryTokenStorage(), ...overrides };
+  return {
+    apiUrl: TEST_API_URL,
+    tokenStorage: createMemoryTokenStorage(),
+    billing: null,
+    adSlot: null,
+    requestTrackingConsent: async () => false,
+    ...overrides,
+  };
 }

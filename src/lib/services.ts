@@ -1,4 +1,6 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
+
+import type { Schemas } from './api/types';
 
 export interface TokenStorage {
   readToken: () => Promise<string | null>;
@@ -6,10 +8,29 @@ export interface TokenStorage {
   deleteToken: () => Promise<void>;
 }
 
+/** `purchased` includes a payment that is still pending; the server asks the store which it is. */
+export type PurchaseResult =
+  { status: 'purchased'; providerRef: string } | { status: 'cancelled' | 'refused' };
+
+export interface Billing {
+  /** Shows the store's payment sheet. */
+  purchase: (productId: Schemas['PurchaseClaim']['productId']) => Promise<PurchaseResult>;
+  /** Lists the purchases of the store account that this device uses. */
+  restore: () => Promise<Schemas['PurchaseClaim'][]>;
+}
+
+export interface AdSlot {
+  Banner: ComponentType<{ isPersonalized: boolean }>;
+}
+
 /** Everything that differs between entry points. Each entry point passes its own to `Root`. */
 export interface Services {
   apiUrl: string;
   tokenStorage: TokenStorage;
+  billing: Billing | null;
+  adSlot: AdSlot | null;
+  /** Resolves to whether ads may be personalized. */
+  requestTrackingConsent: () => Promise<boolean>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,8 @@
 import { about } from './about';
+import { account } from './account';
+import { ads } from './ads';
 import { common } from './common';
+import { crash } from './crash';
 import { dictionary } from './dictionary';
 import { errors } from './errors';
 import { library } from './library';
@@ -12,7 +15,10 @@ import { sync } from './sync';
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
 export const stringsByNamespace = {
   about,
+  account,
+  ads,
   common,
+  crash,
   dictionary,
   errors,
   library,

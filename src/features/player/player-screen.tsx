@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { runSignedIn } from '@/features/account/run-signed-in';
+import { AdBanner } from '@/features/ads/ad-banner';
 import { useSongWords } from '@/features/dictionary/word-queries';
 import type { WordSelection } from '@/features/dictionary/word-selection';
 import { WordSheet } from '@/features/dictionary/word-sheet';
@@ -77,6 +78,7 @@ function SongPlayer({ song }: { song: Song }): ReactElement {
           <>
             <AudioNotice />
             <ControlPanel song={song} onPlaylistPress={() => void runSignedIn(() => setSongToAdd(song))} />
+            <AdBanner />
           </>
         }
       />

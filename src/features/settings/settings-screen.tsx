@@ -7,6 +7,8 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedRow } from '@/components/ui/segmented-row';
 import { StepperRow } from '@/components/ui/stepper-row';
+import { AccountSection } from '@/features/account/account-section';
+import { AdRemovalSection } from '@/features/ads/ad-removal-section';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { DisplayOptions } from './display-options';
@@ -29,6 +31,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader variant="large" title={t('common.tabs.settings')} />
       <ScreenScrollView>
+        <AccountSection />
         <CardGroup title={t('settings.appearance')}>
           <SegmentedRow
             label={t('settings.theme.label')}
@@ -53,6 +56,7 @@ export function SettingsScreen(): ReactElement {
             onChange={(newCardsPerDay) => updateSettings({ newCardsPerDay })}
           />
         </CardGroup>
+        <AdRemovalSection />
         <CardGroup>
           <Row icon="information-circle" title={t('settings.about')} onPress={() => router.push('/about')} />
         </CardGroup>
