@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { ApiError } from '../../http/api-error.js';
@@ -6,6 +6,7 @@ import { limits } from '../../limits.js';
 import { createCorruptAudioError } from './inspect-audio.js';
 
 const TIMEOUT_MS = 10 * 60_000;
+const INTERRUPTED_EXIT_CODE = 255;
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 /** Slightly over the limit, so that a longer file is still recognized as too long. */
 const MAX_DECODED_SECONDS = limits.audioDurationMs / 1000 + 1;
@@ -26,16 +27,21 @@ async function runFfmpeg({ path, container }: AudioInput, outputArguments: strin
   try {
     return (await promisify(execFile)('ffmpeg', commandArguments, options)).stdout;
   } catch (error) {
-    const { code } = error as { code?: unknown };
+    const { code } = error as ExecFileException;
     if (code === 'ENOENT') {
       throw new ApiError(
         'ffmpeg_unavailable',
         'FFmpeg is not on PATH; install it, or supply AAC audio in M4A',
       );
     }
-    // Any exit status other than 1 means that FFmpeg was interrupted, which says nothing about the file.
-    throw code === 1 ? createCorruptAudioError('FFmpeg cannot decode it') : error;
+    throw typeof code === 'number' && code !== INTERRUPTED_EXIT_CODE ? createCorruptAudioError('FFmpeg cannot decode it') : error;
   }
+}
+
+/** True if FFmpeg exited because it received SIGINT or SIGTERM from outside this process. */
+export function isFfmpegInterrupted(error: unknown): boolean {
+  const { code, killed } = error as ExecFileException;
+  return code === INTERRUPTED_EXIT_CODE && !killed;
 }
 
 export async function convertToAac(input: AudioInput, outputPath: string): Promise<void> {

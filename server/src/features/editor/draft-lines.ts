@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Annotator } from '../annotation/annotator.js';
+import { annotateWithCorrections, joinTokenText } from './draft-annotation.js';
+import type { DraftLine, DraftLineInput } from './draft-schemas.js';
+
+type LineMatcher = (input: DraftLineInput, saved: DraftLine) => boolean;
+
+/** From the strongest evidence to the weakest that a line without an id is a saved one. */
+const LINE_MATCHERS: LineMatcher[] = [
+  (input, saved) => input.hanzi === saved.hanzi && input.startMs === saved.startMs,
+  (input, saved) => input.hanzi === saved.hanzi,
+  (input, saved) => input.startMs !== null && input.startMs === saved.startMs,
+];
+
+/** Saved words, tutor chats and reports point at line ids, so replacing the lyrics keeps as many as it can. */
+function assignLineIds(inputs: DraftLineInput[], savedLines: DraftLine[]): string[] {
+  const ids = inputs.map(({ id }) => id);
+  const takenIds = new Set(ids);
+  for (const isMatch of LINE_MATCHERS) {
+    inputs.forEach((input, index) => {
+      ids[index] ??= savedLines.find((saved) => !takenIds.has(saved.id) && isMatch(input, saved))?.id;
+      takenIds.add(ids[index]);
+    });
+  }
+  return ids.map((id) => id ?? randomUUID());
+}
+
+/** Completes the lines with ids and with tokens that spell their text. */
+export async function completeLines(
+  annotator: Annotator,
+  inputs: DraftLineInput[],
+  savedLines: DraftLine[],
+): Promise<DraftLine[]> {
+  const ids = assignLineIds(inputs, savedLines);
+  const savedTokensById = new Map(savedLines.map(({ id, tokens }) => [id, tokens]));
+  const lines = inputs.map((input, index) => {
+    const id = ids[index]!;
+    return { ...input, id, tokens: input.tokens ?? savedTokensById.get(id) ?? [] };
+  });
+
+  const staleLines = lines.filter(({ tokens, hanzi }) => joinTokenText(tokens) !== hanzi);
+  const tokenLists = await annotateWithCorrections(
+    annotator,
+    staleLines.map(({ hanzi, tokens }) => ({ hanzi, previousTokens: tokens })),
+  );
+  staleLines.forEach((line, index) => (line.tokens = tokenLists[index] ?? []));
+  return lines;
+}

@@ -1,0 +1,58 @@
+import { and, desc, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../db/database.js';
+import { songDrafts } from '../../db/schema/drafts.js';
+import { songs, type SongRow } from '../../db/schema/songs.js';
+import type { Page } from '../../http/common-schemas.js';
+import { foldText } from '../../text/fold-text.js';
+import { getMediaUrl } from '../media/media-store.js';
+import type { Draft, DraftListQuery, DraftSummary } from './draft-schemas.js';
+
+const PAGE_SIZE = 30;
+
+export function toDraftStatus(songStatus: SongRow['status'] | null | undefined): Draft['status'] {
+  if (!songStatus) return 'draft';
+  return songStatus === 'published' ? 'published' : 'unpublished';
+}
+
+function createCursorCondition(cursor: string): SQL | undefined {
+  const separatorIndex = cursor.indexOf('_');
+  const updatedAt = new Date(Number(cursor.slice(0, separatorIndex)));
+  return or(
+    lt(songDrafts.updatedAt, updatedAt),
+    and(eq(songDrafts.updatedAt, updatedAt), lt(songDrafts.id, cursor.slice(separatorIndex + 1))),
+  );
+}
+
+/** Lists the most recently changed first. */
+export async function listDrafts(database: Database, { query, status, cursor }: DraftListQuery): Promise<Page<DraftSummary>> {
+  const { id, title, titleHanzi, artist, artworkName, hasUnpublishedChanges, updatedAt } = songDrafts;
+  const conditionByStatus = {
+    draft: or(isNull(songs.status), ne(songs.status, 'published')),
+    published: eq(songs.status, 'published'),
+  };
+  const rows = await database
+    .select({ id, title, titleHanzi, artist, artworkName, hasUnpublishedChanges, updatedAt, songStatus: songs.status })
+    .from(songDrafts)
+    .leftJoin(songs, eq(songs.id, id))
+    .where(
+      and(
+        query ? sql`instr(${songDrafts.searchText}, ${foldText(query)}) > 0` : undefined,
+        status && conditionByStatus[status],
+        cursor ? createCursorCondition(cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(updatedAt), desc(id))
+    .limit(PAGE_SIZE + 1);
+
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(({ songStatus, artworkName, updatedAt, ...row }) => ({
+      ...row,
+      status: toDraftStatus(songStatus),
+      artworkUrl: artworkName && getMediaUrl(artworkName),
+      updatedAt: updatedAt.toISOString(),
+    })),
+    nextCursor: lastRow ? `${lastRow.updatedAt.getTime()}_${lastRow.id}` : null,
+  };
+}
