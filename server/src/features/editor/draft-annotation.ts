@@ -1,81 +1,68 @@
-import type { Annotator } from '../annotation/annotator.js';
+import type { Dependencies } from '../../dependencies.js';
+import { tokenCorrectionSchema, type TokenCorrection } from '../annotation/annotation-request.js';
+import { listAddedWords } from '../dictionary/word-editing.js';
 import type { EditorToken } from './draft-schemas.js';
+
+export type AnnotationDependencies = Pick<Dependencies, 'database' | 'annotator'>;
 
 export interface LineToAnnotate {
   hanzi: string;
-  previousTokens: EditorToken[];
-}
-
-interface PlacedToken {
-  offset: number;
-  token: EditorToken;
+  /** The line's tokens before its text changed. Those that are corrected stay. */
+  previousTokens?: EditorToken[];
+  /** New corrections, which replace the earlier ones that they overlap. */
+  corrections?: TokenCorrection[];
 }
 
 export function joinTokenText(tokens: EditorToken[]): string {
   return tokens.map(({ text }) => text).join('');
 }
 
-function placeTokens(tokens: EditorToken[]): PlacedToken[] {
+/** Pairs each token with its offset in the line, in code points. */
+export function listTokenStarts(tokens: EditorToken[]): [start: number, token: EditorToken][] {
   let end = 0;
   return tokens.map((token) => {
-    const offset = end;
-    end += token.text.length;
-    return { offset, token };
+    const start = end;
+    end += [...token.text].length;
+    return [start, token];
   });
 }
 
-function getEnd({ offset, token }: PlacedToken): number {
-  return offset + token.text.length;
+/** Finds `text` in the edited line: by its unchanged prefix or suffix, else by its only occurrence. */
+function findNewStart(text: string, start: number, previousLine: string, line: string): number | null {
+  const prefix = [...previousLine].slice(0, start).join('');
+  const suffix = previousLine.slice(prefix.length);
+  if (line.startsWith(prefix + text)) return start;
+  if (line.endsWith(suffix)) return [...line].length - [...suffix].length;
+  const isUnique = [previousLine, line].every((candidate) => candidate.split(text).length === 2);
+  return isUnique ? [...line.slice(0, line.indexOf(text))].length : null;
 }
 
-function isOverlapping(left: PlacedToken, right: PlacedToken): boolean {
-  return left.offset < getEnd(right) && right.offset < getEnd(left);
+function listCorrections({ hanzi, previousTokens = [], corrections = [] }: LineToAnnotate): TokenCorrection[] {
+  const previousLine = joinTokenText(previousTokens);
+  const keptCorrections = listTokenStarts(previousTokens).flatMap(([previousStart, token]) => {
+    if (!token.isCorrected) return [];
+    const { text, pinyin, traditional } = token;
+    const start = findNewStart(text, previousStart, previousLine, hanzi);
+    return tokenCorrectionSchema.safeParse({ start, text, pinyin: pinyin || undefined, traditional }).data ?? [];
+  });
+  return [...keptCorrections, ...corrections];
 }
 
-/** Finds a token in the edited text: by its unchanged prefix or suffix, else by its only occurrence. */
-function findNewOffset(placed: PlacedToken, previousText: string, hanzi: string): number {
-  const { text } = placed.token;
-  const suffix = previousText.slice(placed.offset);
-  if (hanzi.startsWith(previousText.slice(0, getEnd(placed)))) return placed.offset;
-  if (hanzi.endsWith(suffix)) return hanzi.length - suffix.length;
-  const isUnique = [previousText, hanzi].every((line) => line.indexOf(text) === line.lastIndexOf(text));
-  return isUnique ? hanzi.indexOf(text) : -1;
-}
-
-function locateCorrections({ hanzi, previousTokens }: LineToAnnotate): PlacedToken[] {
-  const previousText = joinTokenText(previousTokens);
-  const corrections: PlacedToken[] = [];
-  for (const placed of placeTokens(previousTokens)) {
-    if (!placed.token.isCorrected || placed.token.text === '') continue;
-    const moved = { ...placed, offset: findNewOffset(placed, previousText, hanzi) };
-    if (moved.offset >= 0 && !corrections.some((other) => isOverlapping(other, moved))) corrections.push(moved);
-  }
-  return corrections;
-}
-
-/** Returns the line's parts in order. A string is what a correction left over of a generated token. */
-function mergeCorrections(line: LineToAnnotate, generatedTokens: EditorToken[]): (EditorToken | string)[] {
-  const corrections = locateCorrections(line);
-  const untouched = placeTokens(generatedTokens).filter(
-    (placed) => !corrections.some((correction) => isOverlapping(correction, placed)),
-  );
-  const parts: (EditorToken | string)[] = [];
-  let end = 0;
-  for (const placed of [...corrections, ...untouched].sort((left, right) => left.offset - right.offset)) {
-    parts.push(line.hanzi.slice(end, placed.offset), placed.token);
-    end = getEnd(placed);
-  }
-  return [...parts, line.hanzi.slice(end)].filter((part) => part !== '');
-}
-
-/** Generates each line's tokens, keeping those of `previousTokens` that an editor corrected. */
-export async function annotateWithCorrections(annotator: Annotator, lines: LineToAnnotate[]): Promise<EditorToken[][]> {
+/** Generates each line's tokens under its corrections, and marks the tokens that those fixed. */
+export async function annotateWithCorrections(
+  { database, annotator }: AnnotationDependencies,
+  lines: LineToAnnotate[],
+): Promise<EditorToken[][]> {
   if (lines.length === 0) return [];
-  const generatedLines = await annotator.annotateLines(lines.map(({ hanzi }) => hanzi));
-  const mergedLines = lines.map((line, index) => mergeCorrections(line, generatedLines[index] ?? []));
-  const remainders = mergedLines.flat().filter((part) => typeof part === 'string');
-  const remainderTokens = remainders.length > 0 ? await annotator.annotateLines(remainders) : [];
-  return mergedLines.map((parts) =>
-    parts.flatMap((part) => (typeof part === 'string' ? (remainderTokens.shift() ?? []) : part)),
+  const corrections = lines.map(listCorrections);
+  const tokensByLine = await annotator.annotateLines(
+    lines.map(({ hanzi }) => hanzi),
+    { corrections, addedWords: await listAddedWords(database) },
+  );
+  return tokensByLine.map((tokens, lineIndex) =>
+    listTokenStarts(tokens).map(([start, token]) => {
+      const isCorrected = corrections[lineIndex]?.some((correction) => correction.start === start && correction.text === token.text);
+      return isCorrected ? { ...token, isCorrected } : token;
+    }),
   );
 }

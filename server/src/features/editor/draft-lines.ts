@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Annotator } from '../annotation/annotator.js';
-import { annotateWithCorrections, joinTokenText } from './draft-annotation.js';
+import { uniq } from 'es-toolkit';
+
+import type { Word } from '../dictionary/word-schemas.js';
+import type { WordService } from '../dictionary/word-service.js';
+import { annotateWithCorrections, joinTokenText, type AnnotationDependencies } from './draft-annotation.js';
 import type { DraftLine, DraftLineInput } from './draft-schemas.js';
 
 type LineMatcher = (input: DraftLineInput, saved: DraftLine) => boolean;
@@ -28,7 +31,7 @@ function assignLineIds(inputs: DraftLineInput[], savedLines: DraftLine[]): strin
 
 /** Completes the lines with ids and with tokens that spell their text. */
 export async function completeLines(
-  annotator: Annotator,
+  dependencies: AnnotationDependencies,
   inputs: DraftLineInput[],
   savedLines: DraftLine[],
 ): Promise<DraftLine[]> {
@@ -41,9 +44,16 @@ export async function completeLines(
 
   const staleLines = lines.filter(({ tokens, hanzi }) => joinTokenText(tokens) !== hanzi);
   const tokenLists = await annotateWithCorrections(
-    annotator,
+    dependencies,
     staleLines.map(({ hanzi, tokens }) => ({ hanzi, previousTokens: tokens })),
   );
   staleLines.forEach((line, index) => (line.tokens = tokenLists[index] ?? []));
   return lines;
+}
+
+/** Returns the dictionary's entry for each distinct word of the lines, in order of first use. */
+export async function listLineWords(wordService: WordService, lines: DraftLine[]): Promise<Word[]> {
+  const wordIds = uniq(lines.flatMap(({ tokens }) => tokens.flatMap(({ wordId }) => wordId ?? [])));
+  const wordById = new Map((await wordService.listWords(wordIds)).map((word) => [word.id, word]));
+  return wordIds.flatMap((wordId) => wordById.get(wordId) ?? []);
 }

@@ -16,7 +16,7 @@ import { removeUnusedMedia } from './unused-media.js';
 
 /** `uploadPath` is a file in the media store's temporary directory, which the service takes over. */
 export interface DraftMediaService extends AudioConverter {
-  createUploadPath(): Promise<string>;
+  prepareUploadDirectory(): Promise<string>;
   replaceAudio(draftId: string, uploadPath: string): Promise<void>;
   replaceArtwork(draftId: string, uploadPath: string): Promise<void>;
   getWaveform(draftId: string): Promise<Waveform>;
@@ -48,9 +48,9 @@ export function createDraftMediaService(options: DraftMediaServiceOptions): Draf
   return {
     ...converter,
 
-    async createUploadPath() {
+    async prepareUploadDirectory() {
       await mediaStore.removeAbandonedFiles();
-      return mediaStore.createTemporaryPath();
+      return mediaStore.temporaryDirectory;
     },
 
     async replaceAudio(draftId, uploadPath) {

@@ -3,11 +3,14 @@ import type { Transaction } from '../../db/database.js';
 import type { DraftRow } from '../../db/schema/drafts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
+import type { Word } from '../dictionary/word-schemas.js';
+import type { WordService } from '../dictionary/word-service.js';
 import type { MediaService } from '../media/media-service.js';
 import { getMediaUrl } from '../media/media-store.js';
 import type { SongContent, SongPublisher } from '../songs/song-publisher.js';
 import { toLyricLine } from '../songs/song-rows.js';
 import { timedTokenSchema, type LyricLine, type Song } from '../songs/song-schemas.js';
+import { listLineWords } from './draft-lines.js';
 import { assertRevision, createEditColumns, getDraftRow, lockDraftRow, updateDraftRow } from './draft-rows.js';
 import type { DraftProblem } from './draft-schemas.js';
 import { describeProblem, findDraftProblems, resolveLineTimes } from './draft-validation.js';
@@ -18,7 +21,7 @@ const PREVIEW_AMBIENT_COLOR = '#808080';
 
 export interface DraftPublisher {
   /** Returns the draft's timed lines as learners would receive them. It needs audio, and nothing else. */
-  previewDraft(draftId: string): Promise<{ song: Song; lines: LyricLine[] }>;
+  previewDraft(draftId: string): Promise<{ song: Song; lines: LyricLine[]; words: Word[] }>;
   publishDraft(draftId: string, revision: number): Promise<void>;
   unpublishDraft(draftId: string): Promise<void>;
 }
@@ -26,6 +29,7 @@ export interface DraftPublisher {
 interface DraftPublisherOptions extends Pick<Dependencies, 'database' | 'getCurrentTime'> {
   mediaService: MediaService;
   songPublisher: SongPublisher;
+  wordService: WordService;
 }
 
 function assertNoProblems(problems: DraftProblem[]): void {
@@ -74,7 +78,7 @@ export async function publishDraftRow(
   });
 }
 
-export function createDraftPublisher({ database, getCurrentTime, mediaService, songPublisher }: DraftPublisherOptions): DraftPublisher {
+export function createDraftPublisher({ database, getCurrentTime, mediaService, songPublisher, wordService }: DraftPublisherOptions): DraftPublisher {
   return {
     async previewDraft(draftId) {
       const row = await getDraftRow(database, draftId);
@@ -86,7 +90,7 @@ export function createDraftPublisher({ database, getCurrentTime, mediaService, s
       const lines = content.lines
         .toSorted((left, right) => left.startMs - right.startMs)
         .map((line, index) => toLyricLine({ ...line, songId: draftId, index }));
-      return { song: await songPublisher.previewSong(content), lines };
+      return { song: await songPublisher.previewSong(content), lines, words: await listLineWords(wordService, row.lines) };
     },
 
     async publishDraft(draftId, revision) {

@@ -29,7 +29,7 @@ export interface DraftService {
   createDraft(details: Partial<DraftDetails>, queryable?: Queryable): Promise<{ id: string }>;
   getDraft(draftId: string): Promise<Draft>;
   /** Replaces the details and lines. Throws `draft_stale` if someone else has saved since `save.revision`. */
-  saveDraft(draftId: string, save: DraftSave): Promise<void>;
+  saveDraft(draftId: string, save: DraftSave): Promise<Draft>;
   deleteDraft(draftId: string): Promise<void>;
 }
 
@@ -49,21 +49,11 @@ async function getStatus(queryable: Queryable, draftId: string): Promise<Draft['
 }
 
 export function createDraftService({ database, annotator, getCurrentTime, mediaService, mediaStore }: DraftServiceOptions): DraftService {
-  return {
-    listDrafts: (query) => listDrafts(database, query),
-
-    async createDraft(details, queryable = database) {
-      const row = createDraftRow(details, getCurrentTime());
-      await queryable.insert(songDrafts).values(row);
-      return { id: row.id };
-    },
-
-    async getDraft(draftId) {
-      const row = await getDraftRow(database, draftId);
+  async function toDraft(row: DraftRow): Promise<Draft> {
       return {
         id: row.id,
         revision: row.revision,
-        status: await getStatus(database, draftId),
+        status: await getStatus(database, row.id),
         hasUnpublishedChanges: row.hasUnpublishedChanges,
         title: row.title,
         titleHanzi: row.titleHanzi,
@@ -80,24 +70,38 @@ export function createDraftService({ database, annotator, getCurrentTime, mediaS
         problems: findDraftProblems(row),
         updatedAt: row.updatedAt.toISOString(),
       };
+  }
+
+  return {
+    listDrafts: (query) => listDrafts(database, query),
+
+    async createDraft(details, queryable = database) {
+      const row = createDraftRow(details, getCurrentTime());
+      await queryable.insert(songDrafts).values(row);
+      return { id: row.id };
     },
+
+    getDraft: async (draftId) => toDraft(await getDraftRow(database, draftId)),
 
     async saveDraft(draftId, save) {
       const savedRow = await getDraftRow(database, draftId);
       assertSaveIsCurrent(savedRow, save);
       // Annotation can take seconds on first use, so it runs before the row is locked.
-      const lines = await completeLines(annotator, save.lines, savedRow.lines);
-      await database.transaction(async (transaction) => {
+      const lines = await completeLines({ database, annotator }, save.lines, savedRow.lines);
+      const newRow = await database.transaction(async (transaction) => {
         const row = await lockDraftRow(transaction, draftId);
         assertSaveIsCurrent(row, save);
-        await updateDraftRow(transaction, draftId, {
+        const columns = {
           ...createDetailColumns(save),
           ...createEditColumns(getCurrentTime()),
           lines,
           revision: row.revision + 1,
           lastEditSessionId: save.editSessionId ?? null,
-        });
+        };
+        await updateDraftRow(transaction, draftId, columns);
+        return { ...row, ...columns };
       });
+      return toDraft(newRow);
     },
 
     async deleteDraft(draftId) {

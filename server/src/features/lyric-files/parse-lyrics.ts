@@ -76,7 +76,7 @@ function createResult(format: LyricFormat, { lines, omittedRows }: AssembledLine
 export async function parseTimedLyrics(text: string): Promise<ImportedLyrics> {
   assertIsText(text);
   const format = detectFormat(text);
-  return createResult(format, await parseTimedText(text, format));
+  return createResult(format, await parseTimedText(text.normalize(), format));
 }
 
 /** Like `parseTimedLyrics`, but text with no times gives untimed lines. */
@@ -87,6 +87,6 @@ export async function parseLyrics(text: string): Promise<ImportedLyrics> {
     const isPlainText =
       error instanceof LyricFileError && error.code === 'no_timed_lines' && detectFormat(text) === 'lrc';
     if (!isPlainText) throw error;
-    return createResult('text', parsePlainText(text));
+    return createResult('text', parsePlainText(text.normalize()));
   }
 }

@@ -13,12 +13,11 @@ export interface MediaStore {
   directory: string;
   /** Holds uploads and partial output. It is inside `directory`, so that a rename from it is atomic. */
   temporaryDirectory: string;
-  createTemporaryPath(): Promise<string>;
   /** Stores the file that `write` creates and returns its name. A failure leaves nothing on disk. */
   storeFile(extension: 'm4a' | 'jpg', write: (path: string) => Promise<unknown>): Promise<string>;
   hasFile(name: string): Promise<boolean>;
   removeFile(name: string): Promise<void>;
-  /** Removes the temporary files that a killed process left behind. */
+  /** Creates `temporaryDirectory` if needed, and removes the files that a killed process left in it. */
   removeAbandonedFiles(): Promise<void>;
 }
 
@@ -38,18 +37,13 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
   const directory = resolve(mediaDirectory);
   const temporaryDirectory = join(directory, 'temporary');
 
-  async function createTemporaryPath(): Promise<string> {
-    await mkdir(temporaryDirectory, { recursive: true });
-    return join(temporaryDirectory, randomUUID());
-  }
-
   return {
     directory,
     temporaryDirectory,
-    createTemporaryPath,
 
     async storeFile(extension, write) {
-      const temporaryPath = await createTemporaryPath();
+      await mkdir(temporaryDirectory, { recursive: true });
+      const temporaryPath = join(temporaryDirectory, randomUUID());
       try {
         await write(temporaryPath);
         const name = `${await hashFiles([temporaryPath])}.${extension}`;

@@ -1,0 +1,34 @@
+import type { Dependencies } from '../../dependencies.js';
+import type { WordService } from '../dictionary/word-service.js';
+import type { MediaService } from '../media/media-service.js';
+import type { MediaStore } from '../media/media-store.js';
+import type { Catalogue } from '../songs/catalogue.js';
+import type { SongPublisher } from '../songs/song-publisher.js';
+import { createDraftMediaService, type DraftMediaService } from './draft-media-service.js';
+import { createDraftPublisher, type DraftPublisher } from './draft-publisher.js';
+import { createDraftService, type DraftService } from './draft-service.js';
+import { createWordEditService, type WordEditService } from './word-edit-service.js';
+
+export interface EditorServices {
+  draftService: DraftService;
+  draftMediaService: DraftMediaService;
+  draftPublisher: DraftPublisher;
+  wordEditService: WordEditService;
+}
+
+interface EditorOptions extends Dependencies {
+  catalogue: Catalogue;
+  mediaService: MediaService;
+  mediaStore: MediaStore;
+  songPublisher: SongPublisher;
+  wordService: WordService;
+}
+
+export function createEditorServices(options: EditorOptions): EditorServices {
+  return {
+    draftService: createDraftService(options),
+    draftMediaService: createDraftMediaService(options),
+    draftPublisher: createDraftPublisher(options),
+    wordEditService: createWordEditService(options),
+  };
+}
