@@ -42,6 +42,34 @@ CREATE TABLE `words` (
 	CONSTRAINT `words_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `song_drafts` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`revision` int NOT NULL,
+	`last_edit_session_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`title` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`title_hanzi` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`genre` enum('ballad','chart','drama'),
+	`credit` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`lines` json NOT NULL,
+	`search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`song_key` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`audio_name` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`duration_ms` int,
+	`artwork_name` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`ambient_color` varchar(7) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`conversion_source_name` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`conversion_lease_expires_at` datetime(3),
+	`conversion_error_code` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`has_unpublished_changes` boolean NOT NULL,
+	`is_edited` boolean NOT NULL,
+	`import_directory_name` varchar(255) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`import_audio_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`import_content_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`updated_at` datetime(3) NOT NULL,
+	CONSTRAINT `song_drafts_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `purchases` (
 	`provider_ref` varchar(512) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
 	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
@@ -266,6 +294,9 @@ ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY
 CREATE INDEX `example_words_order` ON `example_words` (`word_id`,`sort_order`,`example_id`);--> statement-breakpoint
 CREATE INDEX `words_hanzi` ON `words` (`hanzi`);--> statement-breakpoint
 CREATE INDEX `words_source` ON `words` (`source`);--> statement-breakpoint
+CREATE INDEX `song_drafts_updated` ON `song_drafts` (`updated_at`,`id`);--> statement-breakpoint
+CREATE INDEX `song_drafts_song_key` ON `song_drafts` (`song_key`);--> statement-breakpoint
+CREATE INDEX `song_drafts_import_audio` ON `song_drafts` (`import_audio_hash`);--> statement-breakpoint
 CREATE INDEX `reports_user` ON `reports` (`user_id`);--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);--> statement-breakpoint
 CREATE INDEX `applied_mutations_age` ON `applied_mutations` (`user_id`,`applied_at`);--> statement-breakpoint

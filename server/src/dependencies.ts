@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import { createAnnotator, type Annotator } from './features/annotation/annotator.js';
+import { createLyricParser, type LyricParser } from './features/lyric-files/lyric-parser.js';
 import type { AiClient } from './integrations/ai/ai-client.js';
 import { createProviderAiClient } from './integrations/ai/provider-ai-client.js';
 import { createSmtpMailer, type Mailer } from './integrations/mailer.js';
@@ -14,6 +15,7 @@ export interface Dependencies {
   logger: Logger;
   database: Database;
   annotator: Annotator;
+  lyricParser: LyricParser;
   aiClient: AiClient | null;
   mailer: Mailer;
   purchaseVerifier: PurchaseVerifier | null;
@@ -28,6 +30,7 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
     logger,
     database: createDatabase(config.DATABASE_URL),
     annotator: createAnnotator(),
+    lyricParser: createLyricParser(),
     aiClient: baseUrl && model ? createProviderAiClient({ baseUrl, model, apiKey }) : null,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     purchaseVerifier: null,
@@ -37,5 +40,6 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
   await dependencies.annotator.close();
+  await dependencies.lyricParser.close();
   await dependencies.database.$client.end();
 }

@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies.js';
 import { registerAccountRoutes } from './features/account/account-routes.js';
 import { registerAuthRoutes } from './features/auth/auth-routes.js';
 import { registerWordRoutes } from './features/dictionary/word-routes.js';
+import { registerEditorRoutes } from './features/editor/editor-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
 import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
@@ -34,5 +35,6 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerPlaylistRoutes(router, services.playlistService);
   registerSettingsRoutes(router, services.settingsService);
   registerSyncRoutes(router, services.syncService);
+  registerEditorRoutes(router, dependencies, services);
   return router;
 }

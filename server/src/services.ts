@@ -3,8 +3,9 @@ import { createAccountService, type AccountService } from './features/account/ac
 import { createAuthService, type AuthService } from './features/auth/auth-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
 import { createWordService, type WordService } from './features/dictionary/word-service.js';
+import { createEditorServices, type EditorServices } from './features/editor/editor-services.js';
 import { createMediaService, type MediaService } from './features/media/media-service.js';
-import { createMediaStore } from './features/media/media-store.js';
+import { createMediaStore, type MediaStore } from './features/media/media-store.js';
 import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
 import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
 import { createPlaylistService, type PlaylistService } from './features/playlists/playlist-service.js';
@@ -19,7 +20,7 @@ import { createLearnedWordLister } from './features/vocab/learned-words.js';
 import { createLookupService, type LookupService } from './features/vocab/lookup-service.js';
 import { createVocabService, type VocabService } from './features/vocab/vocab-service.js';
 
-export interface Services {
+export interface Services extends EditorServices {
   catalogue: Catalogue;
   songService: SongService;
   songPublisher: SongPublisher;
@@ -28,6 +29,7 @@ export interface Services {
   reportService: ReportService;
   wordService: WordService;
   mediaService: MediaService;
+  mediaStore: MediaStore;
   sessionService: SessionService;
   authService: AuthService;
   accountService: AccountService;
@@ -52,16 +54,27 @@ export function createServices(dependencies: Dependencies): Services {
   const tutorService = createTutorService({ ...dependencies, songService });
   const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
   const mediaService = createMediaService({ ...dependencies, catalogue, mediaStore });
+  const wordService = createWordService({ ...dependencies, catalogue });
+  const editorServices = createEditorServices({
+    ...dependencies,
+    catalogue,
+    mediaService,
+    mediaStore,
+    songPublisher,
+    wordService,
+  });
 
   return {
+    ...editorServices,
     catalogue,
     songService,
     songPublisher,
     grammarService,
     tutorService,
     reportService: createReportService({ ...dependencies, songService, grammarService, tutorService }),
-    wordService: createWordService({ ...dependencies, catalogue }),
+    wordService,
     mediaService,
+    mediaStore,
     sessionService,
     authService: createAuthService(dependencies, sessionService),
     accountService: createAccountService(dependencies),

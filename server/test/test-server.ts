@@ -48,6 +48,7 @@ async function startInstance(config, clock, dependencyOverrides) {
   const httpServer = await startHttpServer(app, 0, '127.0.0.1');
   onTestFinished(async ({ task }) => {
     await httpServer.close();
+    await dependencies.lyricParser.close();
     await dependencies.database.$client.end();
     if (task.result?.state === 'fail')
       console.error(logLines.filter((line) => line.includes('"err"')).join(''));

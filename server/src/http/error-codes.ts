@@ -11,6 +11,7 @@ export const statusByErrorCode = {
   playlist_limit_reached: 409,
   record_deleted: 410,
   draft_stale: 409,
+  word_exists: 409,
   request_limit_reached: 409,
   purchase_already_claimed: 409,
   payload_too_large: 413,

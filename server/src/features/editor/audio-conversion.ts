@@ -17,7 +17,11 @@ import { removeUnusedMedia } from './unused-media.js';
 const LEASE_MS = 15_000;
 const LEASE_RENEWAL_INTERVAL_MS = 5000;
 
-export const NO_CONVERSION = { conversionSourceName: null, conversionLeaseExpiresAt: null, conversionErrorCode: null };
+export const NO_CONVERSION = {
+  conversionSourceName: null,
+  conversionLeaseExpiresAt: null,
+  conversionErrorCode: null,
+};
 
 export interface AudioConverter {
   /** Converts the draft's pending upload in the background, unless a live instance is already doing so. */
@@ -28,7 +32,12 @@ interface AudioConverterOptions extends Pick<Dependencies, 'database' | 'logger'
   mediaStore: MediaStore;
 }
 
-export function createAudioConverter({ database, logger, getCurrentTime, mediaStore }: AudioConverterOptions): AudioConverter {
+export function createAudioConverter({
+  database,
+  logger,
+  getCurrentTime,
+  mediaStore,
+}: AudioConverterOptions): AudioConverter {
   // One conversion at a time leaves the other cores to learners' requests.
   const runSerially = pLimit(1);
   const getLeaseExpiry = (): Date => new Date(getCurrentTime().getTime() + LEASE_MS);
@@ -54,7 +63,11 @@ export function createAudioConverter({ database, logger, getCurrentTime, mediaSt
     }
   }
 
-  async function runJob(draftId: string, sourceName: string, previousAudioName: string | null): Promise<void> {
+  async function runJob(
+    draftId: string,
+    sourceName: string,
+    previousAudioName: string | null,
+  ): Promise<void> {
     const sourcePath = join(mediaStore.temporaryDirectory, sourceName);
     const leaseRenewal = setInterval(() => {
       updateJob(draftId, sourceName, { conversionLeaseExpiresAt: getLeaseExpiry() }).catch(logFailure);

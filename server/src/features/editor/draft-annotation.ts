@@ -37,13 +37,19 @@ function findNewStart(text: string, start: number, previousLine: string, line: s
   return isUnique ? [...line.slice(0, line.indexOf(text))].length : null;
 }
 
-function listCorrections({ hanzi, previousTokens = [], corrections = [] }: LineToAnnotate): TokenCorrection[] {
+function listCorrections({
+  hanzi,
+  previousTokens = [],
+  corrections = [],
+}: LineToAnnotate): TokenCorrection[] {
   const previousLine = joinTokenText(previousTokens);
   const keptCorrections = listTokenStarts(previousTokens).flatMap(([previousStart, token]) => {
     if (!token.isCorrected) return [];
     const { text, pinyin, traditional } = token;
     const start = findNewStart(text, previousStart, previousLine, hanzi);
-    return tokenCorrectionSchema.safeParse({ start, text, pinyin: pinyin || undefined, traditional }).data ?? [];
+    return (
+      tokenCorrectionSchema.safeParse({ start, text, pinyin: pinyin || undefined, traditional }).data ?? []
+    );
   });
   return [...keptCorrections, ...corrections];
 }
@@ -61,7 +67,9 @@ export async function annotateWithCorrections(
   );
   return tokensByLine.map((tokens, lineIndex) =>
     listTokenStarts(tokens).map(([start, token]) => {
-      const isCorrected = corrections[lineIndex]?.some((correction) => correction.start === start && correction.text === token.text);
+      const isCorrected = corrections[lineIndex]?.some(
+        (correction) => correction.start === start && correction.text === token.text,
+      );
       return isCorrected ? { ...token, isCorrected } : token;
     }),
   );

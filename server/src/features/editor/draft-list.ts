@@ -25,14 +25,26 @@ function createCursorCondition(cursor: string): SQL | undefined {
 }
 
 /** Lists the most recently changed first. */
-export async function listDrafts(database: Database, { query, status, cursor }: DraftListQuery): Promise<Page<DraftSummary>> {
+export async function listDrafts(
+  database: Database,
+  { query, status, cursor }: DraftListQuery,
+): Promise<Page<DraftSummary>> {
   const { id, title, titleHanzi, artist, artworkName, hasUnpublishedChanges, updatedAt } = songDrafts;
   const conditionByStatus = {
     draft: or(isNull(songs.status), ne(songs.status, 'published')),
     published: eq(songs.status, 'published'),
   };
   const rows = await database
-    .select({ id, title, titleHanzi, artist, artworkName, hasUnpublishedChanges, updatedAt, songStatus: songs.status })
+    .select({
+      id,
+      title,
+      titleHanzi,
+      artist,
+      artworkName,
+      hasUnpublishedChanges,
+      updatedAt,
+      songStatus: songs.status,
+    })
     .from(songDrafts)
     .leftJoin(songs, eq(songs.id, id))
     .where(

@@ -11,7 +11,13 @@ import type { SongContent, SongPublisher } from '../songs/song-publisher.js';
 import { toLyricLine } from '../songs/song-rows.js';
 import { timedTokenSchema, type LyricLine, type Song } from '../songs/song-schemas.js';
 import { listLineWords } from './draft-lines.js';
-import { assertRevision, createEditColumns, getDraftRow, lockDraftRow, updateDraftRow } from './draft-rows.js';
+import {
+  assertRevision,
+  createEditColumns,
+  getDraftRow,
+  lockDraftRow,
+  updateDraftRow,
+} from './draft-rows.js';
 import type { DraftProblem } from './draft-schemas.js';
 import { describeProblem, findDraftProblems, resolveLineTimes } from './draft-validation.js';
 import { applyWordTimes } from './token-times.js';
@@ -35,7 +41,8 @@ interface DraftPublisherOptions extends Pick<Dependencies, 'database' | 'getCurr
 function assertNoProblems(problems: DraftProblem[]): void {
   if (problems.length === 0) return;
   const descriptions = problems.slice(0, DESCRIBED_PROBLEM_COUNT).map(describeProblem);
-  if (problems.length > descriptions.length) descriptions.push(`and ${problems.length - descriptions.length} more`);
+  if (problems.length > descriptions.length)
+    descriptions.push(`and ${problems.length - descriptions.length} more`);
   throw new ApiError('draft_invalid', descriptions.join('; '), { problems });
 }
 
@@ -78,7 +85,13 @@ export async function publishDraftRow(
   });
 }
 
-export function createDraftPublisher({ database, getCurrentTime, mediaService, songPublisher, wordService }: DraftPublisherOptions): DraftPublisher {
+export function createDraftPublisher({
+  database,
+  getCurrentTime,
+  mediaService,
+  songPublisher,
+  wordService,
+}: DraftPublisherOptions): DraftPublisher {
   return {
     async previewDraft(draftId) {
       const row = await getDraftRow(database, draftId);
@@ -90,7 +103,11 @@ export function createDraftPublisher({ database, getCurrentTime, mediaService, s
       const lines = content.lines
         .toSorted((left, right) => left.startMs - right.startMs)
         .map((line, index) => toLyricLine({ ...line, songId: draftId, index }));
-      return { song: await songPublisher.previewSong(content), lines, words: await listLineWords(wordService, row.lines) };
+      return {
+        song: await songPublisher.previewSong(content),
+        lines,
+        words: await listLineWords(wordService, row.lines),
+      };
     },
 
     async publishDraft(draftId, revision) {
@@ -102,7 +119,10 @@ export function createDraftPublisher({ database, getCurrentTime, mediaService, s
         if (lockedRow.audioName !== row.audioName || lockedRow.artworkName !== row.artworkName) {
           throw new ApiError('draft_stale', 'The audio or artwork changed during publishing', { revision });
         }
-        await updateDraftRow(transaction, draftId, { hasUnpublishedChanges: false, updatedAt: getCurrentTime() });
+        await updateDraftRow(transaction, draftId, {
+          hasUnpublishedChanges: false,
+          updatedAt: getCurrentTime(),
+        });
       });
     },
 

@@ -46,7 +46,9 @@ export function createDraftRow(details: Partial<DraftDetails>, updatedAt: Date):
 }
 
 /** The columns that every change by an editor sets. */
-export function createEditColumns(updatedAt: Date): Pick<DraftRow, 'hasUnpublishedChanges' | 'isEdited' | 'updatedAt'> {
+export function createEditColumns(
+  updatedAt: Date,
+): Pick<DraftRow, 'hasUnpublishedChanges' | 'isEdited' | 'updatedAt'> {
   return { hasUnpublishedChanges: true, isEdited: true, updatedAt };
 }
 
@@ -56,7 +58,10 @@ function requireDraftRow([row]: DraftRow[], draftId: string): DraftRow {
 }
 
 export async function getDraftRow(queryable: Queryable, draftId: string): Promise<DraftRow> {
-  return requireDraftRow(await queryable.select().from(songDrafts).where(eq(songDrafts.id, draftId)), draftId);
+  return requireDraftRow(
+    await queryable.select().from(songDrafts).where(eq(songDrafts.id, draftId)),
+    draftId,
+  );
 }
 
 export async function lockDraftRow(transaction: Transaction, draftId: string): Promise<DraftRow> {
@@ -64,7 +69,11 @@ export async function lockDraftRow(transaction: Transaction, draftId: string): P
   return requireDraftRow(rows, draftId);
 }
 
-export async function updateDraftRow(queryable: Queryable, draftId: string, columns: Partial<DraftRow>): Promise<void> {
+export async function updateDraftRow(
+  queryable: Queryable,
+  draftId: string,
+  columns: Partial<DraftRow>,
+): Promise<void> {
   await queryable.update(songDrafts).set(columns).where(eq(songDrafts.id, draftId));
 }
 

@@ -52,7 +52,9 @@ export const draftDetailsSchema = z.object({
   credit: createTextSchema(0, limits.creditLength),
 });
 
-export const revisionSchema = z.object({ revision: z.int().describe('The revision that the editor last saw.') });
+export const revisionSchema = z.object({
+  revision: z.int().describe('The revision that the editor last saw.'),
+});
 
 export const draftSaveSchema = z
   .object({
@@ -73,7 +75,14 @@ export const draftSaveSchema = z
 
 const draftProblemSchema = z
   .object({
-    code: z.enum(['required', 'audio_converting', 'invalid_duration', 'overlap', 'past_audio_end', 'invalid_pinyin']),
+    code: z.enum([
+      'required',
+      'audio_converting',
+      'invalid_duration',
+      'overlap',
+      'past_audio_end',
+      'invalid_pinyin',
+    ]),
     field: z.enum([
       ...(['title', 'titleHanzi', 'artist', 'genre', 'audio', 'artwork', 'lines'] as const),
       ...(['hanzi', 'startMs', 'endMs', 'translationEn', 'tokens'] as const),

@@ -48,28 +48,34 @@ async function getStatus(queryable: Queryable, draftId: string): Promise<Draft['
   return toDraftStatus(song?.status);
 }
 
-export function createDraftService({ database, annotator, getCurrentTime, mediaService, mediaStore }: DraftServiceOptions): DraftService {
+export function createDraftService({
+  database,
+  annotator,
+  getCurrentTime,
+  mediaService,
+  mediaStore,
+}: DraftServiceOptions): DraftService {
   async function toDraft(row: DraftRow): Promise<Draft> {
-      return {
-        id: row.id,
-        revision: row.revision,
-        status: await getStatus(database, row.id),
-        hasUnpublishedChanges: row.hasUnpublishedChanges,
-        title: row.title,
-        titleHanzi: row.titleHanzi,
-        artist: row.artist,
-        genre: row.genre,
-        credit: row.credit,
-        lines: row.lines,
-        audioUrl: row.audioName && mediaService.createSignedUrl(row.audioName),
-        durationMs: row.durationMs,
-        isConverting: row.conversionSourceName !== null,
-        conversionErrorCode: row.conversionErrorCode,
-        artworkUrl: row.artworkName && getMediaUrl(row.artworkName),
-        ambientColor: row.ambientColor,
-        problems: findDraftProblems(row),
-        updatedAt: row.updatedAt.toISOString(),
-      };
+    return {
+      id: row.id,
+      revision: row.revision,
+      status: await getStatus(database, row.id),
+      hasUnpublishedChanges: row.hasUnpublishedChanges,
+      title: row.title,
+      titleHanzi: row.titleHanzi,
+      artist: row.artist,
+      genre: row.genre,
+      credit: row.credit,
+      lines: row.lines,
+      audioUrl: row.audioName && mediaService.createSignedUrl(row.audioName),
+      durationMs: row.durationMs,
+      isConverting: row.conversionSourceName !== null,
+      conversionErrorCode: row.conversionErrorCode,
+      artworkUrl: row.artworkName && getMediaUrl(row.artworkName),
+      ambientColor: row.ambientColor,
+      problems: findDraftProblems(row),
+      updatedAt: row.updatedAt.toISOString(),
+    };
   }
 
   return {
@@ -108,7 +114,10 @@ export function createDraftService({ database, annotator, getCurrentTime, mediaS
       const row = await database.transaction(async (transaction) => {
         const lockedRow = await lockDraftRow(transaction, draftId);
         if ((await getStatus(transaction, draftId)) !== 'draft') {
-          throw new ApiError('conflict', `Song "${draftId}" has been published, so it can only be unpublished`);
+          throw new ApiError(
+            'conflict',
+            `Song "${draftId}" has been published, so it can only be unpublished`,
+          );
         }
         await transaction.delete(songDrafts).where(eq(songDrafts.id, draftId));
         return lockedRow;

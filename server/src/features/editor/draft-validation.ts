@@ -79,9 +79,11 @@ function findLineProblems(lines: DraftLine[], durationMs: number): DraftProblem[
 
 /** Lists everything that blocks publishing. The editor and `import:songs` both go through it. */
 export function findDraftProblems(draft: DraftRow): DraftProblem[] {
-  const problems = REQUIRED_FIELDS.filter(([, column]) => !draft[column]).map(
-    ([field]): DraftProblem => ({ code: 'required', field, params: {} }),
-  );
+  const problems = REQUIRED_FIELDS.filter(([, column]) => !draft[column]).map(([field]): DraftProblem => ({
+    code: 'required',
+    field,
+    params: {},
+  }));
   if (draft.conversionSourceName) problems.push({ code: 'audio_converting', field: 'audio', params: {} });
   else if (!draft.audioName) problems.push({ code: 'required', field: 'audio', params: {} });
   if (draft.lines.length === 0) problems.push({ code: 'required', field: 'lines', params: {} });

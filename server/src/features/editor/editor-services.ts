@@ -4,12 +4,14 @@ import type { MediaService } from '../media/media-service.js';
 import type { MediaStore } from '../media/media-store.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import type { SongPublisher } from '../songs/song-publisher.js';
+import { createAiDraftService, type AiDraftService } from './ai-draft-service.js';
 import { createDraftMediaService, type DraftMediaService } from './draft-media-service.js';
 import { createDraftPublisher, type DraftPublisher } from './draft-publisher.js';
 import { createDraftService, type DraftService } from './draft-service.js';
 import { createWordEditService, type WordEditService } from './word-edit-service.js';
 
 export interface EditorServices {
+  aiDraftService: AiDraftService;
   draftService: DraftService;
   draftMediaService: DraftMediaService;
   draftPublisher: DraftPublisher;
@@ -25,10 +27,13 @@ interface EditorOptions extends Dependencies {
 }
 
 export function createEditorServices(options: EditorOptions): EditorServices {
+  const draftService = createDraftService(options);
+  const wordEditService = createWordEditService(options);
   return {
-    draftService: createDraftService(options),
+    aiDraftService: createAiDraftService({ ...options, draftService, wordEditService }),
+    draftService,
     draftMediaService: createDraftMediaService(options),
     draftPublisher: createDraftPublisher(options),
-    wordEditService: createWordEditService(options),
+    wordEditService,
   };
 }

@@ -15,8 +15,10 @@ export async function removeUnusedMedia(
     if (!name) continue;
     const url = getMediaUrl(name);
     const useCount =
-      (await database.$count(songDrafts, or(eq(songDrafts.audioName, name), eq(songDrafts.artworkName, name)))) ||
-      (await database.$count(songs, or(eq(songs.audioUrl, url), eq(songs.artworkUrl, url))));
+      (await database.$count(
+        songDrafts,
+        or(eq(songDrafts.audioName, name), eq(songDrafts.artworkName, name)),
+      )) || (await database.$count(songs, or(eq(songs.audioUrl, url), eq(songs.artworkUrl, url))));
     if (useCount === 0) await mediaStore.removeFile(name);
   }
 }

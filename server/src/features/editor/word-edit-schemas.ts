@@ -8,7 +8,11 @@ import { wordSchema } from '../dictionary/word-schemas.js';
 const MAX_WORD_LENGTH = 32;
 const MAX_PINYIN_LENGTH = 400;
 
-export const wordTextSchema = z.string().trim().max(MAX_WORD_LENGTH).refine(isHanziText, 'Expected only hanzi');
+export const wordTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_WORD_LENGTH)
+  .refine(isHanziText, 'Expected only hanzi');
 
 const meaningsSchema = z.array(createTextSchema(1, limits.meaningLength)).max(limits.meaningsPerWord);
 
@@ -16,7 +20,10 @@ export const newWordSchema = z
   .object({
     hanzi: wordTextSchema.describe("The simplified form: a token's `simplified`."),
     traditional: wordTextSchema,
-    pinyin: z.string().max(MAX_PINYIN_LENGTH).describe('One syllable per hanzi, with tone marks or tone numbers.'),
+    pinyin: z
+      .string()
+      .max(MAX_PINYIN_LENGTH)
+      .describe('One syllable per hanzi, with tone marks or tone numbers.'),
     meaningsEn: meaningsSchema.min(1),
     meaningsEs: meaningsSchema.optional(),
   })
@@ -32,7 +39,11 @@ export const meaningEditSchema = z
 export const draftWordsSchema = z
   .object({
     words: z
-      .array(z.object({ word: wordSchema, missing: z.array(z.enum(['meaningsEs', 'example'])) }).meta({ id: 'DraftWord' }))
+      .array(
+        z
+          .object({ word: wordSchema, missing: z.array(z.enum(['meaningsEs', 'example'])) })
+          .meta({ id: 'DraftWord' }),
+      )
       .describe('In order of first use.'),
     unknownTokens: z
       .array(z.object({ lineId: z.string(), tokenIndex: z.int(), text: z.string() }))

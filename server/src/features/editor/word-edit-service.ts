@@ -38,10 +38,17 @@ function parseWordReading({ hanzi, pinyin }: NewWord): string {
 }
 
 function listMissingContent({ meaningsEs, examples }: Word): DraftWords['words'][number]['missing'] {
-  return [...(meaningsEs.length === 0 ? ['meaningsEs' as const] : []), ...(examples.length === 0 ? ['example' as const] : [])];
+  return [
+    ...(meaningsEs.length === 0 ? ['meaningsEs' as const] : []),
+    ...(examples.length === 0 ? ['example' as const] : []),
+  ];
 }
 
-export function createWordEditService({ database, catalogue, wordService }: WordEditServiceOptions): WordEditService {
+export function createWordEditService({
+  database,
+  catalogue,
+  wordService,
+}: WordEditServiceOptions): WordEditService {
   async function getWord(wordId: string): Promise<Word> {
     const [word] = await wordService.listWords([wordId]);
     if (!word) throw new ApiError('not_found', `No word has id "${wordId}"`);
@@ -54,7 +61,9 @@ export function createWordEditService({ database, catalogue, wordService }: Word
     async listDraftWords(draftId) {
       const { lines } = await getDraftRow(database, draftId);
       const unknownTokens = lines.flatMap(({ id: lineId, tokens }) =>
-        tokens.flatMap(({ text, wordId }, tokenIndex) => (!wordId && isHanziText(text) ? { lineId, tokenIndex, text } : [])),
+        tokens.flatMap(({ text, wordId }, tokenIndex) =>
+          !wordId && isHanziText(text) ? { lineId, tokenIndex, text } : [],
+        ),
       );
       const draftWords = await listLineWords(wordService, lines);
       return {
@@ -64,10 +73,16 @@ export function createWordEditService({ database, catalogue, wordService }: Word
     },
 
     async addWord(newWord) {
-      const row = createAddedWordRow({ ...newWord, meaningsEs: newWord.meaningsEs ?? [], reading: parseWordReading(newWord) });
+      const row = createAddedWordRow({
+        ...newWord,
+        meaningsEs: newWord.meaningsEs ?? [],
+        reading: parseWordReading(newWord),
+      });
       await catalogue.applyChange(async (transaction) => {
         if ((await transaction.$count(words, eq(words.id, row.id))) > 0) {
-          throw new ApiError('word_exists', `The dictionary already has ${row.hanzi} (${row.pinyin})`, { wordId: row.id });
+          throw new ApiError('word_exists', `The dictionary already has ${row.hanzi} (${row.pinyin})`, {
+            wordId: row.id,
+          });
         }
         await transaction.insert(words).values(row);
       });
@@ -89,7 +104,10 @@ export function createWordEditService({ database, catalogue, wordService }: Word
 
     async setExampleHidden(exampleId, isHidden) {
       await catalogue.applyChange(async (transaction) => {
-        const [{ affectedRows }] = await transaction.update(examples).set({ isHidden }).where(eq(examples.id, exampleId));
+        const [{ affectedRows }] = await transaction
+          .update(examples)
+          .set({ isHidden })
+          .where(eq(examples.id, exampleId));
         if (affectedRows === 0) throw new ApiError('not_found', `No example has id "${exampleId}"`);
       });
     },

@@ -11,10 +11,12 @@ export interface LyricTask {
 
 /** A refusal is returned, because an error loses its fields when it crosses threads. */
 export type LyricTaskResult =
-  | { lyrics: ImportedLyrics }
-  | { refusal: { code: LyricFileErrorCode; message: string; line?: number } };
+  { lyrics: ImportedLyrics } | { refusal: { code: LyricFileErrorCode; message: string; line?: number } };
 
-export default async function runLyricTask({ source, isUntimedAllowed }: LyricTask): Promise<LyricTaskResult> {
+export default async function runLyricTask({
+  source,
+  isUntimedAllowed,
+}: LyricTask): Promise<LyricTaskResult> {
   const text = typeof source === 'string' ? source : decodeText(source);
   try {
     return { lyrics: await (isUntimedAllowed ? parseLyrics(text) : parseTimedLyrics(text)) };

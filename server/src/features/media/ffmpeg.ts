@@ -34,7 +34,9 @@ async function runFfmpeg({ path, container }: AudioInput, outputArguments: strin
         'FFmpeg is not on PATH; install it, or supply AAC audio in M4A',
       );
     }
-    throw typeof code === 'number' && code !== INTERRUPTED_EXIT_CODE ? createCorruptAudioError('FFmpeg cannot decode it') : error;
+    throw typeof code === 'number' && code !== INTERRUPTED_EXIT_CODE
+      ? createCorruptAudioError('FFmpeg cannot decode it')
+      : error;
   }
 }
 

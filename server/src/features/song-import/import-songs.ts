@@ -39,18 +39,26 @@ export async function importSongs(
   const songDirectories = await listSongDirectories(directory);
   const directoryNameBySongKey = new Map<string, string>();
 
-  async function importDirectory(songDirectory: string): Promise<Pick<ImportProgress, 'outcome' | 'failure'>> {
+  async function importDirectory(
+    songDirectory: string,
+  ): Promise<Pick<ImportProgress, 'outcome' | 'failure'>> {
     try {
       const source = await readSongSource(songDirectory);
       const duplicateName = directoryNameBySongKey.get(source.songKey);
       if (duplicateName) {
-        throw new SongFileError(source.files.metadata, `titleHanzi and artist are the same as in ${duplicateName}`);
+        throw new SongFileError(
+          source.files.metadata,
+          `titleHanzi and artist are the same as in ${duplicateName}`,
+        );
       }
       directoryNameBySongKey.set(source.songKey, basename(songDirectory));
       return { outcome: await importSong(options, source) };
     } catch (error) {
       if (!(error instanceof SongFileError)) throw error;
-      return { outcome: 'failed', failure: `${relative(dirname(songDirectory), error.path)}: ${error.message}` };
+      return {
+        outcome: 'failed',
+        failure: `${relative(dirname(songDirectory), error.path)}: ${error.message}`,
+      };
     }
   }
 
@@ -68,6 +76,12 @@ export async function importSongs(
   return results;
 }
 
-export function formatProgress({ songNumber, songCount, directoryName, outcome, failure }: ImportProgress): string {
+export function formatProgress({
+  songNumber,
+  songCount,
+  directoryName,
+  outcome,
+  failure,
+}: ImportProgress): string {
   return `[${songNumber}/${songCount}] ${outcome} ${failure ?? directoryName}`;
 }

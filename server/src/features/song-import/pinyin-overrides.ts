@@ -1,7 +1,11 @@
 import type { TokenCorrection } from '../annotation/annotation-request.js';
 import { isHanziText } from '../annotation/hanzi.js';
 import { formatPinyin, getTones } from '../dictionary/readings.js';
-import { annotateWithCorrections, listTokenStarts, type AnnotationDependencies } from '../editor/draft-annotation.js';
+import {
+  annotateWithCorrections,
+  listTokenStarts,
+  type AnnotationDependencies,
+} from '../editor/draft-annotation.js';
 import type { EditorToken } from '../editor/draft-schemas.js';
 
 export interface LineReading {
@@ -35,14 +39,22 @@ function isDifferent({ token, pinyin }: AlignedToken): boolean {
 function splitUnknownWord({ start, text, pinyin, token }: AlignedToken): TokenCorrection[] {
   if (token.wordId !== null || !token.isCorrected) return [];
   const syllables = pinyin.split(' ');
-  return [...text].map((character, index) => ({ start: start + index, text: character, pinyin: syllables[index] }));
+  return [...text].map((character, index) => ({
+    start: start + index,
+    text: character,
+    pinyin: syllables[index],
+  }));
 }
 
 /** Annotates the lines so that each shows exactly its reading. The tokens that changed count as corrected. */
-export async function annotateWithReadings(dependencies: AnnotationDependencies, lines: LineReading[]): Promise<EditorToken[][]> {
+export async function annotateWithReadings(
+  dependencies: AnnotationDependencies,
+  lines: LineReading[],
+): Promise<EditorToken[][]> {
   let tokensByLine = await annotateWithCorrections(dependencies, lines);
   const correctionSteps = [
-    (aligned: AlignedToken[]) => aligned.filter(isDifferent).map(({ start, text, pinyin }) => ({ start, text, pinyin })),
+    (aligned: AlignedToken[]) =>
+      aligned.filter(isDifferent).map(({ start, text, pinyin }) => ({ start, text, pinyin })),
     (aligned: AlignedToken[]) => aligned.flatMap(splitUnknownWord),
   ];
   for (const createCorrections of correctionSteps) {

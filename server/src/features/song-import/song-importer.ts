@@ -5,14 +5,27 @@ import { and, asc, desc, eq, or } from 'drizzle-orm';
 import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { publishDraftRow } from '../editor/draft-publisher.js';
-import { createDetailColumns, createDraftRow, getDraftRow, lockDraftRow, updateDraftRow } from '../editor/draft-rows.js';
+import {
+  createDetailColumns,
+  createDraftRow,
+  getDraftRow,
+  lockDraftRow,
+  updateDraftRow,
+} from '../editor/draft-rows.js';
 import { removeUnusedMedia } from '../editor/unused-media.js';
 import { hashFiles, type MediaStore } from '../media/media-store.js';
 import { storeArtwork } from '../media/store-artwork.js';
 import { storeAudio, type StoredAudio } from '../media/store-audio.js';
 import type { SongPublisher } from '../songs/song-publisher.js';
 import { readSongLines } from './song-lines.js';
-import { attributeErrors, findSongFiles, readSongMetadata, SongFileError, type SongFiles, type SongMetadata } from './song-source.js';
+import {
+  attributeErrors,
+  findSongFiles,
+  readSongMetadata,
+  SongFileError,
+  type SongFiles,
+  type SongMetadata,
+} from './song-source.js';
 
 export type ImportOutcome = 'added' | 'updated' | 'unchanged';
 
@@ -41,7 +54,10 @@ export async function readSongSource(directory: string): Promise<SongSource> {
 }
 
 /** Finds the song by title and artist or, if those were corrected, by its directory name and audio. */
-async function findSavedRow({ database }: SongImportOptions, { songKey, importColumns }: SongSource): Promise<DraftRow | null> {
+async function findSavedRow(
+  { database }: SongImportOptions,
+  { songKey, importColumns }: SongSource,
+): Promise<DraftRow | null> {
   const isSameSource = and(
     eq(songDrafts.importDirectoryName, importColumns.importDirectoryName),
     eq(songDrafts.importAudioHash, importColumns.importAudioHash),
@@ -55,7 +71,11 @@ async function findSavedRow({ database }: SongImportOptions, { songKey, importCo
   return match ? getDraftRow(database, match.id) : null;
 }
 
-async function findStoredAudio(mediaStore: MediaStore, savedRow: DraftRow | null, source: SongSource): Promise<StoredAudio | null> {
+async function findStoredAudio(
+  mediaStore: MediaStore,
+  savedRow: DraftRow | null,
+  source: SongSource,
+): Promise<StoredAudio | null> {
   if (savedRow?.importAudioHash !== source.importColumns.importAudioHash) return null;
   const { audioName, durationMs } = savedRow;
   return audioName && durationMs && (await mediaStore.hasFile(audioName)) ? { audioName, durationMs } : null;
@@ -67,7 +87,12 @@ function assertNotEdited(row: DraftRow, directory: string): void {
   throw new SongFileError(directory, message);
 }
 
-async function publishRow(options: SongImportOptions, row: DraftRow, isNew: boolean, source: SongSource): Promise<void> {
+async function publishRow(
+  options: SongImportOptions,
+  row: DraftRow,
+  isNew: boolean,
+  source: SongSource,
+): Promise<void> {
   await attributeErrors(source.files.lyrics, () =>
     publishDraftRow(options.songPublisher, row, async (transaction) => {
       if (isNew) {
@@ -86,7 +111,8 @@ export async function importSong(options: SongImportOptions, source: SongSource)
   const { files, metadata, importColumns } = source;
   const savedRow = await findSavedRow(options, source);
   const storedAudio = await findStoredAudio(mediaStore, savedRow, source);
-  if (savedRow && storedAudio && savedRow.importContentHash === importColumns.importContentHash) return 'unchanged';
+  if (savedRow && storedAudio && savedRow.importContentHash === importColumns.importContentHash)
+    return 'unchanged';
   if (savedRow) assertNotEdited(savedRow, source.directory);
 
   const row: DraftRow = {
@@ -100,7 +126,10 @@ export async function importSong(options: SongImportOptions, source: SongSource)
   };
   try {
     Object.assign(row, await attributeErrors(files.cover, () => storeArtwork(mediaStore, files.cover)));
-    Object.assign(row, storedAudio ?? (await attributeErrors(files.audio, () => storeAudio(mediaStore, files.audio))));
+    Object.assign(
+      row,
+      storedAudio ?? (await attributeErrors(files.audio, () => storeAudio(mediaStore, files.audio))),
+    );
     await publishRow(options, row, savedRow === null, source);
   } catch (error) {
     await removeUnusedMedia(database, mediaStore, [row.audioName, row.artworkName]);

@@ -37,7 +37,10 @@ export async function readSongLines(
 
   const tokensByLine = await annotateWithReadings(
     dependencies,
-    lines.map(({ hanzi }) => ({ hanzi, reading: parseReading(hanzi, entryByHanzi.get(hanzi)?.pinyin, files.metadata) })),
+    lines.map(({ hanzi }) => ({
+      hanzi,
+      reading: parseReading(hanzi, entryByHanzi.get(hanzi)?.pinyin, files.metadata),
+    })),
   );
   const inputs = lines.map(({ translation = '', ...line }, index) => {
     const { en = translation, es = '' } = entryByHanzi.get(line.hanzi) ?? {};

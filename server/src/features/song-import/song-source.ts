@@ -14,7 +14,11 @@ import { genreSchema } from '../songs/song-schemas.js';
 
 const fileRules = {
   metadata: { pattern: /^song\.json$/i, name: 'song.json', maxBytes: limits.jsonBytes },
-  lyrics: { pattern: /^lyrics\.(?:lrc|srt|vtt|ttml)$/i, name: 'lyrics.{lrc,srt,vtt,ttml}', maxBytes: limits.lyricFileBytes },
+  lyrics: {
+    pattern: /^lyrics\.(?:lrc|srt|vtt|ttml)$/i,
+    name: 'lyrics.{lrc,srt,vtt,ttml}',
+    maxBytes: limits.lyricFileBytes,
+  },
   audio: { pattern: /^audio\.\w+$/i, name: 'audio.*', maxBytes: limits.audioBytes },
   cover: { pattern: /^cover\.\w+$/i, name: 'cover.*', maxBytes: limits.artworkBytes },
 };
@@ -56,11 +60,14 @@ export async function attributeErrors<Result>(path: string, action: () => Promis
     return await action();
   } catch (error) {
     if (error instanceof z.ZodError) {
-      const issues = error.issues.map((issue) => `${z.core.toDotPath(issue.path) || 'root'}: ${issue.message}`);
+      const issues = error.issues.map(
+        (issue) => `${z.core.toDotPath(issue.path) || 'root'}: ${issue.message}`,
+      );
       throw new SongFileError(path, issues.join('; '));
     }
     const isFileSystemError = error instanceof Error && 'syscall' in error;
-    const isRefusal = error instanceof ApiError || error instanceof LyricFileError || error instanceof SyntaxError;
+    const isRefusal =
+      error instanceof ApiError || error instanceof LyricFileError || error instanceof SyntaxError;
     throw isRefusal || isFileSystemError ? new SongFileError(path, error.message) : error;
   }
 }
@@ -70,9 +77,12 @@ export async function findSongFiles(songDirectory: string): Promise<SongFiles> {
 
   async function findFile(kind: keyof SongFiles): Promise<string> {
     const { pattern, name, maxBytes } = fileRules[kind];
-    const [path, otherPath] = names.filter((entry) => pattern.test(entry)).map((entry) => join(songDirectory, entry));
+    const [path, otherPath] = names
+      .filter((entry) => pattern.test(entry))
+      .map((entry) => join(songDirectory, entry));
     if (!path) throw new SongFileError(join(songDirectory, name), 'The file is missing');
-    if (otherPath) throw new SongFileError(path, `${basename(otherPath)} also matches ${name}; keep only one`);
+    if (otherPath)
+      throw new SongFileError(path, `${basename(otherPath)} also matches ${name}; keep only one`);
     await attributeErrors(path, () => assertFileSize(path, maxBytes));
     return path;
   }
