@@ -11,7 +11,7 @@ import { dropDatabase } from '../src/db/database-server.js';
 import { ApiError } from '../src/http/api-error.js';
 import { startHttpServer } from '../src/http/http-server.js';
 import { createFakeAiClient } from './fake-ai-client.js';
-import { getTestDatabaseUrl } from './test-database.js';
+import { getTestDatabaseUrl } from './test-database-url.js';
 
 /** Tests run in parallel, so a question asks for a failure by its text and not through shared state. */
 const FAILURE_MARKER = '[fail]';

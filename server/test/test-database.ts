@@ -3,13 +3,7 @@ import { createConnection, escapeId } from 'mysql2/promise';
 
 import { dropDatabase } from '../src/db/database-server.js';
 import { migrateDatabase } from '../src/db/migrations.js';
-
-/** Returns TEST_DATABASE_URL with `suffix` appended to the database name. */
-export function getTestDatabaseUrl(suffix) {
-  const url = new URL(process.env.TEST_DATABASE_URL ?? 'mysql://root@127.0.0.1:3306/tonelark_test');
-  url.pathname += `_${suffix}`;
-  return url.href;
-}
+import { getTestDatabaseUrl } from './test-database-url.js';
 
 const createWorkerDatabase = once(async () => {
   const databaseUrl = getTestDatabaseUrl(process.env.VITEST_POOL_ID);

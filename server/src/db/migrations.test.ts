@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { getTestDatabaseUrl } from '../../test/test-database.js';
+import { getTestDatabaseUrl } from '../../test/test-database-url.js';
 import { createTemporaryDirectory } from '../../test/test-server.js';
 import { dropDatabase } from './database-server.js';
 import { assertDatabaseMigrated, migrateDatabase } from './migrations.js';
