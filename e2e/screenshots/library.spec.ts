@@ -1,0 +1,66 @@
+import { apiUrl } from '../support/addresses';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './capture-screen';
+
+const SONG_LIST_URL = `${apiUrl}/songs?*`;
+const TABLET_VIEWPORT = { width: 820, height: 1180 };
+
+async function openLibrary(page) {
+  await page.goto('/');
+  await expect(page.getByTestId('song-card').first()).toBeVisible();
+}
+
+test('library', async ({ page }) => {
+  await openLibrary(page);
+  await captureScreen(page, 'library');
+  await captureScreen(page, 'library', [TABLET_VIEWPORT]);
+});
+
+test('library with a level and a song playing', async ({ page, t }) => {
+  await openLibrary(page);
+  await page.getByRole('button', { name: t('library.levelPrompt.title') }).click();
+  await captureScreen(page, 'library-level-sheet');
+
+  await page.getByRole('radio', { name: 'HSK 3' }).click();
+  await page.getByRole('checkbox', { name: t('library.sortByKnown') }).click();
+  await page.getByTestId('song-card').first().click();
+  await page.waitForURL('/player');
+  await page.goBack();
+  await captureScreen(page, 'library-playing');
+});
+
+test('library without a match', async ({ page, t }) => {
+  await openLibrary(page);
+  await page.getByRole('searchbox').fill('no such title');
+  await expect(page.getByText(t('library.noMatch.title'))).toBeVisible();
+  await captureScreen(page, 'library-no-match');
+});
+
+test('library offline', async ({ page, t }) => {
+  await openLibrary(page);
+  await page.route(SONG_LIST_URL, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('library.offline'))).toBeVisible();
+  await captureScreen(page, 'library-offline');
+});
+
+test('library loading', async ({ page }) => {
+  await page.route(SONG_LIST_URL, () => {});
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'library-loading');
+});
+
+test('library empty', async ({ page, t }) => {
+  await page.route(SONG_LIST_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await page.goto('/');
+  await expect(page.getByText(t('library.empty.title'))).toBeVisible();
+  await captureScreen(page, 'library-empty');
+});
+
+test('library error', async ({ page, t }) => {
+  await page.route(SONG_LIST_URL, (route) => route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } }));
+  await page.goto('/');
+  await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'library-error');
+});
