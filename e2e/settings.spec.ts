@@ -1,8 +1,11 @@
 import { expect, findSong, test } from './support/fixtures';
 
-const SONG_WITHOUT_SPANISH = 'SONGNAME';
+const SONG_WITHOUT_SPANISH = '周末不加班';
 
-test('acceptance 12: Español switches the labels, and a song without Spanish shows English', async ({ page, api }) => {
+test('acceptance 12: Español switches the labels, and a song without Spanish shows English', async ({
+  page,
+  api,
+}) => {
   const song = await findSong(api, SONG_WITHOUT_SPANISH);
   expect(song.lines[0].translationEs).toBeNull();
   await page.goto('/settings');

@@ -26,9 +26,14 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   jest.requireActual('./mocks/flash-list-layout'),
 );
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
+}));
 jest.mock('expo-router', () => jest.requireActual('./mocks/expo-router'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
+jest.mock('react-native-flash-message', () => jest.requireActual('./mocks/flash-message'));
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -59,7 +59,9 @@ test('library empty', async ({ page, t }) => {
 });
 
 test('library error', async ({ page, t }) => {
-  await page.route(SONG_LIST_URL, (route) => route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } }));
+  await page.route(SONG_LIST_URL, (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } }),
+  );
   await page.goto('/');
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureScreen(page, 'library-error');

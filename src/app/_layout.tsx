@@ -1,8 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, useEffect } from 'react';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
 import { useUserRefresh } from '@/features/account/use-user-refresh';
 import { CrashBoundary } from '@/features/crash-reports/crash-boundary';
@@ -18,6 +19,11 @@ export default function RootLayout(): ReactElement {
   const colorScheme = useActiveColorScheme();
   useUserRefresh();
 
+  // The native root view shows at the edges during rotation and screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
   return (
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
@@ -25,7 +31,7 @@ export default function RootLayout(): ReactElement {
         // Each screen hosts its own sheets: iOS would draw a root-level sheet behind a modal screen.
         screenLayout={({ children }) => (
           <CrashBoundary onBack={navigateBack}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetHost>{children}</SheetHost>
           </CrashBoundary>
         )}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
 
+import { useOpenSheetRegistration } from './sheet-host';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 
@@ -42,6 +43,7 @@ function PresentedSheet({
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  useOpenSheetRegistration();
 
   useLayoutEffect(() => {
     isMountedRef.current = true;

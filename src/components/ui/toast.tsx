@@ -5,6 +5,7 @@ import FlashMessage, {
   type MessageComponentProps,
   showMessage,
 } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { XStack, YStack } from 'tamagui';
@@ -46,7 +47,10 @@ export function showErrorToast(error: unknown): void {
 
 /** Mounted once, at the root. iOS presents modal screens above the root view, hence the window overlay. */
 export function ToastHost(): ReactElement {
-  const flashMessage = <FlashMessage position="top" MessageComponent={ToastCard} />;
+  const isMotionReduced = useReducedMotion();
+  const flashMessage = (
+    <FlashMessage animated={!isMotionReduced} position="top" MessageComponent={ToastCard} />
+  );
   if (Platform.OS !== 'ios') return flashMessage;
 
   return (

@@ -11,8 +11,18 @@ import { createSong } from '@test/song-fixtures';
 import { LibraryScreen } from './library-screen';
 import { readCachedSongs, writeCachedSongs } from './song-list-cache';
 
-const ballad = createSong({ titleScripts: { simplified: '等你回来', traditional: '等你回來' }, knownPercent: 78 });
-const chartSong = createSong({ id: 'song-2', title: 'Summer', titleHanzi: '夏天', genre: 'chart', hskMin: null, hskMax: null });
+const ballad = createSong({
+  titleScripts: { simplified: '等你回来', traditional: '等你回來' },
+  knownPercent: 78,
+});
+const chartSong = createSong({
+  id: 'song-2',
+  title: 'Summer',
+  titleHanzi: '夏天',
+  genre: 'chart',
+  hskMin: null,
+  hskMax: null,
+});
 
 function mockSongList(items = [ballad, chartSong]) {
   return mockApiRoute('GET /songs', () => ({ items, nextCursor: null }));
@@ -23,7 +33,9 @@ describe('song cards', () => {
     mockSongList();
     renderScreen(<LibraryScreen />);
 
-    expect(await screen.findByLabelText('等你回来, Waiting for You, Tonelark Studio, HSK 1–4')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('等你回来, Waiting for You, Tonelark Studio, HSK 1–4'),
+    ).toBeOnTheScreen();
   });
 
   it('omit the range of a song without leveled words', async () => {
@@ -98,7 +110,9 @@ describe('the HSK level', () => {
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Easiest first' }));
 
-    await waitFor(() => expect(route.mock.lastCall?.[0].query).toMatchObject({ sort: 'known', hskLevel: '3' }));
+    await waitFor(() =>
+      expect(route.mock.lastCall?.[0].query).toMatchObject({ sort: 'known', hskLevel: '3' }),
+    );
   });
 });
 
@@ -140,7 +154,9 @@ it('caches the loaded songs', async () => {
 
 it('appends the next page at the end of the list', async () => {
   mockApiRoute('GET /songs', ({ query }) =>
-    query.cursor === 'page-2' ? { items: [chartSong], nextCursor: null } : { items: [ballad], nextCursor: 'page-2' },
+    query.cursor === 'page-2'
+      ? { items: [chartSong], nextCursor: null }
+      : { items: [ballad], nextCursor: 'page-2' },
   );
   renderScreen(<LibraryScreen />);
 

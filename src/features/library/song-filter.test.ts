@@ -3,7 +3,11 @@ import { createSong } from '@test/song-fixtures';
 import { filterSongs, type SongFilter } from './song-filter';
 
 const songs = [
-  createSong({ id: 'ballad', titleScripts: { simplified: '等你回来', traditional: '等你回來' }, knownPercent: 40 }),
+  createSong({
+    id: 'ballad',
+    titleScripts: { simplified: '等你回来', traditional: '等你回來' },
+    knownPercent: 40,
+  }),
   createSong({ id: 'chart', title: 'Café Nights', titleHanzi: '夏天', genre: 'chart', knownPercent: 90 }),
 ];
 
