@@ -1,0 +1,55 @@
+import { signIn } from '../support/accounts';
+import { apiUrl } from '../support/addresses';
+import { expect, findSong, test } from '../support/fixtures';
+import { closeSheet, openSong, scrubTo, tapWord } from '../support/player';
+import { captureScreen } from './capture-screen';
+
+test('player and Word Sheet', async ({ page, api, t }) => {
+  const song = await findSong(api);
+  await signIn(page);
+  await openSong(page, song);
+  await page.getByRole('button', { name: t('player.pause') }).click();
+  await captureScreen(page, 'player-start');
+
+  const sheet = await tapWord(page, song, '时间', t);
+  await sheet.getByRole('button', { name: t('common.save') }).click();
+  await captureScreen(page, 'word-sheet');
+  await sheet.getByText(t('dictionary.characters')).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'word-sheet-end');
+  await closeSheet(page);
+
+  const line = song.lines[2];
+  await page.waitForTimeout(3600);
+  await scrubTo(page, song, (line.startMs + line.endMs) / 2, t);
+  await captureScreen(page, 'player', [{ width: 844, height: 390 }, { width: 320, height: 640 }, { width: 390, height: 844 }]);
+
+  await page.getByRole('button', { name: t('player.options') }).click();
+  await captureScreen(page, 'player-options');
+  await page.getByRole('radio', { name: t('settings.lyricSize.large') }).click();
+  await page.getByRole('radio', { name: t('settings.script.traditional') }).click();
+  await page.getByRole('switch', { name: t('settings.toneColors.label') }).click();
+  await closeSheet(page);
+  await page.getByRole('switch', { name: t('player.loopLine') }).click();
+  await captureScreen(page, 'player-tone-colors');
+
+  await page.getByRole('button', { name: t('player.close') }).click();
+  await captureScreen(page, 'now-playing-bar');
+});
+
+test('player failures', async ({ page, api, t }) => {
+  const song = await findSong(api);
+  await page.route(apiUrl + song.audioUrl, (route) => route.abort());
+  await openSong(page, song);
+  await expect(page.getByText(t('player.audioUnavailable')).last()).toBeVisible();
+  await captureScreen(page, 'player-audio-unavailable');
+
+  await page.route(`${apiUrl}/songs/${song.id}/lines`, () => undefined);
+  await page.route(apiUrl + song.audioUrl, () => undefined);
+  await page.goto(`/song/${song.id}`);
+  await expect(page.getByText(t('player.buffering'))).toBeVisible();
+  await captureScreen(page, 'player-loading');
+
+  await page.goto('/song/missing');
+  await expect(page.getByText(t('player.songUnavailable'))).toBeVisible();
+  await captureScreen(page, 'player-song-unavailable');
+});

@@ -1,0 +1,35 @@
+import { createToken } from '@test/song-fixtures';
+import fc from 'fast-check';
+
+import { groupIntoClusters } from './text-clusters';
+
+function listClusterTexts(tokens) {
+  return groupIntoClusters(tokens, 'simplified').map((cluster) => cluster.map(({ text }) => text).join(''));
+}
+
+it('keeps closing punctuation with the word before it', () => {
+  const tokens = [createToken('长亭', 'cháng tíng'), createToken('，'), createToken('古道', 'gǔ dào')];
+  expect(listClusterTexts(tokens)).toEqual(['长亭，', '古道']);
+});
+
+it('keeps opening punctuation with the word after it', () => {
+  const tokens = [createToken('说', 'shuō'), createToken('“'), createToken('好', 'hǎo'), createToken('”')];
+  expect(listClusterTexts(tokens)).toEqual(['说', '“好”']);
+});
+
+it('lets Latin text wrap between its words', () => {
+  expect(listClusterTexts([createToken('oh my love')])).toEqual(['oh ', 'my ', 'love']);
+});
+
+it('loses no text', () => {
+  const tokenArbitrary = fc.oneof(
+    fc.constant(createToken('𠮷祥', 'jí xiáng')),
+    fc.string({ unit: fc.constantFrom('a', ' ', '，', '“', '(', '😀') }).map((text) => createToken(text)),
+  );
+  fc.assert(
+    fc.property(fc.array(tokenArbitrary), (tokens) => {
+      expect(listClusterTexts(tokens).join('')).toBe(tokens.map(({ text }) => text).join(''));
+    }),
+    { seed: 20_270_110 },
+  );
+});
