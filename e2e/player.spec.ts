@@ -2,7 +2,16 @@ import { signIn } from './support/accounts';
 import { apiUrl } from './support/addresses';
 import { expect, findSong, test } from './support/fixtures';
 import {
-  closeSheet, expectAudioToAdvance, getCurrentLine, getLyricLine, openSong, readAudio, scrubTo, tapLine, tapWord, waitForPause,
+  closeSheet,
+  expectAudioToAdvance,
+  getCurrentLine,
+  getLyricLine,
+  openSong,
+  readAudio,
+  scrubTo,
+  tapLine,
+  tapWord,
+  waitForPause,
 } from './support/player';
 
 /** Tells "paused at this line's end" from any other line on a loaded machine; the benchmark measures precision. */
@@ -58,7 +67,9 @@ test('acceptance 3: pinyin stays hidden after the app reopens', async ({ page })
   await expect(page.getByTestId('pinyin')).toHaveCount(0);
 });
 
-test('acceptance 4: the Word Sheet shows the word with no API request while the song plays on', async ({ page }) => {
+test('acceptance 4: the Word Sheet shows the word with no API request while the song plays on', async ({
+  page,
+}) => {
   const wordsResponse = page.waitForResponse(`${apiUrl}/songs/${song.id}/words`);
   await openSong(page, song);
   await wordsResponse;
@@ -91,7 +102,9 @@ test('acceptance 5: looking a word up in three song sessions saves it', async ({
 
   await expect(page.getByRole('status').filter({ hasText: '时间' })).toBeVisible();
   await expect(sheet.getByRole('button', { name: 'Saved' })).toBeVisible();
-  expect((await (await api.get('/vocab')).json()).items).toMatchObject([{ origin: 'auto', word: { hanzi: '时间' } }]);
+  expect((await (await api.get('/vocab')).json()).items).toMatchObject([
+    { origin: 'auto', word: { hanzi: '时间' } },
+  ]);
 });
 
 test('the tapped line stays visible above the Word Sheet', async ({ page }) => {
@@ -100,7 +113,10 @@ test('the tapped line stays visible above the Word Sheet', async ({ page }) => {
   await scrubTo(page, song, lastLine.startMs + 50);
   await page.getByRole('button', { name: 'Pause' }).click();
 
-  await getLyricLine(page, lastLine.index).getByRole('button', { name: lastLine.tokens[0].text }).first().click();
+  await getLyricLine(page, lastLine.index)
+    .getByRole('button', { name: lastLine.tokens[0].text })
+    .first()
+    .click();
 
   await expect(page.getByRole('dialog').getByText(/HSK/)).toBeInViewport();
   await expect(getLyricLine(page, lastLine.index)).toBeInViewport({ ratio: 1 });
@@ -126,7 +142,9 @@ test('a looped line starts again at its end', async ({ page }) => {
   await page.getByRole('switch', { name: 'Loop this line' }).click();
   await scrubTo(page, song, line.endMs - 1500);
 
-  await expect.poll(async () => (await readAudio(page)).positionMs, { intervals: [100] }).toBeLessThan(line.endMs - 1600);
+  await expect
+    .poll(async () => (await readAudio(page)).positionMs, { intervals: [100] })
+    .toBeLessThan(line.endMs - 1600);
 
   await expect(getCurrentLine(page, 0)).toBeVisible();
   await expectAudioToAdvance(page);
@@ -174,7 +192,10 @@ test('a line from another song plays and gives way to the open song', async ({ p
   await openSong(page, song);
   const sheet = await tapWord(page, song, '我');
 
-  await sheet.getByRole('button', { name: /^Play the line from/ }).first().click();
+  await sheet
+    .getByRole('button', { name: /^Play the line from/ })
+    .first()
+    .click();
 
   await expect.poll(async () => (await readAudio(page)).url).not.toContain(song.audioUrl);
   await expect.poll(async () => (await readAudio(page)).url).toContain(song.audioUrl);

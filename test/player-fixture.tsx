@@ -29,7 +29,10 @@ export function mockSongRoutes(song: Song): void {
   }));
 }
 
-export function renderWithPlayback(element: ReactElement, options?: Parameters<typeof renderScreen>[1]): void {
+export function renderWithPlayback(
+  element: ReactElement,
+  options?: Parameters<typeof renderScreen>[1],
+): void {
   renderScreen(
     <>
       {element}

@@ -30,6 +30,7 @@ jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
 }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-router', () => jest.requireActual('./mocks/expo-router'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));

@@ -21,7 +21,11 @@ test('player and Word Sheet', async ({ page, api, t }) => {
   const line = song.lines[2];
   await page.waitForTimeout(3600);
   await scrubTo(page, song, (line.startMs + line.endMs) / 2, t);
-  await captureScreen(page, 'player', [{ width: 844, height: 390 }, { width: 320, height: 640 }, { width: 390, height: 844 }]);
+  await captureScreen(page, 'player', [
+    { width: 844, height: 390 },
+    { width: 320, height: 640 },
+    { width: 390, height: 844 },
+  ]);
 
   await page.getByRole('button', { name: t('player.options') }).click();
   await captureScreen(page, 'player-options');

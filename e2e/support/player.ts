@@ -26,7 +26,10 @@ export function getLyricLine(page, lineIndex) {
 }
 
 export function getCurrentLine(page, lineIndex, t = createTranslate('en')) {
-  return page.getByRole('button', { name: t('player.replayCurrentLine', { number: lineIndex + 1 }), exact: true });
+  return page.getByRole('button', {
+    name: t('player.replayCurrentLine', { number: lineIndex + 1 }),
+    exact: true,
+  });
 }
 
 /** Opens the song's deep link and waits for its lyrics. */
@@ -55,7 +58,10 @@ export async function scrubTo(page, song, positionMs, t = createTranslate('en'))
   const y = box.y + box.height / 2;
   await page.mouse.move(box.x + thumbSize / 2, y);
   await page.mouse.down();
-  await page.mouse.move(Math.ceil(box.x + thumbSize / 2 + ((box.width - thumbSize) * positionMs) / song.durationMs), y);
+  await page.mouse.move(
+    Math.ceil(box.x + thumbSize / 2 + ((box.width - thumbSize) * positionMs) / song.durationMs),
+    y,
+  );
   await page.mouse.up();
 }
 

@@ -16,7 +16,16 @@ jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: jest.fn(), speak: jes
 
 const token = createToken('时间', 'shí jiān', { wordId: 'time', traditional: '時間', estimatedLevel: 2 });
 const source = { song: createSong(), line: songLines[0] };
-const example = { id: 'example-1', hanzi: '时间', pinyin: 'shí jiān', en: 'An example', es: null, tokens: [token], source: 'project', credit: null };
+const example = {
+  id: 'example-1',
+  hanzi: '时间',
+  pinyin: 'shí jiān',
+  en: 'An example',
+  es: null,
+  tokens: [token],
+  source: 'project',
+  credit: null,
+};
 
 function createTimeWord(overrides) {
   return createWord(token, { id: 'time', meaningsEn: ['time'], ...overrides });
@@ -33,7 +42,9 @@ async function renderWord(wordOverrides = {}, selectionOverrides = {}) {
 }
 
 function mockVoices(languages) {
-  jest.mocked(getAvailableVoicesAsync).mockResolvedValue(languages.map((language) => ({ identifier: language, language })));
+  jest
+    .mocked(getAvailableVoicesAsync)
+    .mockResolvedValue(languages.map((language) => ({ identifier: language, language })));
 }
 
 beforeEach(() => mockVoices(['en-US', 'zh-TW', 'zh-CN']));
@@ -47,7 +58,10 @@ describe('content', () => {
   });
 
   it("shows the dictionary's tone rather than the line's", async () => {
-    await renderWord({ hanzi: '不', pinyin: 'bù', tones: [4] }, { token: { ...createToken('不', 'bú'), wordId: 'time' } });
+    await renderWord(
+      { hanzi: '不', pinyin: 'bù', tones: [4] },
+      { token: { ...createToken('不', 'bú'), wordId: 'time' } },
+    );
     expect(screen.getByText('bù')).toBeOnTheScreen();
   });
 
@@ -74,7 +88,14 @@ describe('content', () => {
   });
 
   it('lists the characters with their meanings', async () => {
-    const character = { hanzi: '间', traditional: '間', pinyin: 'jiān', tone: 1, meaningEn: 'between', meaningEs: null };
+    const character = {
+      hanzi: '间',
+      traditional: '間',
+      pinyin: 'jiān',
+      tone: 1,
+      meaningEn: 'between',
+      meaningEs: null,
+    };
     await renderWord({ characters: [{ ...character, hanzi: '时', meaningEn: 'hour' }, character] });
     expect(screen.getByText('between')).toBeOnTheScreen();
   });
@@ -104,7 +125,9 @@ describe('audio', () => {
   it('speaks the word with a mainland voice', async () => {
     await renderWord();
     fireEvent.press(screen.getByRole('button', { name: 'Say this word' }));
-    await waitFor(() => expect(speak).toHaveBeenCalledWith('时间', expect.objectContaining({ voice: 'zh-CN' })));
+    await waitFor(() =>
+      expect(speak).toHaveBeenCalledWith('时间', expect.objectContaining({ voice: 'zh-CN' })),
+    );
   });
 
   it('has no speech button for a reading that the engine would not say', async () => {

@@ -1,5 +1,12 @@
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
-import { advancePlayback, fakePlayer, mockSongRoutes, renderPlayer, renderWithPlayback, songLines } from '@test/player-fixture';
+import {
+  advancePlayback,
+  fakePlayer,
+  mockSongRoutes,
+  renderPlayer,
+  renderWithPlayback,
+  songLines,
+} from '@test/player-fixture';
 import { createSong } from '@test/song-fixtures';
 import { createVocabEntry, signInWithRecords } from '@test/sync-fixture';
 import { onlineManager } from '@tanstack/react-query';

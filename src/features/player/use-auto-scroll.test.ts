@@ -10,7 +10,9 @@ jest.useFakeTimers();
 function renderAutoScroll({ isPlaying = true, isSheetOpen = false } = {}) {
   usePlaybackStore.setState({ isPlaying });
   const scrollToLine = jest.fn();
-  const hook = renderHook((props) => useAutoScroll(scrollToLine, props.isSheetOpen), { initialProps: { isSheetOpen } });
+  const hook = renderHook((props) => useAutoScroll(scrollToLine, props.isSheetOpen), {
+    initialProps: { isSheetOpen },
+  });
   return { scrollToLine, ...hook };
 }
 

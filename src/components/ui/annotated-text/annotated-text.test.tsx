@@ -7,7 +7,11 @@ import { colorsByScheme } from '@/constants/colors';
 import { AnnotatedText } from './annotated-text';
 
 const colors = colorsByScheme.light;
-const tokens = [createToken('头发', 'tóu fa', { traditional: '頭髮' }), createToken(' OK '), createToken('𠮷', 'jí')];
+const tokens = [
+  createToken('头发', 'tóu fa', { traditional: '頭髮' }),
+  createToken(' OK '),
+  createToken('𠮷', 'jí'),
+];
 
 function listSyllables() {
   return screen.queryAllByTestId('pinyin').map((syllable) => syllable.props.children);
