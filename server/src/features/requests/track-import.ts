@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+
+import { uniq } from 'es-toolkit';
+import { pinyin } from 'pinyin-pro';
+
+import { insertInBatches, type Database } from '../../db/database.js';
+import { catalogueTracks } from '../../db/schema/requests.js';
+import { OperatorError } from '../../operator-error.js';
+import { decodeText } from '../../text/decode-text.js';
+import { foldText } from '../../text/fold-text.js';
+import { createMatchKey } from './match-key.js';
+import { parseTrackFile, type TrackFile } from './track-file.js';
+
+interface TrackImportResult extends Pick<TrackFile, 'skippedRows'> {
+  addedCount: number;
+  duplicateCount: number;
+}
+
+/** Includes pinyin, with ü as both `u` and `v`, because many learners cannot type hanzi. */
+function createSearchText(name: string): string {
+  const foldedName = foldText(name);
+  const reading = pinyin(foldedName, { toneType: 'none', separator: '' });
+  return uniq([foldedName, foldText(reading), foldText(reading.replaceAll('ü', 'v'))]).join('\n');
+}
+
+/** Adds the tracks of a CSV or TSV file. Importing the same file again changes nothing. */
+export async function importTracks(database: Database, path: string | URL): Promise<TrackImportResult> {
+  const bytes = await readFile(path).catch((error: Error) => {
+    throw new OperatorError(`Cannot read ${String(path)}: ${error.message}`);
+  });
+  const { tracks, skippedRows } = parseTrackFile(decodeText(bytes));
+  const rows = tracks.map((track) => ({
+    ...track,
+    id: createMatchKey(track),
+    titleSearchText: createSearchText(track.title),
+    artistSearchText: createSearchText(track.artist),
+  }));
+
+  const addedCount = await database.transaction(async (transaction) => {
+    const previousCount = await transaction.$count(catalogueTracks);
+    await insertInBatches(rows, (batch) =>
+      transaction.insert(catalogueTracks).values(batch).onDuplicateKeyUpdate({ set: { id: catalogueTracks.id } }),
+    );
+    return (await transaction.$count(catalogueTracks)) - previousCount;
+  });
+  return { addedCount, duplicateCount: tracks.length - addedCount, skippedRows };
+}
