@@ -10,6 +10,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import { type ApiErrorCode, getErrorCode } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
 import { limits } from '@/lib/api/limits.generated';
+import { formatDuration } from '@/lib/format-duration';
 import { useServices } from '@/lib/services';
 
 import { CodeInput } from './code-input';
@@ -24,10 +25,6 @@ interface CodeStepProps {
   email: string;
   codeRequest: CodeRequest;
   onChangeEmail: () => void;
-}
-
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): ReactElement {
@@ -89,7 +86,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
                 align="center"
                 style={{ fontVariant: ['tabular-nums'] }}
               >
-                {t('signIn.resendIn', { time: formatCountdown(codeRequest.secondsUntilResend) })}
+                {t('signIn.resendIn', { time: formatDuration(codeRequest.secondsUntilResend * 1000) })}
               </Text>
             </YStack>
           ) : (

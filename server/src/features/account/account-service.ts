@@ -2,8 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import { users, type UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
+import { releaseRequests } from '../requests/request-records.js';
 import type { User, UserChange } from './account-schemas.js';
-import { lockUser, toUser } from './user-records.js';
+import { toUser } from './user-records.js';
 
 export interface AccountService {
   updateUser(user: UserRow, change: UserChange): Promise<User>;
@@ -19,7 +20,7 @@ export function createAccountService({ database }: Pick<Dependencies, 'database'
 
     async deleteUser(userId) {
       await database.transaction(async (transaction) => {
-        await lockUser(transaction, userId);
+        await releaseRequests(transaction, userId);
         // Foreign keys delete the user's other records and detach their purchases.
         await transaction.delete(users).where(eq(users.id, userId));
       });
