@@ -102,6 +102,47 @@ CREATE TABLE `reports` (
 	CONSTRAINT `reports_id_unique` UNIQUE(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `catalogue_tracks` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`title` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`title_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	CONSTRAINT `catalogue_tracks_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `request_votes` (
+	`sequence` bigint AUTO_INCREMENT NOT NULL,
+	`request_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`note` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `request_votes_sequence` PRIMARY KEY(`sequence`),
+	CONSTRAINT `request_votes_voter` UNIQUE(`request_id`,`user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `request_write_lock` (
+	`id` tinyint NOT NULL,
+	CONSTRAINT `request_write_lock_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `song_requests` (
+	`id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`user_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+	`title` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`title_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`artist_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
+	`open_match_key` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`catalogue_track_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`status` enum('pending','accepted','rejected','published') NOT NULL,
+	`reject_reason` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin,
+	`song_id` varchar(64) CHARACTER SET ascii COLLATE ascii_bin,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `song_requests_id` PRIMARY KEY(`id`),
+	CONSTRAINT `song_requests_openMatchKey_unique` UNIQUE(`open_match_key`)
+);
+--> statement-breakpoint
 CREATE TABLE `sign_in_codes` (
 	`email_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
 	`code_hash` varchar(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -281,6 +322,9 @@ CREATE TABLE `users` (
 ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `request_votes` ADD CONSTRAINT `request_votes_request_id_song_requests_id_fk` FOREIGN KEY (`request_id`) REFERENCES `song_requests`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `request_votes` ADD CONSTRAINT `request_votes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `song_requests` ADD CONSTRAINT `song_requests_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lyric_lines` ADD CONSTRAINT `lyric_lines_song_id_songs_id_fk` FOREIGN KEY (`song_id`) REFERENCES `songs`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `applied_mutations` ADD CONSTRAINT `applied_mutations_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `lookups` ADD CONSTRAINT `lookups_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -298,6 +342,7 @@ CREATE INDEX `song_drafts_updated` ON `song_drafts` (`updated_at`,`id`);--> stat
 CREATE INDEX `song_drafts_song_key` ON `song_drafts` (`song_key`);--> statement-breakpoint
 CREATE INDEX `song_drafts_import_audio` ON `song_drafts` (`import_audio_hash`);--> statement-breakpoint
 CREATE INDEX `reports_user` ON `reports` (`user_id`);--> statement-breakpoint
+CREATE INDEX `song_requests_song` ON `song_requests` (`song_id`);--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);--> statement-breakpoint
 CREATE INDEX `applied_mutations_age` ON `applied_mutations` (`user_id`,`applied_at`);--> statement-breakpoint
 CREATE INDEX `playlists_feed` ON `playlists` (`user_id`,`sequence`);--> statement-breakpoint

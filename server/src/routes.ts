@@ -6,6 +6,8 @@ import { registerEditorRoutes } from './features/editor/editor-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
 import { registerMediaRoutes } from './features/media/media-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
+import { registerRequestQueueRoutes } from './features/requests/request-queue-routes.js';
+import { registerRequestRoutes } from './features/requests/request-routes.js';
 import { registerSongRoutes } from './features/songs/song-routes.js';
 import { registerGrammarRoutes } from './features/grammar/grammar-routes.js';
 import { registerPlaylistRoutes } from './features/playlists/playlist-routes.js';
@@ -36,5 +38,7 @@ export function createRoutes(dependencies: Dependencies, services: Services): Ap
   registerSettingsRoutes(router, services.settingsService);
   registerSyncRoutes(router, services.syncService);
   registerEditorRoutes(router, dependencies, services);
+  registerRequestRoutes(router, services.requestService);
+  registerRequestQueueRoutes(router, services.requestQueueService);
   return router;
 }

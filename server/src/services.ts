@@ -10,6 +10,12 @@ import { createPurchaseService, type PurchaseService } from './features/purchase
 import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
 import { createPlaylistService, type PlaylistService } from './features/playlists/playlist-service.js';
 import { createReportService, type ReportService } from './features/reports/report-service.js';
+import {
+  createRequestQueueService,
+  type RequestQueueService,
+} from './features/requests/request-queue-service.js';
+import { releaseRequests, resolveRequests } from './features/requests/request-records.js';
+import { createRequestService, type RequestService } from './features/requests/request-service.js';
 import { createSettingsService, type SettingsService } from './features/settings/settings-service.js';
 import { createSongPublisher, type SongPublisher } from './features/songs/song-publisher.js';
 import { createTutorService, type TutorService } from './features/tutor/tutor-service.js';
@@ -39,6 +45,8 @@ export interface Services extends EditorServices {
   settingsService: SettingsService;
   syncService: SyncService;
   purchaseService: PurchaseService;
+  requestService: RequestService;
+  requestQueueService: RequestQueueService;
 }
 
 export function createServices(dependencies: Dependencies): Services {
@@ -49,7 +57,7 @@ export function createServices(dependencies: Dependencies): Services {
     catalogue,
     listLearnedWordIds: createLearnedWordLister(dependencies.database),
   });
-  const songPublisher = createSongPublisher({ ...dependencies, catalogue });
+  const songPublisher = createSongPublisher({ ...dependencies, catalogue, onPublish: resolveRequests });
   const grammarService = createGrammarService({ ...dependencies, songService });
   const tutorService = createTutorService({ ...dependencies, songService });
   const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
@@ -77,12 +85,14 @@ export function createServices(dependencies: Dependencies): Services {
     mediaStore,
     sessionService,
     authService: createAuthService(dependencies, sessionService),
-    accountService: createAccountService(dependencies),
+    accountService: createAccountService({ ...dependencies, releaseSharedRecords: releaseRequests }),
     vocabService: createVocabService(dependencies),
     lookupService: createLookupService(dependencies),
     playlistService: createPlaylistService(dependencies),
     settingsService: createSettingsService(dependencies),
     syncService: createSyncService(dependencies),
+    requestService: createRequestService(dependencies, catalogue),
+    requestQueueService: createRequestQueueService(dependencies, editorServices.draftService),
     purchaseService: createPurchaseService(dependencies),
   };
 }

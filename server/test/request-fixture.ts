@@ -8,7 +8,11 @@ export const TRACK = { title: '后来', artist: 'Rene Liu' };
 
 export async function createRequestFixture() {
   const server = await createTestServer();
-  const [first, second, editor] = await Promise.all([server.signIn(), server.signIn(), server.signIn({ role: 'editor' })]);
+  const [first, second, editor] = await Promise.all([
+    server.signIn(),
+    server.signIn(),
+    server.signIn({ role: 'editor' }),
+  ]);
 
   return {
     server,
@@ -16,7 +20,12 @@ export async function createRequestFixture() {
     second,
     editor,
     requestSong: async ({ client }, fields = {}) =>
-      (await client.post('/requests').send({ ...TRACK, ...fields }).expect(200)).body,
+      (
+        await client
+          .post('/requests')
+          .send({ ...TRACK, ...fields })
+          .expect(200)
+      ).body,
     listRequests: async ({ client }) => (await client.get('/requests').expect(200)).body.items,
     listQueue: async () => (await editor.client.get('/editor/requests').expect(200)).body.items,
     async importTrackFile(content) {

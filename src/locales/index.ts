@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { library } from './library';
 import { player } from './player';
 import { playlists } from './playlists';
+import { requests } from './requests';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { sync } from './sync';
@@ -24,6 +25,7 @@ export const stringsByNamespace = {
   library,
   player,
   playlists,
+  requests,
   settings,
   signIn,
   sync,

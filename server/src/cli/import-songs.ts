@@ -3,6 +3,7 @@ import { countBy } from 'es-toolkit';
 import { readVariable } from '../config.js';
 import { createAnnotator } from '../features/annotation/annotator.js';
 import { createMediaStore } from '../features/media/media-store.js';
+import { resolveRequests } from '../features/requests/request-records.js';
 import { formatProgress, importSongs } from '../features/song-import/import-songs.js';
 import { createCatalogue } from '../features/songs/catalogue.js';
 import { createSongPublisher } from '../features/songs/song-publisher.js';
@@ -19,7 +20,11 @@ await runDatabaseCommand(async (database) => {
   }
 
   const dependencies = { database, annotator: createAnnotator(), getCurrentTime: () => new Date() };
-  const songPublisher = createSongPublisher({ ...dependencies, catalogue: createCatalogue(dependencies) });
+  const songPublisher = createSongPublisher({
+    ...dependencies,
+    catalogue: createCatalogue(dependencies),
+    onPublish: resolveRequests,
+  });
   const results = await importSongs({ ...dependencies, mediaStore, songPublisher }, directory, (progress) =>
     console.log(formatProgress(progress)),
   ).finally(() => dependencies.annotator.close());

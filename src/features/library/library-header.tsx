@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
@@ -22,9 +23,15 @@ interface LibraryHeaderProps {
   filter: SongFilter;
   onFilterChange: (changes: Partial<SongFilter>) => void;
   songList: SongList;
+  onRequestPress: () => void;
 }
 
-export function LibraryHeader({ filter, onFilterChange, songList }: LibraryHeaderProps): ReactElement {
+export function LibraryHeader({
+  filter,
+  onFilterChange,
+  songList,
+  onRequestPress,
+}: LibraryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { songs, error, isOffline, reload } = songList;
   const isEmpty = songs === null ? error !== null : songs.length === 0;
@@ -69,6 +76,7 @@ export function LibraryHeader({ filter, onFilterChange, songList }: LibraryHeade
             <Text role="heading" variant="section">
               {t('library.songs')}
             </Text>
+            <Button label={t('requests.libraryLink')} variant="link" size="small" onPress={onRequestPress} />
           </XStack>
           {filter.query === '' && (
             <LevelControls sort={filter.sort} onSortChange={(sort) => onFilterChange({ sort })} />

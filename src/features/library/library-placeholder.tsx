@@ -12,6 +12,7 @@ interface LibraryPlaceholderProps {
   columnCount: number;
   isFiltered: boolean;
   onClearFilter: () => void;
+  onRequestPress: () => void;
 }
 
 /** What the grid shows when it has no songs. */
@@ -20,6 +21,7 @@ export function LibraryPlaceholder({
   columnCount,
   isFiltered,
   onClearFilter,
+  onRequestPress,
 }: LibraryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   const { songs, error, reload } = songList;
@@ -38,12 +40,18 @@ export function LibraryPlaceholder({
         icon="musical-notes-outline"
         title={t('library.empty.title')}
         message={t('library.empty.message')}
+        action={{ label: t('requests.libraryButton'), onPress: onRequestPress }}
       />
     );
   }
 
   return (
-    <EmptyState icon="search" title={t('library.noMatch.title')} message={t('library.noMatch.message')}>
+    <EmptyState
+      icon="search"
+      title={t('library.noMatch.title')}
+      message={t('library.noMatch.message')}
+      action={{ label: t('requests.libraryButton'), onPress: onRequestPress }}
+    >
       <Button label={t('library.noMatch.clear')} variant="link" size="small" onPress={onClearFilter} />
     </EmptyState>
   );

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -45,6 +45,10 @@ export function LibraryScreen(): ReactElement {
     setIsRefreshing(false);
   }
 
+  function openRequestForm(): void {
+    router.push({ pathname: '/request', params: { title: filter.query.trim() } });
+  }
+
   return (
     <Screen>
       <ScreenHeader variant="large" title={t('common.tabs.library')} />
@@ -55,13 +59,19 @@ export function LibraryScreen(): ReactElement {
         keyExtractor={(song) => song.id}
         renderItem={({ item }) => <SongCard song={item} />}
         ListHeaderComponent={
-          <LibraryHeader filter={filter} onFilterChange={updateFilter} songList={songList} />
+          <LibraryHeader
+            filter={filter}
+            onFilterChange={updateFilter}
+            songList={songList}
+            onRequestPress={openRequestForm}
+          />
         }
         ListEmptyComponent={
           <LibraryPlaceholder
             songList={songList}
             columnCount={columnCount}
             isFiltered={isFilterActive(appliedFilter)}
+            onRequestPress={openRequestForm}
             onClearFilter={() => updateFilter({ query: '', genre: null })}
           />
         }

@@ -33,7 +33,11 @@ export function MatchList({ matches, confirmedMatch, onConfirm }: MatchListProps
             value={voterCount > 0 ? t('requests.votes', { count: voterCount }) : undefined}
             onPress={confirmedMatch ? undefined : () => onConfirm(match)}
             trailing={
-              <Icon name={confirmedMatch ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={confirmedMatch ? 'successText' : 'textMuted'} />
+              <Icon
+                name={confirmedMatch ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={confirmedMatch ? 'successText' : 'textMuted'}
+              />
             }
           />
         );

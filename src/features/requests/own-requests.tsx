@@ -23,14 +23,20 @@ import { RequestRow } from './request-row';
 export function OwnRequests(): ReactElement {
   const { t } = useTranslation();
   const isSignedIn = useSessionStore((session) => session.user !== null);
-  const { data, error, isLoading, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useOwnRequests();
+  const { data, error, isLoading, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    useOwnRequests();
 
   return (
     <YStack gap="$sm">
       <SectionLabel>{t('requests.own')}</SectionLabel>
       {!isSignedIn && (
         <CardGroup>
-          <Row icon="person" title={t('signIn.title')} subtitle={t('requests.signInHint')} onPress={() => void promptSignIn()} />
+          <Row
+            icon="person"
+            title={t('signIn.title')}
+            subtitle={t('requests.signInHint')}
+            onPress={() => void promptSignIn()}
+          />
         </CardGroup>
       )}
       {isLoading && (
@@ -39,11 +45,25 @@ export function OwnRequests(): ReactElement {
         </LoadingState>
       )}
       {error && (
-        <Banner icon="alert-circle" message={getErrorMessage(error, t)} action={{ label: t('common.retry'), onPress: () => void refetch() }} />
+        <Banner
+          icon="alert-circle"
+          message={getErrorMessage(error, t)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
       )}
-      {data && <RequestList requests={data.pages.flatMap((page) => page.items)} openCount={data.pages[0]?.openCount ?? 0} />}
+      {data && (
+        <RequestList
+          requests={data.pages.flatMap((page) => page.items)}
+          openCount={data.pages[0]?.openCount ?? 0}
+        />
+      )}
       {hasNextPage && (
-        <Button label={t('requests.showMore')} variant="link" isLoading={isFetchingNextPage} onPress={() => void fetchNextPage()} />
+        <Button
+          label={t('requests.showMore')}
+          variant="link"
+          isLoading={isFetchingNextPage}
+          onPress={() => void fetchNextPage()}
+        />
       )}
     </YStack>
   );
@@ -52,7 +72,11 @@ export function OwnRequests(): ReactElement {
 function RequestList({ requests, openCount }: { requests: SongRequest[]; openCount: number }): ReactElement {
   const { t } = useTranslation();
   const [selectedRequest, setSelectedRequest] = useState<SongRequest | null>(null);
-  const withdrawal = useMutation({ mutationFn: withdrawRequest, onSuccess: () => setSelectedRequest(null), onError: showErrorToast });
+  const withdrawal = useMutation({
+    mutationFn: withdrawRequest,
+    onSuccess: () => setSelectedRequest(null),
+    onError: showErrorToast,
+  });
 
   if (requests.length === 0) {
     return (

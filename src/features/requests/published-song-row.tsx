@@ -18,7 +18,12 @@ export function PublishedSongRow({ song, caption }: { song: Song; caption: strin
       title={titleHanzi}
       subtitle={`${artist}\n${caption}`}
       trailing={
-        <IconButton icon="play" variant="primary" label={t('requests.play', { title: titleHanzi })} onPress={() => playSong(song)} />
+        <IconButton
+          icon="play"
+          variant="primary"
+          label={t('requests.play', { title: titleHanzi })}
+          onPress={() => playSong(song)}
+        />
       }
     />
   );

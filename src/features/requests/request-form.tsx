@@ -15,7 +15,13 @@ import { getErrorMessage } from '@/lib/api/api-error';
 import { limits } from '@/lib/api/limits.generated';
 
 import { MatchList } from './match-list';
-import { type RequestMatch, type RequestResult, type RequestValues, submitRequest, useRequestMatches } from './request-queries';
+import {
+  type RequestMatch,
+  type RequestResult,
+  type RequestValues,
+  submitRequest,
+  useRequestMatches,
+} from './request-queries';
 
 const EMPTY_VALUES: RequestValues = { title: '', artist: '', note: '' };
 
@@ -26,7 +32,9 @@ export function RequestForm({ initialTitle }: { initialTitle: string }): ReactEl
   });
   const [title, artist] = useWatch({ control, name: ['title', 'artist'] });
   const matches = useRequestMatches(title, artist);
-  const confirmedMatch = matches.find((match) => match.title === title.trim() && match.artist === artist.trim());
+  const confirmedMatch = matches.find(
+    (match) => match.title === title.trim() && match.artist === artist.trim(),
+  );
 
   function showResult(result: RequestResult | undefined): void {
     if (!result) return;

@@ -1,4 +1,10 @@
-import { type InfiniteData, keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { runSignedIn } from '@/features/account/run-signed-in';
 import { useSessionStore } from '@/features/account/session-store';
@@ -28,7 +34,8 @@ export function useOwnRequests(): UseInfiniteQueryResult<InfiniteData<RequestPag
     enabled: userId !== undefined,
     staleTime: 0,
     initialPageParam: '',
-    queryFn: ({ pageParam: cursor }) => callApi((api) => api.GET('/requests', { params: { query: { cursor } } })),
+    queryFn: ({ pageParam: cursor }) =>
+      callApi((api) => api.GET('/requests', { params: { query: { cursor } } })),
     getNextPageParam: (page) => page.nextCursor,
   });
 }

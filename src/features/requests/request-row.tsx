@@ -16,7 +16,13 @@ const badgesByStatus = {
   published: { variant: 'neutral', icon: 'eye-off' },
 } as const;
 
-export function RequestRow({ request, onWithdraw }: { request: SongRequest; onWithdraw: () => void }): ReactElement {
+export function RequestRow({
+  request,
+  onWithdraw,
+}: {
+  request: SongRequest;
+  onWithdraw: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { title, artist, status, rejectReason, song, voters } = request;
   if (song) return <PublishedSongRow song={song} caption={t('requests.added')} />;
@@ -39,7 +45,14 @@ export function RequestRow({ request, onWithdraw }: { request: SongRequest; onWi
         </XStack>
         {rejectReason !== null && <Text variant="caption">{rejectReason}</Text>}
       </YStack>
-      {isOpen && <IconButton icon="trash-outline" variant="plain" label={t('requests.withdrawLabel', { title })} onPress={onWithdraw} />}
+      {isOpen && (
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={t('requests.withdrawLabel', { title })}
+          onPress={onWithdraw}
+        />
+      )}
     </XStack>
   );
 }

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import type { Transaction } from '../../db/database.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
-import { releaseRequests } from '../requests/request-records.js';
 import type { User, UserChange } from './account-schemas.js';
 import { toUser } from './user-records.js';
 
@@ -11,7 +11,15 @@ export interface AccountService {
   deleteUser(userId: string): Promise<void>;
 }
 
-export function createAccountService({ database }: Pick<Dependencies, 'database'>): AccountService {
+interface AccountServiceOptions extends Pick<Dependencies, 'database'> {
+  /** Passes on the records that other users share, before their owner is deleted. */
+  releaseSharedRecords: (transaction: Transaction, userId: string) => Promise<void>;
+}
+
+export function createAccountService({
+  database,
+  releaseSharedRecords,
+}: AccountServiceOptions): AccountService {
   return {
     async updateUser(user, change) {
       await database.update(users).set(change).where(eq(users.id, user.id));
@@ -20,7 +28,7 @@ export function createAccountService({ database }: Pick<Dependencies, 'database'
 
     async deleteUser(userId) {
       await database.transaction(async (transaction) => {
-        await releaseRequests(transaction, userId);
+        await releaseSharedRecords(transaction, userId);
         // Foreign keys delete the user's other records and detach their purchases.
         await transaction.delete(users).where(eq(users.id, userId));
       });

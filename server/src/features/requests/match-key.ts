@@ -7,7 +7,9 @@ export type SongNames = Pick<Song, 'title' | 'titleHanzi' | 'artist'>;
 
 /** Equal for titles and artists that differ only in width, case, spacing, punctuation or script. */
 export function createMatchKey({ title, artist }: { title: string; artist: string }): string {
-  return createHash('sha256').update(`${foldText(title)}\n${foldText(artist)}`).digest('hex');
+  return createHash('sha256')
+    .update(`${foldText(title)}\n${foldText(artist)}`)
+    .digest('hex');
 }
 
 /** A request may name a song by either of its titles. */

@@ -6,16 +6,20 @@ import { publishTestSong } from '../../../test/song-fixture.js';
 async function createMatchFixture() {
   const fixture = await createRequestFixture();
   await fixture.importTrackFile('title,artist\n绿光,孙燕姿\n遇见,孙燕姿\n遇见,其他歌手\n晴天,周杰伦\n');
-  const listMatches = async (query) => (await fixture.server.client.get('/request-matches').query(query).expect(200)).body.items;
+  const listMatches = async (query) =>
+    (await fixture.server.client.get('/request-matches').query(query).expect(200)).body.items;
   return { ...fixture, listMatches };
 }
 
 describe('GET /request-matches', () => {
-  it.each(['绿', '綠光', 'Lǜ guāng', 'lvguang', 'lu guang'])('finds a track by the title %s', async (title) => {
-    const { listMatches } = await createMatchFixture();
+  it.each(['绿', '綠光', 'Lǜ guāng', 'lvguang', 'lu guang'])(
+    'finds a track by the title %s',
+    async (title) => {
+      const { listMatches } = await createMatchFixture();
 
-    expect(await listMatches({ title })).toMatchObject([{ title: '绿光', artist: '孙燕姿' }]);
-  });
+      expect(await listMatches({ title })).toMatchObject([{ title: '绿光', artist: '孙燕姿' }]);
+    },
+  );
 
   it('ranks the typed artist first', async () => {
     const { listMatches } = await createMatchFixture();

@@ -24,13 +24,19 @@ export function containsText(column: AnyColumn, text: string): SQL {
  * With a title, the artist only ranks, because learners often know an artist by another name. A title alone also
  * matches artists, because the form is prefilled from a search for either.
  */
-function createFilter({ titleSearchText, artistSearchText }: SearchColumns, { title, artist }: FoldedQuery): SQL | undefined {
+function createFilter(
+  { titleSearchText, artistSearchText }: SearchColumns,
+  { title, artist }: FoldedQuery,
+): SQL | undefined {
   if (!title) return containsText(artistSearchText, artist);
   if (!artist) return or(containsText(titleSearchText, title), containsText(artistSearchText, title));
   return containsText(titleSearchText, title);
 }
 
-function createRanking({ titleSearchText, artistSearchText }: SearchColumns, { title, artist }: FoldedQuery): SQL[] {
+function createRanking(
+  { titleSearchText, artistSearchText }: SearchColumns,
+  { title, artist }: FoldedQuery,
+): SQL[] {
   return [
     desc(containsText(artistSearchText, artist)),
     desc(containsText(titleSearchText, title)),
@@ -42,7 +48,13 @@ function findSongMatches(entries: CatalogueEntry[], { title, artist }: FoldedQue
   const candidates = entries.filter(({ headingSearchText }) => headingSearchText.includes(title || artist));
   return sortBy(candidates, [({ headingSearchText }) => (headingSearchText.includes(artist) ? 0 : 1)])
     .slice(0, MAX_SONG_MATCHES)
-    .map(({ song }) => ({ title: song.titleHanzi, artist: song.artist, song, voterCount: 0, catalogueTrackId: null }));
+    .map(({ song }) => ({
+      title: song.titleHanzi,
+      artist: song.artist,
+      song,
+      voterCount: 0,
+      catalogueTrackId: null,
+    }));
 }
 
 function findRequestMatches(database: Database, query: FoldedQuery): Promise<RequestMatch[]> {
@@ -77,7 +89,9 @@ export async function findMatches(
 
   const songMatches = findSongMatches(entries, query);
   const publishedKeys = new Set(songMatches.flatMap(({ song }) => listSongMatchKeys(song!)));
-  const otherMatches = (await Promise.all([findRequestMatches(database, query), findTrackMatches(database, query)])).flat();
+  const otherMatches = (
+    await Promise.all([findRequestMatches(database, query), findTrackMatches(database, query)])
+  ).flat();
   return [
     ...songMatches,
     ...uniqBy(otherMatches, createMatchKey).filter((match) => !publishedKeys.has(createMatchKey(match))),

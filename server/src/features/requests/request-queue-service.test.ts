@@ -34,7 +34,10 @@ describe('the request queue', () => {
 
     const { songId } = (await acceptRequest().expect(200)).body;
 
-    expect((await editor.client.get(`/editor/songs/${songId}`)).body).toMatchObject({ titleHanzi: TRACK.title, artist: TRACK.artist });
+    expect((await editor.client.get(`/editor/songs/${songId}`)).body).toMatchObject({
+      titleHanzi: TRACK.title,
+      artist: TRACK.artist,
+    });
   });
 
   it('gives parallel accepts the same draft', async () => {

@@ -39,7 +39,8 @@ export function createRequestQueueService(
       await lockRequests(transaction);
       const [row] = await transaction.select().from(songRequests).where(eq(songRequests.id, requestId));
       if (!row) throw new ApiError('not_found', `No request has id "${requestId}"`);
-      if (!row.openMatchKey) throw new ApiError('conflict', `Request "${requestId}" is already ${row.status}`);
+      if (!row.openMatchKey)
+        throw new ApiError('conflict', `Request "${requestId}" is already ${row.status}`);
 
       const change = await createChange(row, transaction);
       await transaction.update(songRequests).set(change).where(eq(songRequests.id, requestId));
@@ -48,7 +49,10 @@ export function createRequestQueueService(
     });
   }
 
-  async function findOrCreateDraftId({ songId, title, artist }: SongRequestRow, transaction: Transaction): Promise<string> {
+  async function findOrCreateDraftId(
+    { songId, title, artist }: SongRequestRow,
+    transaction: Transaction,
+  ): Promise<string> {
     if (songId && (await transaction.$count(songDrafts, eq(songDrafts.id, songId))) > 0) return songId;
 
     const titleHanzi = /\p{Script=Han}/u.test(title) ? title : undefined;

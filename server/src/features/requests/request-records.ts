@@ -2,7 +2,12 @@ import { and, asc, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { Queryable, Transaction } from '../../db/database.js';
-import { requestVotes, requestWriteLock, songRequests, type SongRequestRow } from '../../db/schema/requests.js';
+import {
+  requestVotes,
+  requestWriteLock,
+  songRequests,
+  type SongRequestRow,
+} from '../../db/schema/requests.js';
 import type { Page } from '../../http/common-schemas.js';
 import { listSongMatchKeys, type SongNames } from './match-key.js';
 import type { RequestFields } from './request-schemas.js';
@@ -25,23 +30,33 @@ export function countVoters(queryable: Queryable): SQL<number> {
  * Call it before locking a user row: the reverse order can deadlock.
  */
 export async function lockRequests(transaction: Transaction): Promise<void> {
-  await transaction.insert(requestWriteLock).values({ id: 1 }).onDuplicateKeyUpdate({ set: { id: 1 } });
+  await transaction
+    .insert(requestWriteLock)
+    .values({ id: 1 })
+    .onDuplicateKeyUpdate({ set: { id: 1 } });
 }
 
 export async function loadVotes(queryable: Queryable, rows: SongRequestRow[]): Promise<RequestWithVotes[]> {
   const allVotes = await queryable
     .select()
     .from(requestVotes)
-    .where(inArray(requestVotes.requestId, rows.map(({ id }) => id)))
+    .where(
+      inArray(
+        requestVotes.requestId,
+        rows.map(({ id }) => id),
+      ),
+    )
     .orderBy(asc(requestVotes.sequence));
   const votesByRequestId = groupBy(allVotes, ({ requestId }) => requestId);
 
-  return rows.map(({ id, userId, title, artist, catalogueTrackId, status, rejectReason, songId, createdAt }) => {
-    const votes = votesByRequestId[id] ?? [];
-    const voters = votes.map((vote) => vote.userId);
-    const fields = { id, userId, title, artist, catalogueTrackId, status, rejectReason, songId, voters };
-    return { fields: { ...fields, createdAt: createdAt.toISOString() }, votes };
-  });
+  return rows.map(
+    ({ id, userId, title, artist, catalogueTrackId, status, rejectReason, songId, createdAt }) => {
+      const votes = votesByRequestId[id] ?? [];
+      const voters = votes.map((vote) => vote.userId);
+      const fields = { id, userId, title, artist, catalogueTrackId, status, rejectReason, songId, voters };
+      return { fields: { ...fields, createdAt: createdAt.toISOString() }, votes };
+    },
+  );
 }
 
 /** The cursor is an offset, because vote counts give the queue no stable key. */
@@ -69,24 +84,34 @@ export async function removeVote(transaction: Transaction, requestId: string, us
     .where(matchesRequest)
     .orderBy(asc(requestVotes.sequence))
     .limit(1);
-  if (earliestVote) await transaction.update(songRequests).set(earliestVote).where(eq(songRequests.id, requestId));
+  if (earliestVote)
+    await transaction.update(songRequests).set(earliestVote).where(eq(songRequests.id, requestId));
   else await transaction.delete(songRequests).where(eq(songRequests.id, requestId));
 }
 
 /** Prepares the deletion of an account, so that requests that others voted for outlive it. */
 export async function releaseRequests(transaction: Transaction, userId: string): Promise<void> {
   await lockRequests(transaction);
-  const rows = await transaction.select({ id: songRequests.id }).from(songRequests).where(eq(songRequests.userId, userId));
+  const rows = await transaction
+    .select({ id: songRequests.id })
+    .from(songRequests)
+    .where(eq(songRequests.userId, userId));
   for (const { id } of rows) await removeVote(transaction, id, userId);
 }
 
 /** Marks as published the open requests that were accepted as `song` or that name it. */
-export async function resolveRequests(transaction: Transaction, song: SongNames & { id: string }): Promise<void> {
+export async function resolveRequests(
+  transaction: Transaction,
+  song: SongNames & { id: string },
+): Promise<void> {
   await lockRequests(transaction);
   await transaction
     .update(songRequests)
     .set({ status: 'published', songId: song.id, openMatchKey: null })
     .where(
-      and(isOpenRequest, or(eq(songRequests.songId, song.id), inArray(songRequests.openMatchKey, listSongMatchKeys(song)))),
+      and(
+        isOpenRequest,
+        or(eq(songRequests.songId, song.id), inArray(songRequests.openMatchKey, listSongMatchKeys(song))),
+      ),
     );
 }

@@ -10,7 +10,13 @@ describe('POST /requests', () => {
 
     const request = await requestSong(first, { note: 'Live version' });
 
-    expect(request).toMatchObject({ ...TRACK, outcome: 'created', status: 'pending', note: 'Live version', voters: [first.user.id] });
+    expect(request).toMatchObject({
+      ...TRACK,
+      outcome: 'created',
+      status: 'pending',
+      note: 'Live version',
+      voters: [first.user.id],
+    });
   });
 
   it.each([
@@ -54,7 +60,10 @@ describe('POST /requests', () => {
       range(12).map((index) => first.client.post('/requests').send({ ...TRACK, title: `Song ${index}` })),
     );
 
-    expect(countBy(responses, ({ body }) => body.outcome ?? body.error.code)).toEqual({ created: 5, request_limit_reached: 7 });
+    expect(countBy(responses, ({ body }) => body.outcome ?? body.error.code)).toEqual({
+      created: 5,
+      request_limit_reached: 7,
+    });
   });
 
   it('accepts a vote from a learner at the open limit', async () => {
@@ -69,11 +78,20 @@ describe('POST /requests', () => {
 
   it.each(['後來', 'later'])('links a request for %s to the published song', async (title) => {
     const { server, first, requestSong } = await createRequestFixture();
-    const { id } = await publishTestSong(server, { title: 'Later', titleHanzi: '后来', artist: TRACK.artist });
+    const { id } = await publishTestSong(server, {
+      title: 'Later',
+      titleHanzi: '后来',
+      artist: TRACK.artist,
+    });
 
     const request = await requestSong(first, { title });
 
-    expect(request).toMatchObject({ outcome: 'already_published', status: 'published', songId: id, song: { id } });
+    expect(request).toMatchObject({
+      outcome: 'already_published',
+      status: 'published',
+      songId: id,
+      song: { id },
+    });
   });
 
   it.each([
@@ -86,7 +104,10 @@ describe('POST /requests', () => {
   ])('rejects invalid fields and names them (case %#)', async (fields) => {
     const { first } = await createRequestFixture();
 
-    const { body } = await first.client.post('/requests').send({ ...TRACK, ...fields }).expect(400);
+    const { body } = await first.client
+      .post('/requests')
+      .send({ ...TRACK, ...fields })
+      .expect(400);
 
     expect(body.error.message).toContain(Object.keys(fields)[0]);
   });
@@ -149,7 +170,9 @@ describe('account deletion', () => {
 
     await first.client.delete('/me').expect(204);
 
-    expect(await listQueue()).toMatchObject([{ userId: second.user.id, voters: [second.user.id, third.user.id], notes: ['Me too'] }]);
+    expect(await listQueue()).toMatchObject([
+      { userId: second.user.id, voters: [second.user.id, third.user.id], notes: ['Me too'] },
+    ]);
   });
 
   it('keeps the request of the one voter who remains while the others delete in parallel', async () => {

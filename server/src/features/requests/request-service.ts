@@ -8,8 +8,21 @@ import type { Page } from '../../http/common-schemas.js';
 import type { CatalogueIndex } from '../songs/catalogue-index.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { findMatches } from './request-matches.js';
-import { loadRequestPage, loadVotes, lockRequests, removeVote, type RequestWithVotes } from './request-records.js';
-import type { MatchQuery, NewRequest, RequestMatch, RequestPage, RequestResult, SongRequest } from './request-schemas.js';
+import {
+  loadRequestPage,
+  loadVotes,
+  lockRequests,
+  removeVote,
+  type RequestWithVotes,
+} from './request-records.js';
+import type {
+  MatchQuery,
+  NewRequest,
+  RequestMatch,
+  RequestPage,
+  RequestResult,
+  SongRequest,
+} from './request-schemas.js';
 import { countOpenRequests, submitRequest } from './request-submission.js';
 
 /** A learner's requests are those that they made or voted for. */
@@ -26,7 +39,11 @@ function matchVote(userId: string, requestId: string): SQL | undefined {
   return and(eq(requestVotes.userId, userId), eq(requestVotes.requestId, requestId));
 }
 
-function toSongRequest({ fields, votes }: RequestWithVotes, userId: string, index: CatalogueIndex): SongRequest {
+function toSongRequest(
+  { fields, votes }: RequestWithVotes,
+  userId: string,
+  index: CatalogueIndex,
+): SongRequest {
   // An accepted request holds the id of a draft, which learners must not see.
   const songId = fields.status === 'published' ? fields.songId : null;
   return {
@@ -37,7 +54,11 @@ function toSongRequest({ fields, votes }: RequestWithVotes, userId: string, inde
   };
 }
 
-async function loadOwnRequest(queryable: Queryable, userId: string, requestId: string): Promise<RequestWithVotes> {
+async function loadOwnRequest(
+  queryable: Queryable,
+  userId: string,
+  requestId: string,
+): Promise<RequestWithVotes> {
   const rows = await queryable.select().from(songRequests).where(eq(songRequests.id, requestId));
   const [request] = await loadVotes(queryable, rows);
   if (!request?.fields.voters.includes(userId)) {
@@ -51,7 +72,11 @@ export function createRequestService(
   catalogue: Catalogue,
 ): RequestService {
   async function getRequest(userId: string, requestId: string): Promise<SongRequest> {
-    return toSongRequest(await loadOwnRequest(database, userId, requestId), userId, await catalogue.getIndex());
+    return toSongRequest(
+      await loadOwnRequest(database, userId, requestId),
+      userId,
+      await catalogue.getIndex(),
+    );
   }
 
   return {

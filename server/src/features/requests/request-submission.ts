@@ -23,7 +23,11 @@ export function countOpenRequests(queryable: Queryable, userId: string): Promise
 async function resolveTrack(transaction: Transaction, newRequest: NewRequest): Promise<ResolvedTrack> {
   const { title, artist, catalogueTrackId } = newRequest;
   const [track] = await transaction
-    .select({ title: catalogueTracks.title, artist: catalogueTracks.artist, catalogueTrackId: catalogueTracks.id })
+    .select({
+      title: catalogueTracks.title,
+      artist: catalogueTracks.artist,
+      catalogueTrackId: catalogueTracks.id,
+    })
     .from(catalogueTracks)
     .where(eq(catalogueTracks.id, catalogueTrackId ?? createMatchKey(newRequest)));
   if (catalogueTrackId && !track) {
@@ -48,7 +52,10 @@ async function insertRequest(
 ): Promise<string> {
   const isOpen = request.songId === null;
   if (isOpen && (await countOpenRequests(transaction, request.userId)) >= limits.openRequests) {
-    throw new ApiError('request_limit_reached', `A user may have at most ${limits.openRequests} open requests`);
+    throw new ApiError(
+      'request_limit_reached',
+      `A user may have at most ${limits.openRequests} open requests`,
+    );
   }
 
   const id = randomUUID();
@@ -81,7 +88,11 @@ export async function submitRequest(
     .leftJoin(requestVotes, and(eq(requestVotes.requestId, songRequests.id), eq(requestVotes.userId, userId)))
     .where(
       songId
-        ? and(eq(songRequests.songId, songId), eq(songRequests.status, 'published'), eq(requestVotes.userId, userId))
+        ? and(
+            eq(songRequests.songId, songId),
+            eq(songRequests.status, 'published'),
+            eq(requestVotes.userId, userId),
+          )
         : eq(songRequests.openMatchKey, createMatchKey(track)),
     );
   const id = existing?.id ?? (await insertRequest(transaction, { ...track, userId, songId, createdAt }));
@@ -90,7 +101,7 @@ export async function submitRequest(
   await transaction
     .insert(requestVotes)
     .values({ requestId: id, userId, note, createdAt })
-    .onDuplicateKeyUpdate({ set: { note: note || requestVotes.note } });
+    .onDuplicateKeyUpdate({ set: note ? { note } : { userId } });
 
   if (songId) return { id, outcome: 'already_published' };
   if (!existing) return { id, outcome: 'created' };

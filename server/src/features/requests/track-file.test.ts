@@ -42,7 +42,9 @@ describe('parseTrackFile', () => {
     fc.assert(
       fc.property(tracksArbitrary, fc.constantFrom(',', ';', '\t'), (tracks, delimiter) => {
         const rows = [{ title: 'title', artist: 'artist' }, ...tracks];
-        const text = rows.map(({ title, artist }) => [title, artist].map(quoteCell).join(delimiter)).join('\r\n');
+        const text = rows
+          .map(({ title, artist }) => [title, artist].map(quoteCell).join(delimiter))
+          .join('\r\n');
 
         expect(parseTrackFile(text).tracks).toEqual(tracks);
       }),

@@ -8,8 +8,31 @@ const DELIMITERS = ['\t', ',', ';', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
 /** As `foldText` returns them. */
 const COLUMN_NAMES = {
-  title: ['title', 'song', 'songtitle', 'songname', 'track', 'tracktitle', 'trackname', 'titulo', 'cancion', '歌名', '歌曲', '歌曲名称'],
-  artist: ['artist', 'artists', 'artistname', 'artistnames', 'singer', 'artista', 'cantante', '歌手', '演唱者'],
+  title: [
+    'title',
+    'song',
+    'songtitle',
+    'songname',
+    'track',
+    'tracktitle',
+    'trackname',
+    'titulo',
+    'cancion',
+    '歌名',
+    '歌曲',
+    '歌曲名称',
+  ],
+  artist: [
+    'artist',
+    'artists',
+    'artistname',
+    'artistnames',
+    'singer',
+    'artista',
+    'cantante',
+    '歌手',
+    '演唱者',
+  ],
 };
 
 interface Row {
@@ -78,7 +101,9 @@ function parseTrack(cells: string[], { columnCount, titleIndex, artistIndex }: H
 
 function parseDataRows(text: string, header: Header): Row[] {
   try {
-    return parseRows(text, { delimiter: header.delimiter }).filter(({ info }) => info.lines > header.lineNumber);
+    return parseRows(text, { delimiter: header.delimiter }).filter(
+      ({ info }) => info.lines > header.lineNumber,
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new OperatorError(`The file is not valid CSV or TSV. ${error.message}`);

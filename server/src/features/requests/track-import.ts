@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { pinyin } from 'pinyin-pro';
 
@@ -39,7 +40,10 @@ export async function importTracks(database: Database, path: string | URL): Prom
   const addedCount = await database.transaction(async (transaction) => {
     const previousCount = await transaction.$count(catalogueTracks);
     await insertInBatches(rows, (batch) =>
-      transaction.insert(catalogueTracks).values(batch).onDuplicateKeyUpdate({ set: { id: catalogueTracks.id } }),
+      transaction
+        .insert(catalogueTracks)
+        .values(batch)
+        .onDuplicateKeyUpdate({ set: { id: sql`id` } }),
     );
     return (await transaction.$count(catalogueTracks)) - previousCount;
   });

@@ -41,6 +41,8 @@ export interface SongPublisher {
 
 interface SongPublisherOptions extends Pick<Dependencies, 'database' | 'annotator' | 'getCurrentTime'> {
   catalogue: Catalogue;
+  /** Runs inside the transaction of every publication. */
+  onPublish: (transaction: Transaction, content: SongContent) => Promise<void>;
 }
 
 function joinScripts(tokens: TextToken[]): ScriptVariants {
@@ -76,6 +78,7 @@ export function createSongPublisher({
   annotator,
   getCurrentTime,
   catalogue,
+  onPublish,
 }: SongPublisherOptions): SongPublisher {
   async function getHskRange(wordIds: string[]): Promise<Pick<Song, 'hskMin' | 'hskMax'>> {
     const rows = await database
@@ -139,6 +142,7 @@ export function createSongPublisher({
         await transaction.delete(songWords).where(eq(songWords.songId, songId));
         await insertInBatches(lineRows, (batch) => transaction.insert(lyricLines).values(batch));
         await insertInBatches(wordRows, (batch) => transaction.insert(songWords).values(batch));
+        await onPublish(transaction, content);
         await onTransaction?.(transaction);
       });
     },
