@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { LexiconWord } from '../dictionary/lexicon.js';
 import type { HeadwordIndex } from './headword-index.js';
 import type { Segment } from './segment.js';
@@ -10,6 +12,7 @@ export interface ContextWord {
   tags: string[];
 }
 
+const IDIOM_LENGTH = 4;
 const VERB_DEFINITION = /^(?:\([^)]*\) )*to /;
 
 function getWordTags({ partOfSpeech, entries }: LexiconWord): string[] {
@@ -20,9 +23,30 @@ function getWordTags({ partOfSpeech, entries }: LexiconWord): string[] {
   return commonEntries.some((entry) => VERB_DEFINITION.test(entry.definitions)) ? [...tags, 'v'] : tags;
 }
 
-function getTags(index: HeadwordIndex, { kind, text, simplified, words: [word] }: Segment): string[] {
+const tagCache = new WeakMap<LexiconWord, string[]>();
+
+/** Each part of speech also appears with the suffix 1 or 2, for words of one syllable and of several. */
+function getDictionaryTags(index: HeadwordIndex, word: LexiconWord): string[] {
+  const cachedTags = tagCache.get(word);
+  if (cachedTags) return cachedTags;
+
+  const characters = [...word.simplified];
+  const partsOfSpeech = index.partsOfSpeech.get(word.simplified) ?? getWordTags(word);
+  const tags = uniq(partsOfSpeech).flatMap((tag) => [tag, `${tag}${Math.min(characters.length, 2)}`]);
+  if (characters.length >= IDIOM_LENGTH) tags.push('idiom');
+  if (characters.at(-1) === characters.at(-2)) tags.push('doubled');
+  tagCache.set(word, tags);
+  return tags;
+}
+
+function getTags(
+  index: HeadwordIndex,
+  { kind, text, simplified, words: [word] }: Segment,
+  previous?: Segment,
+): string[] {
   if (kind === 'alphanumeric') return /^\p{N}/u.test(text) ? ['m', 'digits'] : ['n', 'latin'];
-  return index.partsOfSpeech.get(simplified) ?? (word ? getWordTags(word) : []);
+  const tags = word ? getDictionaryTags(index, word) : [];
+  return previous?.simplified.endsWith(simplified) ? [...tags, 'doubled'] : tags;
 }
 
 /** A space beside digits or Latin text ("3 只猫") is typography, and does not end the phrase. */
@@ -35,9 +59,9 @@ function isPadding(segments: Segment[], position: number): boolean {
 export function createRuleContext(index: HeadwordIndex, segments: Segment[]): ContextWord[] {
   return segments
     .filter((_segment, position) => !isPadding(segments, position))
-    .map((segment) => ({
+    .map((segment, position, phrase) => ({
       segment,
       text: segment.kind === 'separator' ? '' : segment.simplified,
-      tags: getTags(index, segment),
+      tags: getTags(index, segment, phrase[position - 1]),
     }));
 }

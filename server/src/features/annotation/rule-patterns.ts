@@ -41,7 +41,7 @@ function parseMatcher(source: string, classes: WordClasses): WordMatcher {
     new Set(members.flatMap((member) => pattern.exec(member)?.[1] ?? []));
   const texts = extract(/^(\p{sc=Han}+)$/u);
   const invalidMember = members.find(
-    (member) => !/^(?:\p{sc=Han}+|\*\p{sc=Han}|\p{sc=Han}\*|:[a-z]+|[.^$])$/u.test(member),
+    (member) => !/^(?:\p{sc=Han}+|\*\p{sc=Han}|\p{sc=Han}\*|:\w+|[.^$])$/u.test(member),
   );
   if (invalidMember !== undefined)
     throw new Error(`Pattern element "${source}" has the invalid member "${invalidMember}"`);
