@@ -14,7 +14,7 @@ const firstVerse: Section = {
   lines: [
     {
       hanzi: '夏天的太阳起得早',
-      pinyin: 'xià tiān de tài yáng qǐ de zǎo',
+      pinyin: 'xià tiān de tài yang qǐ de zǎo',
       en: 'The summer sun gets up early',
       es: 'El sol de verano se levanta temprano',
     },

@@ -63,7 +63,7 @@ const secondVerse: Section = {
     },
     {
       hanzi: '您就坐下来喝杯茶',
-      pinyin: 'nín jiù zuò xià lái hē bēi chá',
+      pinyin: 'nín jiù zuò xia lái hē bēi chá',
       en: 'You just sit down and have a cup of tea',
       es: 'Tú siéntate y tómate una taza de té',
     },
@@ -99,7 +99,7 @@ const chorus: Section = {
     },
     {
       hanzi: '都忘不了那个厨房',
-      pinyin: 'dōu wàng bù liǎo nà ge chú fáng',
+      pinyin: 'dōu wàng bu liǎo nà ge chú fáng',
       en: 'I can never forget that kitchen',
       es: 'Nunca podré olvidar aquella cocina',
     },

@@ -83,7 +83,7 @@ const chorus: Section = {
     },
     {
       hanzi: '约几个朋友吃晚饭',
-      pinyin: 'yuē jǐ gè péng you chī wǎn fàn',
+      pinyin: 'yuē jǐ ge péng you chī wǎn fàn',
       en: "I'll ask a few friends out to dinner",
     },
     {

@@ -63,7 +63,7 @@ const secondVerse: Section = {
     },
     {
       hanzi: '还是当时那条船',
-      pinyin: 'hái shì dāng shí nà tiáo chuán',
+      pinyin: 'hái shi dāng shí nà tiáo chuán',
       en: "It's still the same boat as back then",
       es: 'Sigue siendo la misma barca de entonces',
     },
@@ -99,7 +99,7 @@ const chorus: Section = {
     },
     {
       hanzi: '等一场雨也等一个人',
-      pinyin: 'děng yì chǎng yǔ yě děng yí gè rén',
+      pinyin: 'děng yì chǎng yǔ yě děng yí ge rén',
       en: 'Waiting for the rain, and waiting for someone',
       es: 'Espero la lluvia y espero a alguien',
     },

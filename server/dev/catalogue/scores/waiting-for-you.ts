@@ -51,7 +51,7 @@ const secondVerse: Section = {
     },
     {
       hanzi: '每一个字都那么清楚',
-      pinyin: 'měi yí gè zì dōu nà me qīng chu',
+      pinyin: 'měi yí ge zì dōu nà me qīng chu',
       en: 'Every single word is so clear',
       es: 'Cada palabra es tan clara',
     },
@@ -81,7 +81,7 @@ const chorus: Section = {
   lines: [
     {
       hanzi: '我在这里等你回来',
-      pinyin: 'wǒ zài zhè lǐ děng nǐ huí lái',
+      pinyin: 'wǒ zài zhè lǐ děng nǐ huí lai',
       en: "I'm here, waiting for you to come back",
       es: 'Estoy aquí, esperando a que vuelvas',
     },
