@@ -48,7 +48,7 @@ export const draftDetailsSchema = z.object({
   title: createTextSchema(0, limits.songTitleLength),
   titleHanzi: createTextSchema(0, limits.songTitleLength),
   artist: createTextSchema(0, limits.artistLength),
-  genre: genreSchema.nullable(),
+  genre: z.union([genreSchema, z.null()]),
   credit: createTextSchema(0, limits.creditLength),
 });
 
