@@ -1,4 +1,4 @@
-// Renders the app's icons from assets/images/lark.svg: npx tsx scripts/render-icons.ts
+// Renders the app's icons from assets/images/lark.svg.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 

@@ -8,7 +8,7 @@ const FINAL_CHORD_LENGTH = 6;
 const BASS_REGISTER_END = 45;
 
 /** `start` and `length` are in eighth notes from the start of the song. */
-export interface MidiNote {
+interface MidiNote {
   key: number;
   start: number;
   length: number;

@@ -3,13 +3,13 @@ const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 const OCTAVE_SHIFTS: Record<string, number> = { '^': 12, _: -12 };
 
 /** `semitones` counts from the tonic; `start` and `length` are in eighth notes. */
-export interface Note {
+interface Note {
   semitones: number;
   start: number;
   length: number;
 }
 
-export interface Melody {
+interface Melody {
   /** The notes of each syllable; more than one is a melisma. */
   syllables: Note[][];
   length: number;

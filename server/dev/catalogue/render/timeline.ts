@@ -20,7 +20,7 @@ export interface TimedLine {
   syllables: SungSyllable[];
 }
 
-export function getEighthNoteSeconds(score: Score): number {
+function getEighthNoteSeconds(score: Score): number {
   return 30 / score.beatsPerMinute;
 }
 
