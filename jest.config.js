@@ -18,7 +18,12 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      // Metro bundles this package's `react-native` entry. Its `main` entry holds worklets of Reanimated 2.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
-import { createNewPlaylistEdits, createPlaylistChangeEdits } from '../src/features/sync/engine/playlist-edits';
-import { createReference, createSaveEdits, createScheduleEdits } from '../src/features/sync/engine/vocab-edits';
+import {
+  createNewPlaylistEdits,
+  createPlaylistChangeEdits,
+} from '../src/features/sync/engine/playlist-edits';
+import {
+  createReference,
+  createSaveEdits,
+  createScheduleEdits,
+} from '../src/features/sync/engine/vocab-edits';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { listWordsToSave, SyncDevice, synchronizeAll } from './support/sync-device';
@@ -27,20 +34,37 @@ function createEditBuilders(words, songs) {
   return {
     save: (state, number) => createSaveEdits(state, [pickItem(editedWords, number)]),
     review: (state, number) =>
-      createScheduleEdits(state, getWordId(number), { intervalDays: number + 1, ease: 2.5, dueAt: DUE_AT, firstReviewedAt: null }),
+      createScheduleEdits(state, getWordId(number), {
+        intervalDays: number + 1,
+        ease: 2.5,
+        dueAt: DUE_AT,
+        firstReviewedAt: null,
+      }),
     deleteWord: (state, number) =>
       state.entriesByWordId.has(getWordId(number)) ? [{ type: 'deleteWord', wordId: getWordId(number) }] : [],
     lookUp: (_state, number) => [
-      { type: 'recordLookup', reference: createReference(lookedUpWord.word.id), songSessionId: `session-${number % 6}` },
+      {
+        type: 'recordLookup',
+        reference: createReference(lookedUpWord.word.id),
+        songSessionId: `session-${number % 6}`,
+      },
     ],
-    createPlaylist: (state) => createNewPlaylistEdits(state, { id: `playlist-${playlistCount++}`, name: 'New', songs: [] }),
+    createPlaylist: (state) =>
+      createNewPlaylistEdits(state, { id: `playlist-${playlistCount++}`, name: 'New', songs: [] }),
     rename: (state, number) => createChangeEdits(state, number, { type: 'rename', name: `Name ${number}` }),
-    addSong: (state, number) => createChangeEdits(state, number, { type: 'addSong', song: pickItem(songs, number) }),
-    moveSong: (state, number) => createChangeEdits(state, number, { type: 'placeSong', songId: pickItem(songs, number).id, index: 0 }),
+    addSong: (state, number) =>
+      createChangeEdits(state, number, { type: 'addSong', song: pickItem(songs, number) }),
+    moveSong: (state, number) =>
+      createChangeEdits(state, number, { type: 'placeSong', songId: pickItem(songs, number).id, index: 0 }),
     deletePlaylist: (state, number) =>
-      state.playlistsById.size > 0 ? [{ type: 'deletePlaylist', playlistId: pickItem([...state.playlistsById.keys()], number) }] : [],
+      state.playlistsById.size > 0
+        ? [{ type: 'deletePlaylist', playlistId: pickItem([...state.playlistsById.keys()], number) }]
+        : [],
     changeSetting: (_state, number) => [
-      { type: 'updateSettings', settings: number % 2 ? { newCardsPerDay: number } : { hskLevel: (number % 6) + 1 } },
+      {
+        type: 'updateSettings',
+        settings: number % 2 ? { newCardsPerDay: number } : { hskLevel: (number % 6) + 1 },
+      },
     ],
   };
 }
@@ -77,14 +101,20 @@ function getExpectedRecords(edits) {
       expected.intervals[edit.reference.wordId] = 0;
     }
   }
-  return { ...expected, lookupCount: songSessionIds.size >= 3 ? songSessionIds.size : 0, pendingEditCount: 0 };
+  return {
+    ...expected,
+    lookupCount: songSessionIds.size >= 3 ? songSessionIds.size : 0,
+    pendingEditCount: 0,
+  };
 }
 
 function getActualRecords({ entriesByWordId, playlistsById, settings, pendingEditCount }) {
   const entries = [...entriesByWordId.values()];
   return {
     intervals: Object.fromEntries(entries.map((entry) => [entry.wordId, entry.intervalDays])),
-    playlists: Object.fromEntries([...playlistsById.values()].map(({ id, name, songIds }) => [id, { id, name, songIds }])),
+    playlists: Object.fromEntries(
+      [...playlistsById.values()].map(({ id, name, songIds }) => [id, { id, name, songIds }]),
+    ),
     settings,
     lookupCount: entries.reduce((total, entry) => total + entry.lookupCount, 0),
     pendingEditCount,
@@ -113,7 +143,9 @@ test('two devices converge on the newest edit of every record', async ({ api }) 
       async (steps, skews) => {
         const account = await createAccount();
         let trueTimeMs = Date.now() - DAY_MS;
-        const devices = skews.map((clockSkewMs) => Object.assign(new SyncDevice(account, () => trueTimeMs), { clockSkewMs }));
+        const devices = skews.map((clockSkewMs) =>
+          Object.assign(new SyncDevice(account, () => trueTimeMs), { clockSkewMs }),
+        );
         const edits = [];
 
         for (const { name, deviceIndex, number } of steps) {

@@ -13,15 +13,21 @@ const test = baseTest.extend({
     let timeMs = Date.now() - YEAR_MS;
     await provideFixture(() => (timeMs += MINUTE_MS));
   },
-  phone: async ({ account, getTrueTime }, provideFixture) => provideFixture(new SyncDevice(account, getTrueTime)),
-  tablet: async ({ account, getTrueTime }, provideFixture) => provideFixture(new SyncDevice(account, getTrueTime)),
+  phone: async ({ account, getTrueTime }, provideFixture) =>
+    provideFixture(new SyncDevice(account, getTrueTime)),
+  tablet: async ({ account, getTrueTime }, provideFixture) =>
+    provideFixture(new SyncDevice(account, getTrueTime)),
 });
 
 async function listServerEntries(account) {
   return (await (await account.api.get('/vocab')).json()).items;
 }
 
-test("a second device's sync does not un-review cards", async ({ phone, tablet, words: [word, otherWord] }) => {
+test("a second device's sync does not un-review cards", async ({
+  phone,
+  tablet,
+  words: [word, otherWord],
+}) => {
   await phone.saveWord(word);
   await synchronizeAll(phone, tablet);
 
@@ -68,7 +74,11 @@ test('a retried request does not count a lookup twice', async ({ phone, words: [
   expect(phone.getEntry(word).lookupCount).toBe(1);
 });
 
-test('edits that are queued when the app is killed reach the server', async ({ account, phone, words: [word] }) => {
+test('edits that are queued when the app is killed reach the server', async ({
+  account,
+  phone,
+  words: [word],
+}) => {
   await phone.saveWord(word);
   await phone.reviewWord(word, 6);
 
@@ -78,7 +88,10 @@ test('edits that are queued when the app is killed reach the server', async ({ a
   expect(await listServerEntries(account)).toMatchObject([{ wordId: word.word.id, intervalDays: 6 }]);
 });
 
-test("one account's data does not show after another signs in", async ({ phone, words: [word, unsentWord] }) => {
+test("one account's data does not show after another signs in", async ({
+  phone,
+  words: [word, unsentWord],
+}) => {
   const otherAccount = await createAccount();
   await phone.saveWord(word);
   await phone.synchronize();
@@ -92,7 +105,11 @@ test("one account's data does not show after another signs in", async ({ phone, 
   expect(await listServerEntries(otherAccount)).toEqual([]);
 });
 
-test('queued edits survive a 401 and are sent after the next sign-in', async ({ account, phone, words: [word] }) => {
+test('queued edits survive a 401 and are sent after the next sign-in', async ({
+  account,
+  phone,
+  words: [word],
+}) => {
   await phone.synchronize();
   await phone.saveWord(word);
   phone.account = { ...account, token: 'expired' };
@@ -106,7 +123,11 @@ test('queued edits survive a 401 and are sent after the next sign-in', async ({ 
 });
 
 for (const [direction, clockSkewMs] of Object.entries({ ahead: YEAR_MS, behind: -YEAR_MS })) {
-  test(`the newest edit wins when a phone's clock is a year ${direction}`, async ({ phone, tablet, words: [first, second] }) => {
+  test(`the newest edit wins when a phone's clock is a year ${direction}`, async ({
+    phone,
+    tablet,
+    words: [first, second],
+  }) => {
     phone.clockSkewMs = clockSkewMs;
     await phone.saveWord(first);
     await phone.saveWord(second);
@@ -121,7 +142,10 @@ for (const [direction, clockSkewMs] of Object.entries({ ahead: YEAR_MS, behind: 
     expect([first, second].map((word) => tablet.getEntry(word).intervalDays)).toEqual([2, 2]);
   });
 
-  test(`a word saved with the clock a year ${direction} is dated by the server's clock`, async ({ account, words: [word] }) => {
+  test(`a word saved with the clock a year ${direction} is dated by the server's clock`, async ({
+    account,
+    words: [word],
+  }) => {
     const phone = new SyncDevice(account);
     phone.clockSkewMs = clockSkewMs;
 
@@ -148,7 +172,9 @@ test("one user's device cannot change another's records by id", async ({ account
   await phone.synchronize();
   const otherDevice = new SyncDevice(await createAccount());
 
-  await otherDevice.engine.edit(() => [{ type: 'writeEntry', entry: { ...phone.getEntry(word), intervalDays: 9 } }]);
+  await otherDevice.engine.edit(() => [
+    { type: 'writeEntry', entry: { ...phone.getEntry(word), intervalDays: 9 } },
+  ]);
   await otherDevice.deleteWord(word);
   await otherDevice.synchronize();
 
@@ -166,14 +192,20 @@ test('a rejected edit is reported and does not block the next', async ({ account
   expect(await listServerEntries(account)).toHaveLength(1);
 });
 
-test('lookups made signed out save the word after sign-in, and report it once', async ({ account, phone, words: [word] }) => {
+test('lookups made signed out save the word after sign-in, and report it once', async ({
+  account,
+  phone,
+  words: [word],
+}) => {
   phone.switchAccount(null);
   for (const session of ['a', 'b', 'c']) await phone.recordLookup(word, session);
 
   phone.switchAccount(account);
   await synchronizeAll(phone);
 
-  expect(phone.events).toMatchObject([{ type: 'wordsAutoSaved', entries: [{ wordId: word.word.id, origin: 'auto' }] }]);
+  expect(phone.events).toMatchObject([
+    { type: 'wordsAutoSaved', entries: [{ wordId: word.word.id, origin: 'auto' }] },
+  ]);
 });
 
 test('an automatic save is reported even when its response was lost', async ({ phone, words: [word] }) => {
@@ -189,7 +221,10 @@ test('an automatic save is reported even when its response was lost', async ({ p
   expect(phone.events).toMatchObject([{ type: 'wordsAutoSaved' }]);
 });
 
-test('an offline save shows the same word and source as the server later reports', async ({ phone, words: [word] }) => {
+test('an offline save shows the same word and source as the server later reports', async ({
+  phone,
+  words: [word],
+}) => {
   await phone.synchronize();
   await phone.saveWord(word);
   const predictedEntry = phone.getEntry(word);
@@ -210,7 +245,10 @@ test('corrupt stored records are downloaded again', async ({ phone, words: [word
   expect(phone.getEntry(word).word.hanzi).toBe(word.word.hanzi);
 });
 
-test('a sync that cannot be stored loses no edit after an offline restart', async ({ phone, words: [word] }) => {
+test('a sync that cannot be stored loses no edit after an offline restart', async ({
+  phone,
+  words: [word],
+}) => {
   await phone.synchronize();
   await phone.saveWord(word);
   phone.storage.remainingWriteCount = 0;

@@ -4,7 +4,11 @@ import createClient from 'openapi-fetch';
 
 import { createSyncApi } from '../../src/features/sync/engine/sync-api';
 import { SyncEngine } from '../../src/features/sync/engine/sync-engine';
-import { createReference, createSaveEdits, createScheduleEdits } from '../../src/features/sync/engine/vocab-edits';
+import {
+  createReference,
+  createSaveEdits,
+  createScheduleEdits,
+} from '../../src/features/sync/engine/vocab-edits';
 import { MemoryStorage } from '../../test/memory-storage';
 import { apiUrl } from './addresses';
 import { findSong } from './fixtures';
@@ -64,7 +68,10 @@ export class SyncDevice {
   }
 
   async callApi(sendRequest) {
-    const client = createClient({ baseUrl: apiUrl, headers: { Authorization: `Bearer ${this.account.token}` } });
+    const client = createClient({
+      baseUrl: apiUrl,
+      headers: { Authorization: `Bearer ${this.account.token}` },
+    });
     const isDropped = this.remainingRequestCount-- <= 0;
     if (isDropped && !this.losesResponse) throw new Error('The request was not sent');
 
@@ -95,7 +102,9 @@ export class SyncDevice {
   }
 
   recordLookup({ word, source }, songSessionId) {
-    return this.engine.edit(() => [{ type: 'recordLookup', reference: createReference(word.id, source), songSessionId }]);
+    return this.engine.edit(() => [
+      { type: 'recordLookup', reference: createReference(word.id, source), songSessionId },
+    ]);
   }
 
   getEntry({ word }) {

@@ -16,8 +16,7 @@ export const playlists = defineStrings({
     name: {
       label: 'Name',
       placeholder: 'Ballads for the commute',
-      required: 'Enter a name.',
-      tooLong: 'Use %{limit} characters or fewer.',
+      required: 'Enter a name',
     },
     signedOut: {
       title: 'Keep your songs together',
@@ -64,8 +63,7 @@ export const playlists = defineStrings({
     name: {
       label: 'Nombre',
       placeholder: 'Baladas para el camino',
-      required: 'Escribe un nombre.',
-      tooLong: 'Usa %{limit} caracteres como máximo.',
+      required: 'Escribe un nombre',
     },
     signedOut: {
       title: 'Reúne tus canciones',

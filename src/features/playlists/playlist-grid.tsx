@@ -1,17 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
-import { Skeleton } from '@/components/ui/skeleton';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { CARD_MARGIN } from '@/features/library/song-card';
+import { SongGridSkeleton } from '@/features/library/song-grid-skeleton';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { syncEngine } from '@/features/sync/sync-store';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 import { PlaylistCard } from './playlist-card';
 
-const CELL_PADDING = 6;
 const WIDE_WINDOW_WIDTH = 600;
 
 function useColumnCount(): number {
@@ -35,7 +35,7 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
       numColumns={columnCount}
       keyExtractor={(playlist) => playlist.id}
       renderItem={({ item }) => (
-        <YStack paddingHorizontal={CELL_PADDING} paddingBottom="$lg">
+        <YStack paddingHorizontal={CARD_MARGIN} paddingBottom="$lg">
           <PlaylistCard playlist={item} />
         </YStack>
       )}
@@ -44,7 +44,7 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
       refreshing={isRefreshing}
       onRefresh={() => void refreshPlaylists()}
       contentContainerStyle={{
-        paddingHorizontal: spacing.lg - CELL_PADDING,
+        paddingHorizontal: spacing.lg - CARD_MARGIN,
         paddingTop: spacing.xs,
         paddingBottom,
       }}
@@ -53,23 +53,9 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
 }
 
 export function PlaylistGridSkeleton(): ReactElement {
-  const columnCount = useColumnCount();
-
   return (
-    <XStack flexWrap="wrap" marginHorizontal={-CELL_PADDING}>
-      {[0, 1, 2, 3].map((index) => (
-        <YStack
-          key={index}
-          gap="$sm"
-          width={`${100 / columnCount}%`}
-          paddingHorizontal={CELL_PADDING}
-          paddingBottom="$xl"
-        >
-          <Skeleton width="100%" aspectRatio={1} borderRadius={radii.lg} />
-          <Skeleton width="70%" height={14} />
-          <Skeleton width="40%" height={12} />
-        </YStack>
-      ))}
-    </XStack>
+    <YStack marginHorizontal={-CARD_MARGIN}>
+      <SongGridSkeleton columnCount={useColumnCount()} rowCount={2} />
+    </YStack>
   );
 }

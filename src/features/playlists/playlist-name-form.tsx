@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
-import { TextField } from '@/components/ui/text-field';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { useTranslation } from '@/hooks/use-translation';
 import { limits } from '@/lib/api/limits.generated';
-import { countCharacters } from '@/lib/count-characters';
 
 interface PlaylistNameFormProps {
   initialName?: string;
@@ -23,18 +22,7 @@ export function PlaylistNameForm({
   onSaved,
 }: PlaylistNameFormProps): ReactElement {
   const { t } = useTranslation();
-  const limit = limits.playlistNameLength;
-  const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
-  const { field, fieldState, formState } = useController({
-    control,
-    name: 'name',
-    rules: {
-      validate: {
-        required: (name) => name.trim() !== '' || t('playlists.name.required'),
-        maxLength: (name) => countCharacters(name.trim()) <= limit || t('playlists.name.tooLong', { limit }),
-      },
-    },
-  });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { name: initialName } });
   const { isSubmitting } = formState;
 
   const submitForm = handleSubmit(async (values) => {
@@ -44,15 +32,14 @@ export function PlaylistNameForm({
 
   return (
     <YStack gap="$lg">
-      <TextField
+      <FormTextField
+        control={control}
+        name="name"
         label={t('playlists.name.label')}
         placeholder={t('playlists.name.placeholder')}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
         onSubmitEditing={isSubmitting ? undefined : () => void submitForm()}
-        error={fieldState.error?.message}
-        characterLimit={limit}
+        requiredMessage={t('playlists.name.required')}
+        characterLimit={limits.playlistNameLength}
         returnKeyType="done"
         autoFocus
         selectTextOnFocus

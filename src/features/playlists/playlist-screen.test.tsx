@@ -13,7 +13,10 @@ import { PlaylistScreen } from './playlist-screen';
 const songs = ['春', '夏', '秋'].map((titleHanzi, index) => createSong({ id: `song-${index}`, titleHanzi }));
 
 async function renderPlaylist({ publishedSongs = songs, id = 'playlist-1' } = {}) {
-  await signInWithRecords({ songs, playlists: [createPlaylistRecord({ songIds: songs.map((song) => song.id) })] });
+  await signInWithRecords({
+    songs,
+    playlists: [createPlaylistRecord({ songIds: songs.map((song) => song.id) })],
+  });
   mockApiRoute('GET /songs', () => ({ items: publishedSongs, nextCursor: null }));
   renderScreen(<PlaylistScreen />, { routeParams: { id } });
   await act(() => syncEngine.synchronize());

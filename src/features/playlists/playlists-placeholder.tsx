@@ -14,7 +14,7 @@ interface PlaylistsPlaceholderProps {
 /** What shows in place of the playlists while the device has none to show. */
 export function PlaylistsPlaceholder({ status, skeleton }: PlaylistsPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  if (status === 'loading') return <LoadingState>{skeleton}</LoadingState>;
+  if (status === 'loading') return skeleton ?? <LoadingState />;
   if (status === 'failed') return <SyncFailureState />;
 
   return (

@@ -128,7 +128,11 @@ describe('settings', () => {
     act(() => updateSettings({ hskLevel: 3, lyricDelayMs: 200 }));
 
     await waitFor(() => expect(settingsRoute).toHaveBeenCalled());
-    expect(settingsRoute.mock.calls[0]![0].body).toEqual({ hskLevel: 3, mutationId: expect.any(String), updatedAt: expect.any(String) });
+    expect(settingsRoute.mock.calls[0]![0].body).toEqual({
+      hskLevel: 3,
+      mutationId: expect.any(String),
+      updatedAt: expect.any(String),
+    });
   });
 
   it("keeps an unsent change over the account's older value", async () => {

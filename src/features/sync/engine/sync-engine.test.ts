@@ -6,6 +6,7 @@ import { MemoryStorage } from '@test/memory-storage';
 import { createLine, createSong, createToken, createWord } from '@test/song-fixtures';
 import { createChangePage, createPlaylistRecord, createVocabEntry } from '@test/sync-fixture';
 
+import { chunkArray } from './chunk-array';
 import { LimitError } from './limit-error';
 import { SyncEngine } from './sync-engine';
 import type { ChangePage } from './sync-types';
@@ -21,7 +22,13 @@ function startEngine(storage = new MemoryStorage(), pages: ChangePage[] = []) {
     fetchPublishedSongs: jest.fn(async (ids: string[]) => ids.map((id) => createSong({ id }))),
   };
   const onEvent = jest.fn();
-  const engine = new SyncEngine({ storage, getDeviceTime: Date.now, createId: randomUUID, onStateChange: jest.fn(), onEvent });
+  const engine = new SyncEngine({
+    storage,
+    getDeviceTime: Date.now,
+    createId: randomUUID,
+    onStateChange: jest.fn(),
+    onEvent,
+  });
   engine.switchAccount({ userId: 'user-1', api });
   return { engine, api, storage, pages, onEvent };
 }
@@ -37,23 +44,28 @@ async function restartOffline(storage: MemoryStorage) {
 function createSource(tokenCount: number, tokenText: string, translation: string) {
   const pinyin = [...tokenText].map(() => 'zhuāng').join(' ');
   const token = createToken(tokenText, pinyin, { wordId: 'w'.repeat(16), estimatedLevel: 3 });
-  const line = createLine(0, Array(tokenCount).fill(token), { id: randomUUID(), translationEn: translation, translationEs: translation });
+  const line = createLine(0, Array(tokenCount).fill(token), {
+    id: randomUUID(),
+    translationEn: translation,
+    translationEs: translation,
+  });
   return { song: createSong({ id: randomUUID(), artworkUrl: `/media/${'a'.repeat(64)}.webp` }), line };
 }
 
 function createWords(count: number, source: ReturnType<typeof createSource>) {
   const meanings = ['a meaning of ordinary length', 'another sense', 'a third, rarer sense'];
   const word = createWord(createToken('时间', 'shí jiān'), { meaningsEn: meanings, meaningsEs: meanings });
-  return Array.from({ length: count }, (_, index) => ({ word: { ...word, id: String(index).padStart(16, 'w') }, source }));
+  return Array.from({ length: count }, (_, index) => ({
+    word: { ...word, id: String(index).padStart(16, 'w') },
+    source,
+  }));
 }
 
 function createDownload(words: ReturnType<typeof createWords>): ChangePage[] {
-  return createSaveEdits(startEngine().engine.getState(), words).map((edit, index, edits) =>
-    createChangePage({
-      vocabEntries: 'snapshots' in edit ? edit.snapshots.map(createVocabEntry) : [],
-      hasMore: index < edits.length - 1,
-    }),
-  );
+  const entries = createSaveEdits(startEngine().engine.getState(), words)
+    .flatMap((edit) => ('snapshots' in edit ? edit.snapshots : []))
+    .map(createVocabEntry);
+  return chunkArray(entries, 500).map((vocabEntries) => createChangePage({ vocabEntries, hasMore: true }));
 }
 
 function listValueSizes(storage: MemoryStorage) {
@@ -61,12 +73,17 @@ function listValueSizes(storage: MemoryStorage) {
 }
 
 describe('with 20,000 words', () => {
-  const words = createWords(limits.savedWords, createSource(8, '时间', 'A translation of a line of ordinary length'));
+  const words = createWords(
+    limits.savedWords,
+    createSource(8, '时间', 'A translation of a line of ordinary length'),
+  );
   const device = startEngine(new MemoryStorage(), createDownload(words));
   beforeAll(() => device.engine.synchronize());
 
   it("uses at most half of Android's storage, which app.config.ts raises to 64 MB", () => {
-    expect(listValueSizes(device.storage).reduce((total, size) => total + size)).toBeLessThan(32 * 1024 * 1024);
+    expect(listValueSizes(device.storage).reduce((total, size) => total + size)).toBeLessThan(
+      32 * 1024 * 1024,
+    );
   });
 
   it('restores every entry without a connection', async () => {
@@ -90,15 +107,24 @@ describe('with 20,000 words', () => {
   });
 
   it('refuses one more word', async () => {
-    await expect(device.engine.edit((state) => createSaveEdits(state, [wordToSave]))).rejects.toThrow(LimitError);
+    await expect(device.engine.edit((state) => createSaveEdits(state, [wordToSave]))).rejects.toThrow(
+      LimitError,
+    );
   });
 });
 
 it('keeps every value under 1 MB when lines and playlists have the greatest length', async () => {
   const words = createWords(200, createSource(limits.lineLength, '𠮷', 'ñ'.repeat(1000)));
-  const songIds = Array.from({ length: limits.songsPerPlaylist }, (_, index) => String(index).padStart(64, 's'));
-  const playlists = Array.from({ length: 20 }, (_, index) => createPlaylistRecord({ id: `playlist-${index}`, songIds }));
-  const { engine, storage } = startEngine(new MemoryStorage(), [...createDownload(words.slice(100)), createChangePage({ playlists })]);
+  const songIds = Array.from({ length: limits.songsPerPlaylist }, (_, index) =>
+    String(index).padStart(64, 's'),
+  );
+  const playlists = Array.from({ length: 20 }, (_, index) =>
+    createPlaylistRecord({ id: `playlist-${index}`, songIds }),
+  );
+  const { engine, storage } = startEngine(new MemoryStorage(), [
+    ...createDownload(words.slice(100)),
+    createChangePage({ playlists }),
+  ]);
 
   await engine.synchronize();
   await engine.edit((state) => createSaveEdits(state, words));
@@ -132,7 +158,9 @@ it.each([
   ['a page of the wrong shape', '/vocab/', '{}'],
   ['a corrupt checkpoint', 'checkpoint', '{"curs'],
 ])('downloads everything again after %s', async (_title, keyPart, value) => {
-  const { engine, storage } = startEngine(new MemoryStorage(), [createChangePage({ vocabEntries: [createVocabEntry()] })]);
+  const { engine, storage } = startEngine(new MemoryStorage(), [
+    createChangePage({ vocabEntries: [createVocabEntry()] }),
+  ]);
   await engine.synchronize();
   const key = storage.listKeys(keyPart)[0]!;
   if (value) storage.values.set(key, value);
@@ -144,7 +172,9 @@ it.each([
 });
 
 it('keeps the identity of every collection in a sync without changes', async () => {
-  const { engine } = startEngine(new MemoryStorage(), [createChangePage({ vocabEntries: [createVocabEntry()] })]);
+  const { engine } = startEngine(new MemoryStorage(), [
+    createChangePage({ vocabEntries: [createVocabEntry()] }),
+  ]);
   await engine.synchronize();
   const previous = engine.getState();
 
@@ -169,7 +199,9 @@ it('stops sending a queue when the account changes during a sync', async () => {
 });
 
 it('leaves nothing in storage when the account is cleared during a sync', async () => {
-  const { engine, api, storage } = startEngine(new MemoryStorage(), [createChangePage({ vocabEntries: [createVocabEntry()] })]);
+  const { engine, api, storage } = startEngine(new MemoryStorage(), [
+    createChangePage({ vocabEntries: [createVocabEntry()] }),
+  ]);
   await engine.synchronize();
   await engine.edit((state) => createSaveEdits(state, [wordToSave]));
   api.fetchChanges.mockImplementation(async () => {
@@ -183,7 +215,9 @@ it('leaves nothing in storage when the account is cleared during a sync', async 
 });
 
 it("removes an expired session's records, but not its queue, when another account opens", async () => {
-  const { engine, api, storage } = startEngine(new MemoryStorage(), [createChangePage({ vocabEntries: [createVocabEntry()] })]);
+  const { engine, api, storage } = startEngine(new MemoryStorage(), [
+    createChangePage({ vocabEntries: [createVocabEntry()] }),
+  ]);
   await engine.synchronize();
   await engine.edit((state) => createSaveEdits(state, [wordToSave]));
 
