@@ -18,6 +18,11 @@ const toolingZone = {
   message: 'Application source must not depend on development, test or server code.',
 };
 
+/** Expo's TypeScript configuration lists only .ts and .tsx files; the scripts are .mts. */
+const expoConfigWithScripts = expoConfig.map((config) =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+);
+
 module.exports = defineConfig([
   globalIgnores([
     'server',
@@ -28,14 +33,14 @@ module.exports = defineConfig([
     'playwright-report',
     '**/*.generated.ts',
   ]),
-  expoConfig,
+  expoConfigWithScripts,
   { settings: { 'import/resolver': { typescript: { project: 'tsconfig.test.json' } } } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],

@@ -28,7 +28,7 @@ export const settings = defineStrings({
       description1: 'Just starting · about 150 words',
       description2: 'Simple sentences · about 300 words',
       description3: 'Everyday conversation · about 600 words',
-      description4: 'A wide range of topics · about 1,200 words',
+      description4: 'Many topics · about 1,200 words',
       description5: 'Films and news · about 2,500 words',
       description6: 'Close to fluent · about 5,000 words',
     },

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
 
 // Android blurs only a designated BlurTargetView, at a cost on every frame, so it gets a denser fill instead.
-const FILL_OPACITY = Platform.OS === 'android' ? 0.96 : 0.8;
+const FILL_OPACITY = Platform.OS === 'android' ? 0.97 : 0.88;
 
 interface BlurSurfaceProps extends ViewProps {
   borderRadius: number;

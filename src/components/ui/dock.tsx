@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
 
 const MAX_DOCK_WIDTH = 560;
 
@@ -14,13 +16,15 @@ interface DockProps {
 /** Floats the now-playing bar and the tab bar above the bottom edge. */
 export function Dock({ onHeightChange, children }: DockProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { background } = useColors();
 
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      {children}
+      <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+      <View style={styles.bars}>{children}</View>
     </View>
   );
 }
@@ -28,8 +32,14 @@ export function Dock({ onHeightChange, children }: DockProps): ReactElement {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
+    right: 0,
     bottom: 0,
-    alignSelf: 'center',
+    left: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  bars: {
     width: '100%',
     maxWidth: MAX_DOCK_WIDTH,
     gap: spacing.sm,

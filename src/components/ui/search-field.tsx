@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { useTranslation } from '@/hooks/use-translation';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { Text } from './text';
 import { TextInput } from './text-input';
 
 interface SearchFieldProps {
@@ -17,21 +18,29 @@ interface SearchFieldProps {
   maxLength?: number;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ label, placeholder, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <XStack alignItems="center" gap="$sm" paddingLeft={14} borderRadius="$md" backgroundColor="$surfaceInset">
       <Icon name="search" size={19} color="textMuted" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-        {...inputProps}
-      />
+      <YStack flex={1} justifyContent="center">
+        {/* A native placeholder has a single font, and this one can mix Latin text with hanzi. */}
+        {inputProps.value === '' && (
+          <Text aria-hidden color="textMuted" numberOfLines={1} style={styles.placeholder}>
+            {placeholder}
+          </Text>
+        )}
+        <TextInput
+          accessibilityHint={placeholder}
+          role="searchbox"
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          {...inputProps}
+        />
+      </YStack>
       {inputProps.value !== '' && (
         <IconButton
           icon="close-circle"
@@ -45,4 +54,6 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  placeholder: { position: 'absolute', left: 0, right: 0, fontSize: 16, pointerEvents: 'none' },
+});

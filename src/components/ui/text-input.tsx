@@ -21,9 +21,7 @@ export function TextInput({ onFocus, onBlur, style, ...inputProps }: TextInputPr
   const colorScheme = useActiveColorScheme();
   // BottomSheetTextInput throws outside a sheet; this is the library's documented integration for custom inputs.
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
-  const hasHanzi = splitScriptRuns(inputProps.value || (inputProps.placeholder ?? '')).some(
-    (run) => run.isHanzi,
-  );
+  const hasHanzi = splitScriptRuns(inputProps.value ?? '').some((run) => run.isHanzi);
 
   return (
     <NativeTextInput
