@@ -25,7 +25,7 @@ const firstVerse: Section = {
       es: 'El general partió a caballo a tierras lejanas',
     },
     {
-      hanzi: '一封家书写了三年',
+      hanzi: '一封家书，写了三年',
       pinyin: 'yì fēng jiā shū xiě le sān nián',
       en: 'One letter home took three years to write',
       es: 'Tardó tres años en escribir una carta a casa',
