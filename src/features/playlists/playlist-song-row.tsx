@@ -59,6 +59,7 @@ export function PlaylistSongRow({
       marginBottom="$sm"
       borderRadius={radii.lg}
       backgroundColor="$surface"
+      testID={isDragged ? 'dragged-song' : undefined}
       boxShadow={isDragged ? `0 8px 28px ${colors.shadow}` : undefined}
     >
       <ScalePressable
