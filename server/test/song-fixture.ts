@@ -35,8 +35,8 @@ export async function publishTestSong(server, { id = randomUUID(), lines = ['你
 }
 
 /** A server with one published song, its first line and a signed-in learner's client. */
-export async function createLineFixture(songFields, fixedTime) {
-  const server = await createTestServer();
+export async function createLineFixture(songFields, { fixedTime, ...serverOptions } = {}) {
+  const server = await createTestServer(serverOptions);
   if (fixedTime) server.clock.setTime(fixedTime);
   const song = await publishTestSong(server, songFields);
   return { server, aiClient: server.aiClient, song, line: song.lines[0], ...(await server.signIn()) };

@@ -1,0 +1,13 @@
+import { readFileSync } from 'node:fs';
+
+export const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
+
+export const apiOperations = Object.entries(openApiDocument.paths).flatMap(([path, operationsByMethod]) =>
+  Object.entries(operationsByMethod).map(([method, operation]) => ({
+    ...operation,
+    method,
+    path,
+    name: `${method.toUpperCase()} ${path}`,
+    access: operation['x-access'],
+  })),
+);
