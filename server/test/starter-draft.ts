@@ -7,7 +7,10 @@ export function getStarterFilePath(fileName) {
 export async function saveDraftLine(editorClient, draft, hanzi) {
   const details = { title: 'Draft', titleHanzi: '草稿', artist: 'Studio', genre: 'ballad', credit: '' };
   const lines = [{ startMs: 0, endMs: 4000, hanzi, translationEn: 'Translation', translationEs: '' }];
-  const { body } = await editorClient.put(`/editor/songs/${draft.id}`).send({ revision: draft.revision, ...details, lines }).expect(200);
+  const { body } = await editorClient
+    .put(`/editor/songs/${draft.id}`)
+    .send({ revision: draft.revision, ...details, lines })
+    .expect(200);
   return body;
 }
 
@@ -15,6 +18,8 @@ export async function saveDraftLine(editorClient, draft, hanzi) {
 export async function createPublishableDraft(editorClient) {
   const { body: draft } = await editorClient.post('/editor/songs').send({});
   await editorClient.post(`/editor/songs/${draft.id}/audio`).attach('file', getStarterFilePath('audio.m4a'));
-  await editorClient.post(`/editor/songs/${draft.id}/artwork`).attach('file', getStarterFilePath('cover.jpg'));
+  await editorClient
+    .post(`/editor/songs/${draft.id}/artwork`)
+    .attach('file', getStarterFilePath('cover.jpg'));
   return saveDraftLine(editorClient, draft, '你好');
 }

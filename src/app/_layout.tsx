@@ -41,6 +41,8 @@ export default function RootLayout(): ReactElement {
           name="player"
           options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
         />
+        <Stack.Screen name="grammar" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="tutor" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <PlaybackHost />

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-export const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
+export const openApiDocument = JSON.parse(
+  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
+);
 
 export const apiOperations = Object.entries(openApiDocument.paths).flatMap(([path, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(([method, operation]) => ({

@@ -11,7 +11,10 @@ const protectedOperations = apiOperations.filter((operation) => !anonymousOperat
 
 async function listUnexpectedStatuses(client, operations, expectedStatus) {
   const results = await Promise.all(
-    operations.map(async ({ name, method, path }) => ({ name, status: (await client[method](path.replace(/\{\w+\}/g, 'id'))).status })),
+    operations.map(async ({ name, method, path }) => ({
+      name,
+      status: (await client[method](path.replace(/\{\w+\}/g, 'id'))).status,
+    })),
   );
   return results.filter(({ status }) => status !== expectedStatus);
 }

@@ -38,7 +38,9 @@ describe('the log', () => {
 
   it('holds no parameter of a failed query', async () => {
     const { database, logger, logLines } = await createTestServer();
-    const error = await database.execute(sql`SELECT ${'secret\n    at secret'} FROM`).catch((queryError) => queryError);
+    const error = await database
+      .execute(sql`SELECT ${'secret\n    at secret'} FROM`)
+      .catch((queryError) => queryError);
 
     logger.error({ err: error }, 'Request failed');
 

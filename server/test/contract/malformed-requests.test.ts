@@ -7,16 +7,28 @@ import { apiOperations } from './api-operations.js';
 import { createPopulatedServer } from './populated-server.js';
 import { sampleRequests, sendSample } from './value-arbitrary.js';
 
-const jsonOperations = apiOperations.filter(({ requestBody, access }) => requestBody?.content['application/json'] && access !== 'public');
-const MALFORMED_IDS = ['%E0%A4%A', '%00', '%F0%A0%AE%B7', 'x'.repeat(2000), '..%2F..%2Fpackage.json', 'unknown'];
+const jsonOperations = apiOperations.filter(
+  ({ requestBody, access }) => requestBody?.content['application/json'] && access !== 'public',
+);
+const MALFORMED_IDS = [
+  '%E0%A4%A',
+  '%00',
+  '%F0%A0%AE%B7',
+  'x'.repeat(2000),
+  '..%2F..%2Fpackage.json',
+  'unknown',
+];
 
 // The test server answers 500 to a response that does not match openapi.json, so these tests check responses too.
 describe('malformed requests', () => {
   it.each(apiOperations)('$name never answers 500 to seeded input', async (operation) => {
     const inbox = await startSmtpInbox();
-    const { owner, editor, valueByField, fillPath } = await createPopulatedServer({ variables: { SMTP_URL: inbox.url } });
+    const { owner, editor, valueByField, fillPath } = await createPopulatedServer({
+      variables: { SMTP_URL: inbox.url },
+    });
     const { client } = operation.access === 'editor' ? editor : owner;
-    const hasInput = operation.requestBody || operation.parameters?.some((parameter) => parameter.in === 'query');
+    const hasInput =
+      operation.requestBody || operation.parameters?.some((parameter) => parameter.in === 'query');
 
     for (const sample of sampleRequests(operation, valueByField, hasInput ? 60 : 2)) {
       const { status } = await sendSample(client, operation.method, fillPath(operation.path), sample);
@@ -40,7 +52,9 @@ describe('malformed requests', () => {
     const { client } = await (await createTestServer()).signIn({ role: 'editor' });
 
     for (const { name, method, path } of jsonOperations) {
-      const { status } = await client[method](path.replace(/\{\w+\}/g, 'id')).type('json').send(body);
+      const { status } = await client[method](path.replace(/\{\w+\}/g, 'id'))
+        .type('json')
+        .send(body);
       expect(status, name).toBe(expectedStatus);
     }
   });

@@ -6,9 +6,18 @@ export const PRIVATE_TEXT = 'private-text-of-the-owner';
 
 /** A server whose learner, the owner, has one record of every kind, and whose editor has a draft. */
 export async function createPopulatedServer(serverOptions) {
-  const { server, song, line, client, user } = await createLineFixture({ lines: ['我等你', '时间'] }, serverOptions);
+  const { server, song, line, client, user } = await createLineFixture(
+    { lines: ['我等你', '时间'] },
+    serverOptions,
+  );
   const { wordId } = line.tokens[0];
-  const create = async (path, body) => (await client.post(path).send(body).ok(({ status }) => status < 300)).body;
+  const create = async (path, body) =>
+    (
+      await client
+        .post(path)
+        .send(body)
+        .ok(({ status }) => status < 300)
+    ).body;
   await create('/vocab', { wordId, sourceLineId: line.id });
   await create('/tutor', { lineId: line.id, text: PRIVATE_TEXT, messageId: 'message-1' });
   await create('/reports', { lineId: line.id, kind: 'timing', language: 'en', note: PRIVATE_TEXT });
@@ -35,7 +44,15 @@ export async function createPopulatedServer(serverOptions) {
     server,
     owner: { client, user },
     editor,
-    valueByField: { wordId, lineId: line.id, sourceLineId: line.id, songIds: song.id, requestId: request.id, messageId: 'message-1', revision: draft.revision },
+    valueByField: {
+      wordId,
+      lineId: line.id,
+      sourceLineId: line.id,
+      songIds: song.id,
+      requestId: request.id,
+      messageId: 'message-1',
+      revision: draft.revision,
+    },
     /** Fills a path's parameter with the id of the existing record. */
     fillPath: (path) => path.replace(/\{\w+\}/, idByCollection[path.split('/{')[0]] ?? 'unknown'),
   };

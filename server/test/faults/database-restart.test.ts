@@ -31,7 +31,12 @@ async function createMysqlServer() {
 
   let child;
   const start = () => {
-    const networkOptions = ['--bind-address=127.0.0.1', `--port=${port}`, '--mysqlx=OFF', `--socket=${join(directory, 'socket')}`];
+    const networkOptions = [
+      '--bind-address=127.0.0.1',
+      `--port=${port}`,
+      '--mysqlx=OFF',
+      `--socket=${join(directory, 'socket')}`,
+    ];
     child = spawn('mysqld', [...options, ...networkOptions], { stdio: 'ignore' });
   };
   const kill = async () => child.kill('SIGKILL') && (await once(child, 'exit'));
@@ -45,7 +50,9 @@ describe.skipIf(!hasMysqld)('MySQL killed and restarted under load', () => {
     mysql.start();
     await vi.waitFor(() => migrateDatabase(mysql.url), WAIT_OPTIONS);
     const server = await createTestServer({ variables: { DATABASE_URL: mysql.url } });
-    const learners = await Promise.all(range(4).map(async () => ({ ...(await server.signIn()), acknowledgedIds: [] })));
+    const learners = await Promise.all(
+      range(4).map(async () => ({ ...(await server.signIn()), acknowledgedIds: [] })),
+    );
     const statuses = [];
     let isRunning = true;
     const load = Promise.all(

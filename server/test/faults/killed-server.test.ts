@@ -21,12 +21,16 @@ async function lockTable(database, tableName) {
   onTestFinished(() => connection.destroy());
   await connection.query('LOCK TABLES ?? READ', [tableName]);
   const countBlockedQueries = async () => {
-    const [processes] = await database.$client.query('SELECT id FROM information_schema.processlist WHERE db = DATABASE() AND state = ?', [
-      'Waiting for table metadata lock',
-    ]);
+    const [processes] = await database.$client.query(
+      'SELECT id FROM information_schema.processlist WHERE db = DATABASE() AND state = ?',
+      ['Waiting for table metadata lock'],
+    );
     return processes.length;
   };
-  return { waitUntilBlocking: () => vi.waitUntil(countBlockedQueries, WAIT_OPTIONS), unlock: () => connection.query('UNLOCK TABLES') };
+  return {
+    waitUntilBlocking: () => vi.waitUntil(countBlockedQueries, WAIT_OPTIONS),
+    unlock: () => connection.query('UNLOCK TABLES'),
+  };
 }
 
 describe('a server that is killed', () => {
@@ -35,11 +39,20 @@ describe('a server that is killed', () => {
     const editor = await server.signIn({ role: 'editor' });
     const draft = await createPublishableDraft(editor.client);
     const serverProcess = await startProcess();
-    const headers = { Authorization: `Bearer ${editor.token}`, 'Content-Type': 'multipart/form-data; boundary=boundary' };
-    const upload = request(`${serverProcess.url}/editor/songs/${draft.id}/audio`, { method: 'POST', headers }).on('error', () => {});
+    const headers = {
+      Authorization: `Bearer ${editor.token}`,
+      'Content-Type': 'multipart/form-data; boundary=boundary',
+    };
+    const upload = request(`${serverProcess.url}/editor/songs/${draft.id}/audio`, {
+      method: 'POST',
+      headers,
+    }).on('error', () => {});
     upload.write('--boundary\r\nContent-Disposition: form-data; name="file"; filename="song.m4a"\r\n\r\n');
     upload.write((await readFile(getStarterFilePath('audio.m4a'))).subarray(0, 100_000));
-    await vi.waitUntil(async () => (await readdir(join(server.config.MEDIA_DIRECTORY, 'temporary'))).length, WAIT_OPTIONS);
+    await vi.waitUntil(
+      async () => (await readdir(join(server.config.MEDIA_DIRECTORY, 'temporary'))).length,
+      WAIT_OPTIONS,
+    );
 
     await serverProcess.stop('SIGKILL');
 
@@ -53,26 +66,40 @@ describe('a server that is killed', () => {
     const editor = await server.signIn({ role: 'editor' });
     const draft = await createPublishableDraft(editor.client);
     const publishPath = `/editor/songs/${draft.id}/publish`;
-    const { body: publishedDraft } = await editor.client.post(publishPath).send({ revision: draft.revision }).expect(200);
+    const { body: publishedDraft } = await editor.client
+      .post(publishPath)
+      .send({ revision: draft.revision })
+      .expect(200);
     const { revision } = await saveDraftLine(editor.client, publishedDraft, '再见');
     const serverProcess = await startProcess();
     // Publishing reaches song_words after it has deleted the previous lines.
     const lock = await lockTable(server.database, 'song_words');
-    const response = startRequest(serverProcess.createClient(editor.token).post(publishPath).send({ revision }));
+    const response = startRequest(
+      serverProcess.createClient(editor.token).post(publishPath).send({ revision }),
+    );
     await lock.waitUntilBlocking();
 
     await serverProcess.stop('SIGKILL');
     await lock.unlock();
 
     expect(await response).toBeNull();
-    expect((await server.client.get(`/songs/${draft.id}/lines`)).body.lines).toMatchObject([{ hanzi: '你好' }]);
-    expect((await editor.client.get(`/editor/songs/${draft.id}`)).body).toMatchObject({ hasUnpublishedChanges: true, lines: [{ hanzi: '再见' }] });
+    expect((await server.client.get(`/songs/${draft.id}/lines`)).body.lines).toMatchObject([
+      { hanzi: '你好' },
+    ]);
+    expect((await editor.client.get(`/editor/songs/${draft.id}`)).body).toMatchObject({
+      hasUnpublishedChanges: true,
+      lines: [{ hanzi: '再见' }],
+    });
   });
 
   it('during a sync keeps the acknowledged edits, and applies the replayed ones once', async () => {
     const { server, client, token, startProcess } = await createProcessFixture();
     const serverProcess = await startProcess();
-    const edits = range(4).map((index) => ({ id: `playlist-${index}`, name: `List ${index}`, mutationId: `mutation-${index}` }));
+    const edits = range(4).map((index) => ({
+      id: `playlist-${index}`,
+      name: `List ${index}`,
+      mutationId: `mutation-${index}`,
+    }));
     const sendEdit = (editClient, edit) => editClient.post('/playlists').send(edit);
     const listIds = async () => (await client.get('/playlists')).body.items.map(({ id }) => id).sort();
     for (const edit of edits.slice(0, 2)) await sendEdit(serverProcess.createClient(token), edit);

@@ -11,7 +11,8 @@ import { createLineFixture } from '../song-fixture.js';
 async function startAiProvider() {
   const provider = { url: '', isHolding: false, heldResponses: [] };
   const app = express().post('/chat/completions', (_request, response) => {
-    const sendAnswer = () => response.json({ choices: [{ finish_reason: 'stop', message: { content: 'Answer' } }] });
+    const sendAnswer = () =>
+      response.json({ choices: [{ finish_reason: 'stop', message: { content: 'Answer' } }] });
     if (provider.isHolding) provider.heldResponses.push(sendAnswer);
     else sendAnswer();
   });
@@ -33,6 +34,11 @@ export async function createProcessFixture() {
   const inbox = await startSmtpInbox();
   const aiProvider = await startAiProvider();
   const fixture = await createLineFixture({ lines: ['我等你'] });
-  const variables = { ...fixture.server.config, SMTP_URL: inbox.url, AI_BASE_URL: aiProvider.url, AI_MODEL: 'teacher-1' };
+  const variables = {
+    ...fixture.server.config,
+    SMTP_URL: inbox.url,
+    AI_BASE_URL: aiProvider.url,
+    AI_MODEL: 'teacher-1',
+  };
   return { ...fixture, inbox, aiProvider, startProcess: () => startProductionProcess(variables) };
 }

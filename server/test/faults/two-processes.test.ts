@@ -9,7 +9,11 @@ async function createTwoProcessFixture() {
   const processes = await Promise.all([fixture.startProcess(), fixture.startProcess()]);
   /** Sends `requestCount` requests at once, alternating between the processes. */
   const sendInParallel = (requestCount, sendRequest, getToken = () => fixture.token) =>
-    Promise.all(range(requestCount).map((index) => sendRequest(processes[index % 2].createClient(getToken(index)), index)));
+    Promise.all(
+      range(requestCount).map((index) =>
+        sendRequest(processes[index % 2].createClient(getToken(index)), index),
+      ),
+    );
   return { ...fixture, processes, sendInParallel };
 }
 
@@ -21,7 +25,9 @@ describe('two server processes on one database', () => {
   it('answer 20 tutor questions in all', async () => {
     const { line, sendInParallel } = await createTwoProcessFixture();
 
-    const responses = await sendInParallel(50, (client) => client.post('/tutor').send({ lineId: line.id, text: 'Why?' }));
+    const responses = await sendInParallel(50, (client) =>
+      client.post('/tutor').send({ lineId: line.id, text: 'Why?' }),
+    );
 
     expect(countStatuses(responses)).toEqual({ 200: 20, 429: 30 });
   });
@@ -29,7 +35,9 @@ describe('two server processes on one database', () => {
   it('send one sign-in code a minute to an address', async () => {
     const { inbox, sendInParallel } = await createTwoProcessFixture();
 
-    await sendInParallel(10, (client) => client.post('/auth/code/request').send({ email: 'mei@example.test' }));
+    await sendInParallel(10, (client) =>
+      client.post('/auth/code/request').send({ email: 'mei@example.test' }),
+    );
 
     expect(inbox.messages).toHaveLength(1);
   });
@@ -40,7 +48,8 @@ describe('two server processes on one database', () => {
 
     await sendInParallel(
       voters.length,
-      (client, index) => client.post('/requests').send({ title: index % 2 ? '後來' : '后来', artist: 'Studio' }),
+      (client, index) =>
+        client.post('/requests').send({ title: index % 2 ? '後來' : '后来', artist: 'Studio' }),
       (index) => voters[index].token,
     );
 
@@ -61,10 +70,12 @@ describe('two server processes on one database', () => {
   it('skip no change in the feed while both write', async () => {
     const { client, sendInParallel } = await createTwoProcessFixture();
     let isWriting = true;
-    const writes = sendInParallel(40, (writer, index) => writer.post('/playlists').send({ name: `List ${index}` })).finally(() => (isWriting = false));
+    const writes = sendInParallel(40, (writer, index) =>
+      writer.post('/playlists').send({ name: `List ${index}` }),
+    ).finally(() => (isWriting = false));
 
     const names = new Set();
-    for (let cursor, isLastPull = false; !isLastPull; ) {
+    for (let cursor, isLastPull = false; !isLastPull;) {
       isLastPull = !isWriting;
       const { body } = await client.get('/sync/changes').query({ cursor });
       for (const { name } of body.playlists) names.add(name);
@@ -80,9 +91,14 @@ describe('two server processes on one database', () => {
     const { token } = await server.signIn({ role: 'editor' });
     const [editorClient, readerClient] = processes.map((serverProcess) => serverProcess.createClient(token));
     const draft = await createPublishableDraft(editorClient);
-    const publishDraft = ({ revision }) => editorClient.post(`/editor/songs/${draft.id}/publish`).send({ revision }).expect(200);
+    const publishDraft = ({ revision }) =>
+      editorClient.post(`/editor/songs/${draft.id}/publish`).send({ revision }).expect(200);
     const waitForLine = (hanzi) =>
-      vi.waitFor(async () => expect((await readerClient.get(`/songs/${draft.id}/lines`)).body.lines).toMatchObject([{ hanzi }]), { timeout: 20_000 });
+      vi.waitFor(
+        async () =>
+          expect((await readerClient.get(`/songs/${draft.id}/lines`)).body.lines).toMatchObject([{ hanzi }]),
+        { timeout: 20_000 },
+      );
     const { body: publishedDraft } = await publishDraft(draft);
     await waitForLine('你好');
 

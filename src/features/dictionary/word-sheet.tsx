@@ -6,6 +6,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { ReportLink } from '@/features/reports/report-link';
+import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
 import { recordLookup } from '@/features/sync/vocab-actions';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
@@ -70,6 +72,15 @@ function WordSheetContent({ selection }: { selection: WordSelection }): ReactEle
         </>
       ) : (
         <WordFallback hasEntry={token.wordId !== null} error={error} onRetry={refetch} />
+      )}
+      {source && (
+        <ReportLink
+          getTarget={() => ({
+            lineId: source.line.id,
+            wordId: token.wordId ?? undefined,
+            kinds: LINE_REPORT_KINDS,
+          })}
+        />
       )}
     </>
   );

@@ -8,7 +8,9 @@ import { getLineTranslation } from '@/features/dictionary/localized-content';
 import { LyricText } from '@/features/dictionary/lyric-text';
 import { playback } from '@/features/playback/playback';
 import { usePositionStore } from '@/features/playback/position-store';
+import { selectPublishedSongId, useSongStore } from '@/features/playback/song-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
+import { openLineScreen } from '@/features/tutor/line-navigation';
 import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
@@ -43,6 +45,11 @@ export const LyricRow = memo(function LyricRow({
   const isEmphasized = isCurrent || selectedTokenIndex !== null;
   const translation = showTranslation ? getLineTranslation(line, language) : '';
 
+  function openGrammar(): void {
+    const isPublished = selectPublishedSongId(useSongStore.getState()) !== null;
+    if (isPublished) openLineScreen('/grammar', line);
+  }
+
   function isHighlighted(_token: unknown, tokenIndex: number): boolean {
     return selectedTokenIndex === null
       ? tokenIndex < (sungTokenCount ?? 0)
@@ -58,6 +65,9 @@ export const LyricRow = memo(function LyricRow({
           number: lineIndex + 1,
         })}
         onPress={() => playback.playRange(line)}
+        onLongPress={openGrammar}
+        accessibilityActions={[{ name: 'longpress', label: t('grammar.openLine') }]}
+        onAccessibilityAction={openGrammar}
         style={({ pressed }) => [
           styles.background,
           (isEmphasized || pressed) && { backgroundColor: colors.accentTint },
@@ -72,6 +82,7 @@ export const LyricRow = memo(function LyricRow({
         color={isEmphasized ? 'text' : 'textMuted'}
         isHighlighted={isHighlighted}
         onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
+        onTokenLongPress={openGrammar}
       />
       {translation !== '' && (
         <Text

@@ -3,15 +3,18 @@ import { XStack } from 'tamagui';
 
 import { selectPublishedSongId, useSongStore } from '@/features/playback/song-store';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { openLineScreen } from '@/features/tutor/line-navigation';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { PanelButton } from './panel-button';
+import { useCurrentLineGetter } from './use-current-line-getter';
 
 /** The bottom row of the control panel. */
 export function PlayerActions({ onPlaylistPress }: { onPlaylistPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const showPinyin = useSettingsStore((settings) => settings.showPinyin);
   const isPublished = useSongStore(selectPublishedSongId) !== null;
+  const getCurrentLine = useCurrentLineGetter();
 
   return (
     <XStack justifyContent="space-evenly">
@@ -22,6 +25,15 @@ export function PlayerActions({ onPlaylistPress }: { onPlaylistPress: () => void
       >
         {`拼 ${t('player.pinyin')}`}
       </PanelButton>
+      {getCurrentLine && (
+        <PanelButton
+          icon="sparkles-outline"
+          label={t('grammar.title')}
+          onPress={() => openLineScreen('/grammar', getCurrentLine())}
+        >
+          {t('grammar.title')}
+        </PanelButton>
+      )}
       {isPublished && (
         <PanelButton icon="add" label={t('playlists.add.title')} onPress={onPlaylistPress}>
           {t('playlists.title')}

@@ -6,10 +6,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { playback } from '@/features/playback/playback';
 import { usePlaybackStore } from '@/features/playback/playback-store';
+import { ReportLink } from '@/features/reports/report-link';
+import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
 import { DisplayOptions } from '@/features/settings/display-options';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { formatRate, PLAYBACK_RATES } from './playback-rates';
+import { useCurrentLineGetter } from './use-current-line-getter';
 
 interface PlayerOptionsSheetProps {
   isOpen: boolean;
@@ -18,11 +21,18 @@ interface PlayerOptionsSheetProps {
 
 export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
+  const getCurrentLine = useCurrentLineGetter();
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('player.options')} maxHeightRatio={0.7}>
       <PlaybackOptions />
       <DisplayOptions />
+      {getCurrentLine && (
+        <ReportLink
+          label={t('reports.reportLine')}
+          getTarget={() => ({ lineId: getCurrentLine().id, kinds: LINE_REPORT_KINDS })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -5,7 +5,9 @@ import { createTestServer } from '../../../test/test-server.js';
 
 async function createTutorFixture({ usedCount = 0, time = '2027-01-10T12:00Z', timeZone = 'UTC' } = {}) {
   const fixture = await createLineFixture(
-    { title: 'Time', titleHanzi: '时间', lines: ['走得快', '我等你'] }, { fixedTime: time });
+    { title: 'Time', titleHanzi: '时间', lines: ['走得快', '我等你'] },
+    { fixedTime: time },
+  );
   const { client, line } = fixture;
   const sendQuestion = (fields = {}) =>
     client.post('/tutor').send({ lineId: line.id, text: 'Why 得?', timeZone, ...fields });

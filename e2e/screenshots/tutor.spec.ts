@@ -1,0 +1,63 @@
+import { signIn } from '../support/accounts';
+import { apiUrl } from '../support/addresses';
+import { expect, findSong, test } from '../support/fixtures';
+import { askQuestion, openLinePage, spendQuestions } from '../support/tutor';
+import { captureScreen } from './capture-screen';
+
+test('grammar', async ({ page, context, api, t }) => {
+  const { lines } = await findSong(api);
+  await signIn(page);
+  const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/grammar`, resolve, { times: 1 }));
+  await openLinePage(page, 'grammar', lines[0]);
+  const route = await pendingRoute;
+  await captureScreen(page, 'grammar-loading');
+
+  await route.fulfill({ status: 502, json: { error: { code: 'ai_failed' } } });
+  await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'grammar-error');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('errors.offline'))).toBeVisible();
+  await captureScreen(page, 'grammar-offline');
+
+  await context.setOffline(false);
+  await expect(page.getByTestId('reuse-example')).toHaveCount(2);
+  await captureScreen(page, 'grammar');
+
+  await page.getByRole('button', { name: t('reports.title') }).click();
+  await captureScreen(page, 'report-sheet');
+});
+
+test('tutor', async ({ page, context, api, t }) => {
+  const { lines } = await findSong(api);
+  const account = await signIn(page);
+  await spendQuestions(account, lines[1], 18);
+  await openLinePage(page, 'tutor', lines[0]);
+  await expect(page.getByText(t('tutor.introduction'))).toBeVisible();
+  await captureScreen(page, 'tutor-empty');
+
+  await page.getByRole('button', { name: t('tutor.suggestions.wordOrder') }).click();
+  await expect(page.getByTestId('tutor-answer')).toHaveCount(1);
+  await captureScreen(page, 'tutor');
+
+  await askQuestion(page, '还 [fail]', t);
+  await expect(page.getByText(t('errors.ai_failed'))).toBeVisible();
+  await captureScreen(page, 'tutor-error');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'tutor-offline');
+
+  await context.setOffline(false);
+  await askQuestion(page, '还?', t);
+  await expect(page.getByText(t('errors.tutor_limit_reached'))).toBeVisible();
+  await captureScreen(page, 'tutor-limit');
+});
+
+for (const screenName of ['grammar', 'tutor']) {
+  test(`${screenName}, signed out`, async ({ page, api, t }) => {
+    await openLinePage(page, screenName, (await findSong(api)).lines[0]);
+    await expect(page.getByText(t('tutor.signedOutTitle'))).toBeVisible();
+    await captureScreen(page, `${screenName}-signed-out`);
+  });
+}

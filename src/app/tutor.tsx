@@ -1,0 +1,1 @@
+export { TutorScreen as default } from '@/features/tutor/tutor-screen';

@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { XStack } from 'tamagui';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { runSignedIn } from '@/features/account/run-signed-in';
+import { useTranslation } from '@/hooks/use-translation';
+import { getErrorMessage } from '@/lib/api/api-error';
+import { callApi } from '@/lib/api/client';
+import { limits } from '@/lib/api/limits.generated';
+import type { Schemas } from '@/lib/api/types';
+
+type ReportKind = Schemas['ReportKind'];
+type ReportFields = { kind: ReportKind; note: string };
+
+export const LINE_REPORT_KINDS = ['pinyin', 'translation', 'timing'] as const;
+
+export interface ReportTarget {
+  lineId: string;
+  /** The choices offered; the first is preselected. */
+  kinds: readonly [ReportKind, ...ReportKind[]];
+  wordId?: string;
+  messageId?: string;
+}
+
+interface ReportSheetProps {
+  /** Null while the sheet is closed. */
+  target: ReportTarget | null;
+  onClose: () => void;
+}
+
+export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={target !== null} onClose={onClose} title={t('reports.title')}>
+      {target && <ReportForm target={target} onSent={onClose} />}
+    </Sheet>
+  );
+}
+
+function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => void }): ReactElement {
+  const { t, language } = useTranslation();
+  const { kinds, ...subject } = target;
+  const { control, handleSubmit } = useForm<ReportFields>({ defaultValues: { kind: kinds[0], note: '' } });
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const submission = useMutation({
+    mutationFn: (fields: ReportFields) =>
+      runSignedIn(async () => {
+        await callApi((api) => api.POST('/reports', { body: { ...subject, ...fields, language } }));
+        showToast({ message: t('reports.sent') });
+        onSent();
+      }),
+  });
+
+  return (
+    <>
+      <XStack role="radiogroup" aria-label={t('reports.title')} flexWrap="wrap" columnGap="$sm">
+        {kinds.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`reports.kinds.${kind}`)}
+            isSelected={kind === kindField.value}
+            onPress={() => kindField.onChange(kind)}
+          />
+        ))}
+      </XStack>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('reports.note')}
+        characterLimit={limits.reportNoteLength}
+        multiline
+      />
+      {target.messageId !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {t('reports.answerNotice')}
+        </Text>
+      )}
+      {submission.error && (
+        <Banner icon="alert-circle" variant="error" message={getErrorMessage(submission.error, t)} />
+      )}
+      <Button
+        label={t('reports.send')}
+        isLoading={submission.isPending}
+        onPress={handleSubmit((fields) => submission.mutate(fields))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { ErrorState, LoadingState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/layout';
+import { ReportSheet, type ReportTarget } from '@/features/reports/report-sheet';
+import { useTranslation } from '@/hooks/use-translation';
+
+import { AnswerBubble, PendingAnswerBubble, QuestionBubble } from './message-bubbles';
+import { useTutorMessages } from './tutor-queries';
+
+const SUGGESTION_KEYS = ['wordOrder', 'everyday', 'practice'] as const;
+
+interface MessageListProps {
+  lineId: string;
+  pendingQuestion: string | null;
+  canSend: boolean;
+  onSuggestionPress: (text: string) => void;
+}
+
+export function MessageList({
+  lineId,
+  pendingQuestion,
+  canSend,
+  onSuggestionPress,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const history = useTutorMessages(lineId);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrolledToRef = useRef<string>(undefined);
+  const newestMessageKey = pendingQuestion ?? history.data?.at(-1)?.messageId;
+
+  // Earlier pages change the content size too, and must not scroll the list.
+  function scrollToNewMessage(): void {
+    if (scrolledToRef.current === newestMessageKey) return;
+    scrollViewRef.current?.scrollToEnd({ animated: scrolledToRef.current !== undefined });
+    scrolledToRef.current = newestMessageKey;
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        aria-live="polite"
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={scrollToNewMessage}
+        onLayout={() => newestMessageKey && scrollViewRef.current?.scrollToEnd({ animated: false })}
+      >
+        {history.isPending && <LoadingState />}
+        {history.isLoadingError && <ErrorState error={history.error} onRetry={history.refetch} />}
+        {history.hasNextPage && (
+          <Button
+            label={t('tutor.showEarlier')}
+            variant="link"
+            size="small"
+            isLoading={history.isFetchingNextPage}
+            onPress={history.fetchNextPage}
+          />
+        )}
+        {history.data?.length === 0 && pendingQuestion === null && (
+          <Suggestions canSend={canSend} onSuggestionPress={onSuggestionPress} />
+        )}
+        {history.data?.map(({ messageId, role, text }) =>
+          role === 'user' ? (
+            <QuestionBubble key={`${messageId}:${role}`} text={text} />
+          ) : (
+            <AnswerBubble
+              key={`${messageId}:${role}`}
+              text={text}
+              onReport={() => setReportTarget({ lineId, messageId, kinds: ['tutor_answer'] })}
+            />
+          ),
+        )}
+        {pendingQuestion !== null && (
+          <>
+            <QuestionBubble text={pendingQuestion} />
+            <PendingAnswerBubble />
+          </>
+        )}
+      </ScrollView>
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
+    </>
+  );
+}
+
+function Suggestions({
+  canSend,
+  onSuggestionPress,
+}: Pick<MessageListProps, 'canSend' | 'onSuggestionPress'>): ReactElement {
+  const { t } = useTranslation();
+  const suggestions = SUGGESTION_KEYS.map((key) => t(`tutor.suggestions.${key}`));
+  return (
+    <YStack flexGrow={1} justifyContent="center" gap="$sm">
+      <YStack paddingHorizontal="$xl" paddingBottom="$sm">
+        <Text color="textMuted" align="center">
+          {t('tutor.introduction')}
+        </Text>
+      </YStack>
+      {suggestions.map((text) => (
+        <Button
+          key={text}
+          label={text}
+          variant="tinted"
+          size="small"
+          isDisabled={!canSend}
+          onPress={() => onSuggestionPress(text)}
+        />
+      ))}
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
