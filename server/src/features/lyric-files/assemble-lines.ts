@@ -1,5 +1,8 @@
 import { partition, uniqBy } from 'es-toolkit';
+
+import { limits } from '../../limits.js';
 import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
+import { assertRowCount, assertTextLength } from './lyric-limits.js';
 import { countHanzi, getDuetPrefixLength, isCredit, isToneMarkedPinyin } from './row-classification.js';
 import { createSegments, joinTimedTexts, trimTimedText, type TimedRow } from './timed-text.js';
 
@@ -30,14 +33,17 @@ export function assignRoles(sourceRows: TimedRow[]): RowRoles {
   const hanziRows = candidates.filter(({ text }) => countHanzi(text) > 0);
   const lyricRows = hanziRows.length > 0 ? hanziRows : candidates;
   const lyric = joinTimedTexts(lyricRows).text;
+  assertTextLength(lyric, limits.lineLength, lyricRows[0]?.fileLine);
   const lyricRowSet = new Set(lyricRows);
   const [pinyinRows, translationRows] = partition(
     rows.filter((row) => !lyricRowSet.has(row)),
     (row) => !row.isTranslation && isToneMarkedPinyin(row.text, lyric),
   );
+  const translation = joinTimedTexts(translationRows).text;
+  assertTextLength(translation, limits.translationLength, translationRows[0]?.fileLine);
   return {
     lyricRows,
-    translation: joinTimedTexts(translationRows).text,
+    translation,
     omittedRows: [...omitRows(creditRows, 'credit'), ...omitRows(pinyinRows, 'pinyin')],
   };
 }
@@ -54,6 +60,7 @@ function groupByStart(rows: TimedRow[]): [number, TimedRow[]][] {
 
 /** `offsetMs` is subtracted from every time. */
 export function assembleLines(rows: TimedRow[], offsetMs = 0): AssembledLines {
+  assertRowCount(rows.length);
   const applyOffset = (timeMs: number): number => Math.max(timeMs - offsetMs, 0);
   const groups = groupByStart(rows);
   const lines: ImportedLine[] = [];

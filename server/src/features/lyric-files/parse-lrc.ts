@@ -1,5 +1,6 @@
 import { createNoTimesError, LyricFileError, quoteExcerpt } from './lyric-file-error.js';
 import type { OmittedRow } from './lyric-file-schemas.js';
+import { assertRowCount, assertTextLength } from './lyric-limits.js';
 import { isCredit, isSectionLabel } from './row-classification.js';
 import { extractMarks, splitLines, trimTimedText, type TimedRow } from './timed-text.js';
 
@@ -12,7 +13,8 @@ const ID_TAG_PATTERN = /^\[\s?([a-z_#]{1,20})\s?[:：]((?:[^[\]]|\[[^[\]]*\])*)\
 const BROKEN_TIME_TAG_PATTERN = /^[[［【(]?\s?\w{0,3}\d[:：]\d\S{0,8}|^\[\d\S{0,10}/;
 const COMMENT_PATTERN = /^(?:#|\/\/|\{".*\}$)/;
 const TEXT_ID_TAG_KEYS = new Set(['ti', 'ar', 'al', 'au', 'by', 're', 've']);
-const MAX_ROW_COUNT = 10_000;
+/** Room for a word tag on each side of every character of the longest line. */
+const MAX_ROW_LENGTH = 8000;
 
 interface LrcDocument {
   idTags: Map<string, { value: string; fileLine: number }>;
@@ -59,6 +61,7 @@ function createRows(source: string, startTimes: number[], fileLine: number): Tim
 function readLine(document: LrcDocument, line: string, fileLine: number): void {
   const startTimes: number[] = [];
   let remainder = line.trim();
+  assertTextLength(remainder, MAX_ROW_LENGTH, fileLine);
   for (;;) {
     const timeTag = LEADING_TIME_TAG_PATTERN.exec(remainder);
     const idTag = startTimes.length === 0 ? ID_TAG_PATTERN.exec(remainder) : null;
@@ -74,9 +77,7 @@ function readLine(document: LrcDocument, line: string, fileLine: number): void {
   }
   const brokenTag = BROKEN_TIME_TAG_PATTERN.exec(remainder)?.[0];
   if (startTimes.length === 0 && brokenTag) throw createTimeError(brokenTag, fileLine);
-  if (document.rows.length + startTimes.length > MAX_ROW_COUNT) {
-    throw new LyricFileError('too_many_lines', `The file has more than ${MAX_ROW_COUNT} line times.`);
-  }
+  assertRowCount(document.rows.length + document.untimedRows.length + startTimes.length);
   if (startTimes.length > 0) document.rows.push(...createRows(remainder, startTimes, fileLine));
   else if (remainder !== '') document.untimedRows.push({ text: remainder, fileLine });
 }

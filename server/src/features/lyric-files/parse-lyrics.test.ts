@@ -101,7 +101,7 @@ describe('malformed files', () => {
     ['truncated XML', '<tt><body><p begin="1s">你好', 'invalid_lyric_file', 1],
     ['binary content', 'ID3\0\0\0', 'invalid_lyric_file', undefined],
     ['no content', ' \n', 'no_lyrics', undefined],
-    ['a 201-character line', `[00:01.00]${'啦'.repeat(201)}`, 'line_too_long', undefined],
+    ['a 201-character line', `[00:01.00]${'啦'.repeat(201)}`, 'line_too_long', 1],
   ])('refuses %s', async (_title, text, code, line) => {
     await expect(parseTimedLyrics(text)).rejects.toMatchObject({ code, line });
   });

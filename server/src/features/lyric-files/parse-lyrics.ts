@@ -1,14 +1,16 @@
-import { limits } from '../../limits.js';
-import { isWithinLength } from '../../text/text-length.js';
 import { assembleLines, type AssembledLines } from './assemble-lines.js';
-import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
+import { LyricFileError } from './lyric-file-error.js';
 import type { ImportedLine, ImportedLyrics, LyricFormat, LyricWarning } from './lyric-file-schemas.js';
+import { assertLineCount } from './lyric-limits.js';
 import { parseLrc } from './parse-lrc.js';
 import { parsePlainText } from './parse-plain-text.js';
 import { parseSubtitles } from './parse-subtitles.js';
 import { parseTtml } from './parse-ttml.js';
 
 type TimedFormat = Exclude<LyricFormat, 'text'>;
+
+/** Invalid bytes, or hanzi that were too few to identify their encoding and became other symbols. */
+const UNDECODED_TEXT_PATTERN = /\ufffd|[\u00c0-\u00ff][\u00a1-\u00ff]{3}|[\uff66-\uff9f]{2}/;
 
 function detectFormat(text: string): TimedFormat {
   const content = text.trimStart();
@@ -26,27 +28,9 @@ async function parseTimedText(text: string, format: TimedFormat): Promise<Assemb
 }
 
 function assertIsText(text: string): void {
-  if (!text.includes('\0') && !text.includes('\ufffd')) return;
+  if (!text.includes('\0') && !UNDECODED_TEXT_PATTERN.test(text)) return;
   const message = 'The file is not text in UTF-8, UTF-16, GBK or Big5. Save it as UTF-8.';
   throw new LyricFileError('invalid_lyric_file', message);
-}
-
-function assertWithinLimits(lines: ImportedLine[]): void {
-  if (lines.length === 0) throw new LyricFileError('no_lyrics', 'The file has no lyric lines.');
-  if (lines.length > limits.linesPerSong) {
-    const message = `The file has ${lines.length} lyric lines; the limit is ${limits.linesPerSong}.`;
-    throw new LyricFileError('too_many_lines', message);
-  }
-  for (const { hanzi, translation = '' } of lines) {
-    const texts = [
-      [hanzi, limits.lineLength],
-      [translation, limits.translationLength],
-    ] as const;
-    for (const [text, limit] of texts) {
-      if (isWithinLength(text, limit)) continue;
-      throw new LyricFileError('line_too_long', `${quoteExcerpt(text)} is longer than ${limit} characters.`);
-    }
-  }
 }
 
 function findWarnings(lines: ImportedLine[]): LyricWarning[] {
@@ -67,7 +51,8 @@ function findWarnings(lines: ImportedLine[]): LyricWarning[] {
 }
 
 function createResult(format: LyricFormat, { lines, omittedRows }: AssembledLines): ImportedLyrics {
-  assertWithinLimits(lines);
+  if (lines.length === 0) throw new LyricFileError('no_lyrics', 'The file has no lyric lines.');
+  assertLineCount(lines.length);
   const sortedRows = omittedRows.toSorted((left, right) => left.line - right.line);
   return { format, lines, warnings: findWarnings(lines), omittedRows: sortedRows };
 }

@@ -4,6 +4,9 @@ import { removeIdTags } from './parse-lrc.js';
 import { countHanzi, isCredit, isSectionLabel } from './row-classification.js';
 import { splitLines, type TimedRow } from './timed-text.js';
 
+/** A lyric, its pinyin and its translation. */
+const MAX_GROUP_SIZE = 3;
+
 function hasHanzi(row: TimedRow | undefined): boolean {
   return row !== undefined && countHanzi(row.text) > 0;
 }
@@ -19,7 +22,8 @@ function groupRows(rows: TimedRow[]): TimedRow[][] {
   const groups: TimedRow[][] = [];
   for (const row of orderedRows) {
     const group = groups.at(-1);
-    if (group && hasHanzi(group[0]) && !hasHanzi(row) && !assignRoles(group).translation) group.push(row);
+    const isOpen = group && group.length < MAX_GROUP_SIZE && hasHanzi(group[0]) && !assignRoles(group).translation;
+    if (isOpen && !hasHanzi(row)) group.push(row);
     else groups.push([row]);
   }
   const isBilingual = groups.filter((group) => group.length > 1).length > hanziRowCount / 2;

@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import { parseText, parseVTTTimestamp } from 'media-captions';
 import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
+import { assertRowCount } from './lyric-limits.js';
 import { extractMarks, splitLines, type TimedRow } from './timed-text.js';
 
 const TIMING_SEPARATOR = '-->';
@@ -86,6 +87,8 @@ async function parseBlock(block: SourceRow[]): Promise<TimedRow[]> {
 /** Parses SRT and WebVTT, which differ only in their header blocks and decimal separator. */
 export async function parseSubtitles(text: string): Promise<TimedRow[]> {
   const rows: TimedRow[][] = [];
-  for (const block of splitBlocks(text)) rows.push(await parseBlock(block));
+  const blocks = splitBlocks(text);
+  assertRowCount(blocks.flat().length);
+  for (const block of blocks) rows.push(await parseBlock(block));
   return rows.flat();
 }

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
+import { computeAmbientColor } from './ambient-color.js';
 import { assertFileSize } from './file-size.js';
 import type { MediaStore } from './media-store.js';
 
@@ -40,11 +41,6 @@ async function resizeImage(path: string): Promise<Buffer> {
     .catch(throwCorruptImageError);
 }
 
-async function getDominantColor(image: Buffer): Promise<string> {
-  const { r, g, b } = (await sharp(image).stats()).dominant;
-  return `#${Buffer.from([r, g, b]).toString('hex').toUpperCase()}`;
-}
-
 /** Stores the image at `sourcePath` as a square JPEG with no metadata. */
 export async function storeArtwork(mediaStore: MediaStore, sourcePath: string): Promise<StoredArtwork> {
   await assertFileSize(sourcePath, limits.artworkBytes);
@@ -55,7 +51,7 @@ export async function storeArtwork(mediaStore: MediaStore, sourcePath: string): 
   }
   const image = await resizeImage(sourcePath);
   return {
-    ambientColor: await getDominantColor(image),
+    ambientColor: await computeAmbientColor(image),
     artworkName: await mediaStore.storeFile('jpg', (path) => writeFile(path, image)),
   };
 }
