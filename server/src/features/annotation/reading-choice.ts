@@ -1,7 +1,7 @@
 import { pinyin } from 'pinyin-pro';
 
 import type { LexiconWord } from '../dictionary/lexicon.js';
-import { NEUTRAL_TONE, parsePinyin } from '../dictionary/readings.js';
+import { NEUTRAL_TONE, isSameSyllable, parsePinyin } from '../dictionary/readings.js';
 import { findHeadword, type HeadwordIndex } from './headword-index.js';
 import { SPLIT_OUTCOME } from './reading-rules.js';
 import type { ReadSegment, Segment } from './segment.js';
@@ -32,10 +32,15 @@ function readByCharacter(index: HeadwordIndex, simplified: string): Reading {
 
 function readCorrection({ words, simplified }: Segment, reading: string): Reading {
   const syllables = reading.split(' ');
-  const dictionaryReading = removeSandhi(simplified, syllables).join(' ');
-  const word = words.find(
-    (candidate) => candidate.reading === reading || candidate.reading === dictionaryReading,
-  );
+  const dictionarySyllables = removeSandhi(simplified, syllables);
+  // Singers give a neutral syllable its full tone, and references disagree on many: tài yang or tài yáng.
+  const differsOnlyInNeutralTones = (candidate: LexiconWord): boolean =>
+    candidate.reading
+      .split(' ')
+      .every((syllable, index) => isSameSyllable(syllable, dictionarySyllables[index] ?? ''));
+  const word =
+    words.find((candidate) => [reading, dictionarySyllables.join(' ')].includes(candidate.reading)) ??
+    words.find(differsOnlyInNeutralTones);
   return { word: word ?? null, syllables, isLowConfidence: false };
 }
 

@@ -20,5 +20,9 @@ export function assertLineCount(lineCount: number): void {
 
 export function assertTextLength(text: string, maxLength: number, fileLine: number | undefined): void {
   if (isWithinLength(text, maxLength)) return;
-  throw new LyricFileError('line_too_long', `${quoteExcerpt(text)} is longer than ${maxLength} characters.`, fileLine);
+  throw new LyricFileError(
+    'line_too_long',
+    `${quoteExcerpt(text)} is longer than ${maxLength} characters.`,
+    fileLine,
+  );
 }

@@ -9,9 +9,6 @@ import { parseTtml } from './parse-ttml.js';
 
 type TimedFormat = Exclude<LyricFormat, 'text'>;
 
-/** Invalid bytes, or hanzi that were too few to identify their encoding and became other symbols. */
-const UNDECODED_TEXT_PATTERN = /\ufffd|[\u00c0-\u00ff][\u00a1-\u00ff]{3}|[\uff66-\uff9f]{2}/;
-
 function detectFormat(text: string): TimedFormat {
   const content = text.trimStart();
   if (content.startsWith('WEBVTT')) return 'vtt';
@@ -28,7 +25,7 @@ async function parseTimedText(text: string, format: TimedFormat): Promise<Assemb
 }
 
 function assertIsText(text: string): void {
-  if (!text.includes('\0') && !UNDECODED_TEXT_PATTERN.test(text)) return;
+  if (!text.includes('\0') && !text.includes('\ufffd')) return;
   const message = 'The file is not text in UTF-8, UTF-16, GBK or Big5. Save it as UTF-8.';
   throw new LyricFileError('invalid_lyric_file', message);
 }

@@ -22,7 +22,8 @@ function groupRows(rows: TimedRow[]): TimedRow[][] {
   const groups: TimedRow[][] = [];
   for (const row of orderedRows) {
     const group = groups.at(-1);
-    const isOpen = group && group.length < MAX_GROUP_SIZE && hasHanzi(group[0]) && !assignRoles(group).translation;
+    const isOpen =
+      group && group.length < MAX_GROUP_SIZE && hasHanzi(group[0]) && !assignRoles(group).translation;
     if (isOpen && !hasHanzi(row)) group.push(row);
     else groups.push([row]);
   }

@@ -80,6 +80,7 @@ describe('importSongs', () => {
 
   it.each([
     ['我还在', 'wǒ huán zài', { text: '还', wordId: getWordId('还', 'huán') }],
+    ['太阳', 'tài yáng', { text: '太阳', wordId: getWordId('太阳', 'tài yang') }],
     ['银行', 'yín xíng', { text: '行', wordId: getWordId('行', 'xíng') }],
     ['Oh 一起，2个', 'yī qǐ gè', { text: '一起', wordId: getWordId('一起', 'yī qǐ') }],
   ])('reads %s as %s and links the word', async (hanzi, pinyin, expectedToken) => {
