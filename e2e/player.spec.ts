@@ -173,7 +173,8 @@ test("pinyin fades above the words of the learner's level", async ({ page, t }) 
   await page.getByRole('button', { name: 'Player options' }).click();
 
   await page.getByRole('radio', { name: t('settings.pinyin.unknown') }).click();
-  await page.getByRole('radio', { name: /^HSK 1/ }).click();
+  await page.getByRole('button', { name: /^Your HSK level/ }).click();
+  await page.getByRole('radio', { name: /HSK 1/ }).click();
 
   await expect(getLyricLine(page, 0).getByTestId('pinyin')).toHaveText(expectedSyllables);
   await expectAudioToAdvance(page);
@@ -206,14 +207,14 @@ test('a line from another song plays and gives way to the open song', async ({ p
 test('audio that fails leaves the lyrics readable and plays on Retry', async ({ page }) => {
   await page.route(apiUrl + song.audioUrl, (route) => route.abort());
   await openSong(page, song);
-  await expect(page.getByText('Audio unavailable')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Audio unavailable')).toBeVisible();
   await expect(page.getByText(song.lines[0].translationEn).first()).toBeVisible();
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expectAudioToAdvance(page);
-  await expect(page.getByText('Audio unavailable')).toBeHidden();
+  await expect(page.getByRole('alert').getByText('Audio unavailable')).toBeHidden();
 });
 
 test('offline, a song opened before keeps its lyrics and words', async ({ page, context }) => {
@@ -225,6 +226,6 @@ test('offline, a song opened before keeps its lyrics and words', async ({ page, 
   await openSong(page, song);
   await context.setOffline(true);
 
-  await expect(page.getByText('Offline, audio unavailable').last()).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Offline, audio unavailable')).toBeVisible();
   await expect(await tapWord(page, song, '时间')).toContainText('HSK 2');
 });

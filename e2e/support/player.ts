@@ -65,8 +65,10 @@ export async function scrubTo(page, song, positionMs, t = createTranslate('en'))
   await page.mouse.up();
 }
 
-/** Taps the backdrop above the sheet. */
+/** Taps the backdrop, which takes no taps until the sheet has opened. */
 export async function closeSheet(page) {
-  await page.mouse.click(160, 70);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(async () => {
+    await page.mouse.click(160, 30);
+    await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 2000 });
+  }).toPass();
 }

@@ -77,7 +77,7 @@ export function ControlPanel({ song, onPlaylistPress }: ControlPanelProps): Reac
 
 const styles = StyleSheet.create({
   panel: {
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,

@@ -1,18 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
-import { usePositionStore } from '@/features/playback/position-store';
 import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
 
 import { LyricRow, type WordPosition } from './lyric-row';
-import { useAutoScroll } from './use-auto-scroll';
+import { REST_POSITION, useLyricScroll } from './use-lyric-scroll';
 
-const REST_POSITION = 0.42;
 const TYPICAL_ROW_HEIGHT = 96;
 /** Lets the last line scroll up above the Word Sheet. */
 const FOOTER_HEIGHT_RATIO = 0.75;
@@ -38,29 +35,12 @@ export function LyricList({
   onWordPress,
 }: LyricListProps): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<LyricLine>>(null);
-  const isAnimated = !useReducedMotion();
-
-  function scrollToLine(lineIndex: number, animated: boolean): void {
-    void listRef.current?.scrollToIndex({
-      index: Math.max(0, lineIndex),
-      viewPosition: REST_POSITION,
-      animated,
-    });
-  }
-
-  const { handleTouchStart, handleTouchEnd } = useAutoScroll(
-    (lineIndex) => scrollToLine(lineIndex, isAnimated),
+  const { listRef, handleLoad, handleTouchStart, handleTouchEnd } = useLyricScroll({
+    viewportHeight,
+    uncoveredHeight,
+    selectedLineIndex: selectedWord?.lineIndex ?? null,
     isSheetOpen,
-  );
-
-  useEffect(() => {
-    const list = listRef.current;
-    const layout = selectedWord && list?.getLayout(selectedWord.lineIndex);
-    if (!list || !layout) return;
-    const rowTop = Math.max(0, uncoveredHeight - layout.height - spacing.md);
-    list.scrollToOffset({ offset: list.getFirstItemOffset() + layout.y - rowTop, animated: isAnimated });
-  }, [selectedWord, uncoveredHeight, isAnimated]);
+  });
 
   return (
     <FlashList
@@ -90,10 +70,7 @@ export function LyricList({
           </Text>
         </View>
       }
-      onLoad={() => {
-        const { lineIndex } = usePositionStore.getState();
-        if (lineIndex > 0) scrollToLine(lineIndex, false);
-      }}
+      onLoad={handleLoad}
       onTouchStart={handleTouchStart}
       onTouchEnd={handleTouchEnd}
       // Android cancels the touch when the drag begins, and then reports the drag.

@@ -100,7 +100,7 @@ export const LyricRow = memo(function LyricRow({
 });
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: { marginHorizontal: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: 10 },
   background: {
     position: 'absolute',
     inset: 0,
@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   hidden: { opacity: 0 },
-  translation: { marginTop: 2, paddingHorizontal: spacing.md, pointerEvents: 'none' },
+  translation: { marginTop: 2, paddingHorizontal: 20, pointerEvents: 'none' },
 });

@@ -55,17 +55,18 @@ export function AnnotatedWord(props: AnnotatedWordProps): ReactElement {
     );
   });
 
+  const hasUnderline = isUnderlined || token.isLowConfidence;
   const wordStyle = [
     styles.word,
+    !hasUnderline && styles.rounded,
     isUnderlined && { borderBottomColor: colors.accentText },
     // The text colour is taken by the tones, so the highlight becomes a background.
-    isHighlighted && showToneColors && { backgroundColor: colors.accentTint },
+    isHighlighted && showToneColors && { backgroundColor: colors.surface },
     token.isLowConfidence && { backgroundColor: colors.warningTint, borderBottomColor: colors.warningText },
   ];
 
   if (!onPress) return <View style={[wordStyle, styles.inert]}>{cells}</View>;
 
-  const hasUnderline = isUnderlined || token.isLowConfidence;
   return (
     <Pressable
       role="button"
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
+  rounded: { borderRadius: 6 },
   cell: { alignItems: 'center' },
   inert: { pointerEvents: 'none' },
   target: { minHeight: MIN_TOUCH_SIZE },

@@ -1,0 +1,90 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { spacing } from '@/constants/layout';
+import { usePositionStore } from '@/features/playback/position-store';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import type { LyricLine } from '@/lib/api/types';
+
+import { useAutoScroll } from './use-auto-scroll';
+
+/** The current line rests this far down the list. */
+export const REST_POSITION = 0.42;
+/** Gives the list time to measure its rows again. */
+const RELAYOUT_DELAY_MS = 150;
+
+interface LyricScrollOptions {
+  viewportHeight: number;
+  uncoveredHeight: number;
+  selectedLineIndex: number | null;
+  isSheetOpen: boolean;
+}
+
+interface LyricScroll extends ReturnType<typeof useAutoScroll> {
+  listRef: RefObject<FlashListRef<LyricLine> | null>;
+  handleLoad: () => void;
+}
+
+/** Keeps the relevant line in view: the tapped one above the Word Sheet, otherwise the current one. */
+export function useLyricScroll({
+  viewportHeight,
+  uncoveredHeight,
+  selectedLineIndex,
+  isSheetOpen,
+}: LyricScrollOptions): LyricScroll {
+  const listRef = useRef<FlashListRef<LyricLine>>(null);
+  const isAnimated = !useReducedMotion();
+  const rowHeightKey = useSettingsStore((settings) =>
+    [
+      settings.lyricSize,
+      settings.showPinyin,
+      settings.hideKnownPinyin,
+      settings.hskLevel,
+      settings.showTranslation,
+    ].join(),
+  );
+
+  function scrollToRestPosition(lineIndex: number, animated: boolean): void {
+    void listRef.current?.scrollToIndex({
+      index: Math.max(0, lineIndex),
+      viewPosition: REST_POSITION,
+      animated,
+    });
+  }
+
+  const scrollAboveSheet = useEffectEvent((lineIndex: number) => {
+    const list = listRef.current;
+    const layout = list?.getLayout(lineIndex);
+    if (!list || !layout) return;
+    const rowTop = Math.max(0, uncoveredHeight - layout.height - spacing.md);
+    list.scrollToOffset({ offset: list.getFirstItemOffset() + layout.y - rowTop, animated: isAnimated });
+  });
+
+  const restoreAnchor = useEffectEvent(() => {
+    const lineIndex = selectedLineIndex ?? usePositionStore.getState().lineIndex;
+    if (isSheetOpen) scrollAboveSheet(Math.max(0, lineIndex));
+    else if (lineIndex >= 0) scrollToRestPosition(lineIndex, false);
+  });
+
+  useEffect(() => {
+    if (selectedLineIndex !== null) scrollAboveSheet(selectedLineIndex);
+  }, [selectedLineIndex]);
+
+  // A rotation or a display option changes every row's height, which moves the line out of view.
+  useEffect(() => {
+    const timer = setTimeout(() => restoreAnchor(), RELAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [viewportHeight, rowHeightKey]);
+
+  function handleLoad(): void {
+    const { lineIndex } = usePositionStore.getState();
+    if (lineIndex > 0) scrollToRestPosition(lineIndex, false);
+  }
+
+  const touchHandlers = useAutoScroll(
+    (lineIndex) => scrollToRestPosition(lineIndex, isAnimated),
+    isSheetOpen,
+  );
+  return { listRef, handleLoad, ...touchHandlers };
+}
