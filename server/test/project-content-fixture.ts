@@ -7,9 +7,13 @@ export const getProjectExamples = once(() => loadProjectExamples(testAnnotator))
 
 /** Returns those of `words` that the project's examples use in fewer than `minimumCount` sentences. */
 export async function listWordsLackingExamples(words, minimumCount) {
-  const usedIds = (await getProjectExamples()).flatMap(({ tokens }) => uniq(tokens.map((token) => token.wordId)));
+  const usedIds = (await getProjectExamples()).flatMap(({ tokens }) =>
+    uniq(tokens.map((token) => token.wordId)),
+  );
   const countsByWordId = countBy(usedIds, (wordId) => wordId);
-  return uniq(words.filter(({ wordId }) => (countsByWordId[wordId] ?? 0) < minimumCount).map(({ label }) => label));
+  return uniq(
+    words.filter(({ wordId }) => (countsByWordId[wordId] ?? 0) < minimumCount).map(({ label }) => label),
+  );
 }
 
 export function listWordsLackingSpanish(words) {
