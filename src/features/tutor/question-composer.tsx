@@ -62,7 +62,7 @@ export function QuestionComposer({
             placeholder={t('tutor.placeholder')}
             value={text}
             onChangeText={onChangeText}
-            readOnly={isLimitReached}
+            editable={!isLimitReached}
             multiline
             style={styles.input}
           />
