@@ -24,8 +24,8 @@ test('library with a level and a song playing', async ({ page, t }) => {
   await page.getByRole('radio', { name: 'HSK 3' }).click();
   await page.getByRole('checkbox', { name: t('library.sortByKnown') }).click();
   await page.getByTestId('song-card').first().click();
-  await page.waitForURL('/player');
-  await page.goBack();
+
+  await page.getByRole('button', { name: t('player.close') }).click();
   await captureScreen(page, 'library-playing');
 });
 

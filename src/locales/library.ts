@@ -26,7 +26,7 @@ export const library = defineStrings({
     continueListening: 'Seguir escuchando',
     knownPercent: 'Conoces el %{percent} %',
     sortByKnown: 'Fáciles primero',
-    levelPrompt: { title: 'Canciones de tu nivel', message: 'Mira cuánto conoces de cada una' },
+    levelPrompt: { title: 'Canciones de tu nivel', message: 'Mira cuánto entiendes ya' },
     offline: 'Sin conexión. Estas son las canciones guardadas en el teléfono.',
     noMatch: {
       title: 'Ninguna canción coincide',

@@ -74,6 +74,8 @@ function PresentedSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enableBlurKeyboardOnGesture
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       maxDynamicContentSize={Math.min(height * maxHeightRatio, height - insets.top)}
       onDismiss={() => {

@@ -16,6 +16,9 @@ export const TAB_BAR_HEIGHT = 64;
 /** Below this window width per tab, "Vocabulario" fits only in the compact label size. */
 const MIN_REGULAR_TAB_WIDTH = 84;
 
+/** A compact tab is about square, and a label would stick out of a circle. */
+const COMPACT_INDICATOR_RADIUS = 22;
+
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const isCompact = useWindowDimensions().width / state.routes.length < MIN_REGULAR_TAB_WIDTH;
@@ -27,7 +30,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
           selectedIndex={state.index}
           itemCount={state.routes.length}
           color={colors.accentTint}
-          borderRadius={radii.pill}
+          borderRadius={isCompact ? COMPACT_INDICATOR_RADIUS : radii.pill}
         />
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
