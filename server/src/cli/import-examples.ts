@@ -1,14 +1,13 @@
-import { createAnnotator } from '../features/annotation/annotator.js';
 import { describeHskCoverage } from '../features/examples/example-coverage.js';
 import { readTatoebaFile } from '../features/examples/tatoeba-file.js';
 import { importTatoebaExamples } from '../features/examples/tatoeba-import.js';
-import { createCatalogue } from '../features/songs/catalogue.js';
-import { getPathArgument, runDatabaseCommand } from './run-command.js';
+import { getPathArgument } from './run-command.js';
+import { runImportCommand } from './run-import-command.js';
 
 const LANGUAGE_NAMES = { en: 'English', es: 'Spanish' };
 const MAX_LISTED_LINE_NUMBERS = 20;
 
-await runDatabaseCommand(async (database) => {
+await runImportCommand(async (options) => {
   const file = await readTatoebaFile(getPathArgument('npm run import:examples -- FILE'));
   console.log(`Read ${file.sentences.length} sentences with ${LANGUAGE_NAMES[file.language]} translations.`);
   if (file.invalidLineNumbers.length > 0) {
@@ -18,17 +17,8 @@ await runDatabaseCommand(async (database) => {
     );
   }
 
-  const annotator = createAnnotator();
-  const options = {
-    database,
-    catalogue: createCatalogue({ database }),
-    annotator,
-    reportProgress: console.log,
-  };
-  const { selectedCount, skippedCounts } = await importTatoebaExamples(options, file).finally(() =>
-    annotator.close(),
-  );
+  const { selectedCount, skippedCounts } = await importTatoebaExamples(options, file);
   console.log(`Imported ${selectedCount} sentences.`);
   for (const [reason, count] of Object.entries(skippedCounts)) console.log(`Skipped (${reason}): ${count}`);
-  for (const line of await describeHskCoverage(database)) console.log(line);
+  for (const line of await describeHskCoverage(options.database)) console.log(line);
 });
