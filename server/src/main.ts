@@ -11,5 +11,8 @@ await runCommand(async () => {
   const config = readConfig(process.env);
   await assertDatabaseMigrated(config.DATABASE_URL);
   const dependencies = createDependencies(config, createLogger());
-  await serveUntilSignal(createApp(dependencies, createServices(dependencies)), dependencies);
+  const services = createServices(dependencies);
+  // Loading before listening spares the first learner the wait.
+  await services.catalogue.getIndex();
+  await serveUntilSignal(createApp(dependencies, services), dependencies);
 });

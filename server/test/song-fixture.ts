@@ -30,8 +30,8 @@ export async function publishTestSong(server, { id = randomUUID(), lines = ['你
       tokens: tokensByLine[index],
     })),
   });
-  const { body } = await server.services.songService.getLines(id);
-  return { ...(await server.services.songService.getSong(id)), ...JSON.parse(body) };
+  const { body } = await server.client.get(`/songs/${id}/lines`);
+  return { ...(await server.services.songService.getSong(id)), ...body };
 }
 
 /** A server with one published song, its first line and a signed-in learner's client. */

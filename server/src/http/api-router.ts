@@ -65,9 +65,14 @@ function parseInput<Schema extends z.ZodType>(
   });
 }
 
-function sendResult(route: RouteDefinition, request: Request, response: Response, result: unknown): void {
+async function sendResult(
+  route: RouteDefinition,
+  request: Request,
+  response: Response,
+  result: unknown,
+): Promise<void> {
   if (route.binaryResponseType) return;
-  if (result instanceof CachedJson) sendCachedJson(request, response, result);
+  if (result instanceof CachedJson) await sendCachedJson(request, response, result);
   else if (route.response) response.status(route.status ?? 200).json(result);
   else response.status(204).end();
 }
@@ -93,6 +98,6 @@ export function registerRoute<
     if (definition.body || definition.bodyParser) await readBody(request, response);
     const body = parseInput('body', definition.body, request.body ?? {});
     const result = await definition.handler({ user, params, query, body, request, response });
-    sendResult(definition, request, response, result);
+    await sendResult(definition, request, response, result);
   });
 }

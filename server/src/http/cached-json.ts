@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gunzip, gzip } from 'node:zlib';
 
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
 
 const compress = promisify(gzip);
+const decompress = promisify(gunzip);
+
+/** A larger body is kept only compressed, in a tenth of the memory; nearly every client accepts gzip. */
+const MAX_UNCOMPRESSED_BYTES = 128 * 1024;
 
 /** A response body that is serialized and compressed once and then sent many times. */
 export class CachedJson<Value> {
@@ -13,7 +17,7 @@ export class CachedJson<Value> {
   declare readonly valueType: Value;
 
   constructor(
-    readonly body: Buffer,
+    readonly body: Buffer | null,
     readonly gzipBody: Buffer,
     readonly etag: string,
   ) {}
@@ -28,13 +32,14 @@ async function serializeJson<Value>(value: Value): Promise<CachedJson<Value>> {
   const body = Buffer.from(JSON.stringify(value));
   const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   // The copy releases the 16 KB chunk that zlib's result is a view of.
-  return new CachedJson(body, Buffer.from(await compress(body)), etag);
+  const gzipBody = Buffer.from(await compress(body));
+  return new CachedJson(body.length <= MAX_UNCOMPRESSED_BYTES ? body : null, gzipBody, etag);
 }
 
 export function createJsonCache<Value>(maxBytes: number): JsonCache<Value> {
   const cache = new LRUCache<string, CachedJson<Value>, () => Promise<Value>>({
     maxSize: maxBytes,
-    sizeCalculation: ({ body, gzipBody }) => body.length + gzipBody.length,
+    sizeCalculation: ({ body, gzipBody }) => (body?.length ?? 0) + gzipBody.length,
     // An entry evicted while it loads must still answer the requests that wait for it.
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleValue, { context: loadValue }) => serializeJson(await loadValue()),
@@ -42,12 +47,16 @@ export function createJsonCache<Value>(maxBytes: number): JsonCache<Value> {
   return { getOrLoad: (key, loadValue) => cache.forceFetch(key, { context: loadValue }) };
 }
 
-export function sendCachedJson(request: Request, response: Response, json: CachedJson<unknown>): void {
+export async function sendCachedJson(
+  request: Request,
+  response: Response,
+  json: CachedJson<unknown>,
+): Promise<void> {
   response.setHeader('Cache-Control', 'no-cache');
   response.setHeader('ETag', json.etag);
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.vary('Accept-Encoding');
   const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
   if (acceptsGzip) response.setHeader('Content-Encoding', 'gzip');
-  response.send(acceptsGzip ? json.gzipBody : json.body);
+  response.send(acceptsGzip ? json.gzipBody : (json.body ?? (await decompress(json.gzipBody))));
 }

@@ -10,8 +10,8 @@ import { loadCharacters } from './word-characters.js';
 import type { SongWords, Word } from './word-schemas.js';
 import { loadExamples, loadSongLines } from './word-usages.js';
 
-const WORD_CACHE_BYTES = 8 * 1024 * 1024;
-const SONG_WORDS_CACHE_BYTES = 48 * 1024 * 1024;
+const WORD_CACHE_BYTES = 4 * 1024 * 1024;
+const SONG_WORDS_CACHE_BYTES = 12 * 1024 * 1024;
 
 export interface WordService {
   getWord(wordId: string): Promise<CachedJson<Word>>;

@@ -10,6 +10,7 @@ import type { Example, SongLine } from './word-schemas.js';
 
 // Both queries use a lateral join: it reads only the first index entries of each word, however common the word is.
 const EXAMPLES_PER_WORD = 3;
+/** Without an excluded song, the second line serves a client that is already in the first line's song. */
 const SONG_LINES_PER_WORD = 2;
 
 function toExample({ id, hanzi, en, es, tokens, source, credit }: ExampleRow): Example {
@@ -57,7 +58,7 @@ export async function loadSongLines(
       and(eq(songWords.wordId, words.id), excludedSongId ? ne(songWords.songId, excludedSongId) : undefined),
     )
     .orderBy(songWords.wordId, songWords.songId)
-    .limit(SONG_LINES_PER_WORD)
+    .limit(excludedSongId ? 1 : SONG_LINES_PER_WORD)
     .as('first_uses');
   const rows = await database
     .select({ wordId: words.id, line: lyricLines })

@@ -1,7 +1,7 @@
 import type { Page } from '../../http/common-schemas.js';
 import { foldText } from '../../text/fold-text.js';
-import { compareNewestFirst, type CatalogueEntry } from './catalogue-index.js';
-import type { KnownPercentGetter } from './known-percent.js';
+import { compareNewestFirst, type CatalogueEntry, type CatalogueIndex } from './catalogue-index.js';
+import type { KnownRanking } from './known-percent.js';
 import type { SongListQuery } from './song-schemas.js';
 
 const PAGE_SIZE = 30;
@@ -12,27 +12,38 @@ interface Match {
   entry: CatalogueEntry;
 }
 
-/** Yields title and artist matches before lyric matches, lazily, so that a full page ends the scan. */
-function* findMatches(entries: CatalogueEntry[], { query, genre }: SongListQuery): Generator<Match> {
-  const foldedQuery = foldText(query ?? '');
-  const terms = (query ?? '').split(/\s+/).map(foldText);
-  const lyricCandidates: CatalogueEntry[] = [];
+interface SongFilter {
+  matchesHeading(entry: CatalogueEntry): boolean;
+  matchesLyrics(entry: CatalogueEntry): boolean;
+}
 
-  for (const entry of entries) {
-    if (genre && entry.song.genre !== genre) continue;
+function createFilter({ query = '', genre }: SongListQuery): SongFilter {
+  const foldedQuery = foldText(query);
+  const terms = query.split(/\s+/).map(foldText);
+  const hasGenre = (entry: CatalogueEntry): boolean => !genre || entry.song.genre === genre;
+  return {
     // Matching by term finds "title artist" in either order.
-    if (terms.every((term) => entry.headingSearchText.includes(term))) yield { rank: 0, entry };
-    else lyricCandidates.push(entry);
+    matchesHeading: (entry) =>
+      hasGenre(entry) && terms.every((term) => entry.headingSearchText.includes(term)),
+    matchesLyrics: (entry) => hasGenre(entry) && entry.lyricsSearchText.includes(foldedQuery),
+  };
+}
+
+// Both orders are generators, so that a full page ends the scan.
+function* findHeadingMatchesFirst(entries: CatalogueEntry[], filter: SongFilter): Generator<Match> {
+  for (const entry of entries) {
+    if (filter.matchesHeading(entry)) yield { rank: 0, entry };
   }
-  for (const entry of lyricCandidates) {
-    if (entry.lyricsSearchText.includes(foldedQuery)) yield { rank: 1, entry };
+  for (const entry of entries) {
+    if (filter.matchesLyrics(entry) && !filter.matchesHeading(entry)) yield { rank: 1, entry };
   }
 }
 
-function sortByKnownPercent(matches: Iterable<Match>, getKnownPercent: KnownPercentGetter): Match[] {
-  return Array.from(matches, ({ entry }) => ({ rank: -getKnownPercent(entry), entry })).sort(
-    (left, right) => left.rank - right.rank || compareNewestFirst(left.entry, right.entry),
-  );
+function* findMostKnownFirst(ranking: KnownRanking, filter: SongFilter): Generator<Match> {
+  for (const entry of ranking.listMostKnownFirst()) {
+    if (filter.matchesHeading(entry) || filter.matchesLyrics(entry))
+      yield { rank: -ranking.getKnownPercent(entry), entry };
+  }
 }
 
 /** The cursor is the last result's sort key, so a song published between two pages repeats or hides nothing. */
@@ -50,14 +61,15 @@ function takePage(matches: Iterable<Match>, cursor: string | undefined): Page<Ca
   return { items, nextCursor: null };
 }
 
-/** `entries` must be ordered newest first. */
 export function searchSongs(
-  entries: CatalogueEntry[],
+  index: CatalogueIndex,
   listQuery: SongListQuery,
-  getKnownPercent: KnownPercentGetter | null,
+  ranking: KnownRanking | null,
 ): Page<CatalogueEntry> {
-  const matches = findMatches(entries, listQuery);
-  const orderedMatches =
-    listQuery.sort === 'known' && getKnownPercent ? sortByKnownPercent(matches, getKnownPercent) : matches;
-  return takePage(orderedMatches, listQuery.cursor);
+  const filter = createFilter(listQuery);
+  const matches =
+    listQuery.sort === 'known' && ranking
+      ? findMostKnownFirst(ranking, filter)
+      : findHeadingMatchesFirst(index.listNewestFirst(), filter);
+  return takePage(matches, listQuery.cursor);
 }

@@ -7,12 +7,13 @@ import { ApiError } from '../../http/api-error.js';
 import { createJsonCache, type CachedJson } from '../../http/cached-json.js';
 import type { Page } from '../../http/common-schemas.js';
 import type { Catalogue } from './catalogue.js';
-import { createKnownPercentGetter } from './known-percent.js';
+import { createKnownRankingCache } from './known-percent.js';
 import { toLyricLine } from './song-rows.js';
 import type { LyricLine, Song, SongLines, SongListQuery } from './song-schemas.js';
 import { searchSongs } from './song-search.js';
 
-const LINES_CACHE_BYTES = 32 * 1024 * 1024;
+const LINES_CACHE_BYTES = 16 * 1024 * 1024;
+const NO_WORD_IDS: string[] = [];
 
 export interface LineInSong {
   song: Song;
@@ -40,18 +41,21 @@ export function createSongService({
   listLearnedWordIds,
 }: SongServiceOptions): SongService {
   const linesCache = createJsonCache<SongLines>(LINES_CACHE_BYTES);
+  const getKnownRanking = createKnownRankingCache();
 
   return {
     async listSongs(user, listQuery) {
       const { hskLevel, ids } = listQuery;
-      const learnedWordIds = user && hskLevel ? await listLearnedWordIds(user) : [];
+      const learnedWordIds = user && hskLevel ? await listLearnedWordIds(user) : NO_WORD_IDS;
       const index = await catalogue.getIndex();
-      const getKnownPercent = hskLevel ? createKnownPercentGetter(index, hskLevel, learnedWordIds) : null;
+      const ranking = hskLevel
+        ? getKnownRanking(index, { id: user?.id ?? null, hskLevel, learnedWordIds })
+        : null;
       const { items, nextCursor } = ids
         ? { items: ids.split(',').flatMap((id) => index.findEntry(id) ?? []), nextCursor: null }
-        : searchSongs(index.listNewestFirst(), listQuery, getKnownPercent);
+        : searchSongs(index, listQuery, ranking);
       return {
-        items: items.map((entry) => ({ ...entry.song, knownPercent: getKnownPercent?.(entry) })),
+        items: items.map((entry) => ({ ...entry.song, knownPercent: ranking?.getKnownPercent(entry) })),
         nextCursor,
       };
     },
