@@ -1,0 +1,34 @@
+import { createAccount, signIn } from '../support/accounts';
+import { expect, findSong, test } from '../support/fixtures';
+import { captureScreen } from './capture-screen';
+
+test('request form', async ({ page, context, t }) => {
+  await page.goto('/request');
+  await page.getByRole('button', { name: t('requests.send') }).click();
+  await captureScreen(page, 'request-invalid-signed-out');
+
+  await page.goto('/request?title=yue');
+  await expect(page.getByText(t('requests.matches'))).toBeVisible();
+  await captureScreen(page, 'request-matches');
+
+  await page.getByRole('button', { name: '月亮代表我的心' }).click();
+  await expect(page.getByText(t('requests.matchConfirmed'))).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'request-confirmed-offline');
+});
+
+test('past requests', async ({ page, t }) => {
+  const [{ api }, editor] = await Promise.all([signIn(page), createAccount({ role: 'editor' })]);
+  const requestSong = async (title, artist) => (await api.post('/requests', { data: { title, artist } })).json();
+  const song = await findSong(api);
+  await requestSong('晴天', '周杰伦');
+  await editor.api.post(`/editor/requests/${(await requestSong('小幸运', '田馥甄')).id}/accept`);
+  await editor.api.post(`/editor/requests/${(await requestSong('海阔天空', 'Beyond')).id}/reject`, {
+    data: { reason: 'This song is in Cantonese, and the library is Mandarin only.' },
+  });
+  await requestSong(song.titleHanzi, song.artist);
+
+  await page.goto('/request');
+  await page.getByText('晴天').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request-history');
+});
