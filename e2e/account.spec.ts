@@ -6,6 +6,7 @@ test('a learner signs in with an emailed code and stays signed in after a relaun
   await page.getByRole('button', { name: 'Sign in' }).click();
 
   const email = await completeSignInScreen(page);
+  await expect(page).toHaveURL('/settings');
   await page.reload();
 
   await expect(page.getByRole('button', { name: email })).toBeVisible();
