@@ -1,4 +1,11 @@
-import { completeSignInScreen, createAccount, createEmail, readCode, signIn, submitEmail } from './support/accounts';
+import {
+  completeSignInScreen,
+  createAccount,
+  createEmail,
+  readCode,
+  signIn,
+  submitEmail,
+} from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 test('a learner signs in with an emailed code and stays signed in after a relaunch', async ({ page }) => {

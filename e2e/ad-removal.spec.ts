@@ -20,7 +20,10 @@ async function buyAdRemoval(page, storeOutcome) {
   await page.getByRole('button', { name: storeOutcome }).click();
 }
 
-test('acceptance 11: a purchase hides ads, and restoring hides them on a second device', async ({ page, secondDevice }) => {
+test('acceptance 11: a purchase hides ads, and restoring hides them on a second device', async ({
+  page,
+  secondDevice,
+}) => {
   const { email } = await signIn(page);
   await signIn(secondDevice, { email });
   for (const device of [page, secondDevice]) {

@@ -9,9 +9,16 @@ async function sendRequest(page, title, artist) {
   await page.getByRole('button', { name: 'Send request' }).click();
 }
 
-test('acceptance 10: the same song in another casing is one request with 2 voters', async ({ page, secondDevice }) => {
+test('acceptance 10: the same song in another casing is one request with 2 voters', async ({
+  page,
+  secondDevice,
+}) => {
   const title = `Little Luck ${randomUUID()}`;
-  const [userA, userB, editor] = await Promise.all([signIn(page), signIn(secondDevice), createAccount({ role: 'editor' })]);
+  const [userA, userB, editor] = await Promise.all([
+    signIn(page),
+    signIn(secondDevice),
+    createAccount({ role: 'editor' }),
+  ]);
   await page.goto('/request');
   await sendRequest(page, title, 'Hebe Tien');
   await expect(page.getByText('Request sent')).toBeVisible();

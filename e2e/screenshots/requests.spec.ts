@@ -19,7 +19,8 @@ test('request form', async ({ page, context, t }) => {
 
 test('past requests', async ({ page, t }) => {
   const [{ api }, editor] = await Promise.all([signIn(page), createAccount({ role: 'editor' })]);
-  const requestSong = async (title, artist) => (await api.post('/requests', { data: { title, artist } })).json();
+  const requestSong = async (title, artist) =>
+    (await api.post('/requests', { data: { title, artist } })).json();
   const song = await findSong(api);
   await requestSong('晴天', '周杰伦');
   await editor.api.post(`/editor/requests/${(await requestSong('小幸运', '田馥甄')).id}/accept`);

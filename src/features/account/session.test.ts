@@ -117,7 +117,9 @@ describe('runSignedIn', () => {
     { title: 'drops the action for another account', nextUserId: 'user-2', callCount: 1 },
   ])('after a 401, $title', async ({ nextUserId, callCount }) => {
     await signInTestUser({ id: 'user-1' });
-    const route = mockApiRoute('GET /me', () => SESSION.user).mockReturnValueOnce(createErrorResponse(401, 'unauthorized'));
+    const route = mockApiRoute('GET /me', () => SESSION.user).mockReturnValueOnce(
+      createErrorResponse(401, 'unauthorized'),
+    );
     const result = runSignedIn(getCurrentUser);
     await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
 

@@ -13,7 +13,10 @@ import { SignInScreen } from './sign-in-screen';
 const SESSION = { user: createTestUser(), token: 'token' };
 
 function mockCodeRequest() {
-  return mockApiRoute('POST /auth/code/request', () => ({ resendAfterSeconds: 60, expiresAfterSeconds: 600 }));
+  return mockApiRoute('POST /auth/code/request', () => ({
+    resendAfterSeconds: 60,
+    expiresAfterSeconds: 600,
+  }));
 }
 
 function submitEmail(email = 'mei@example.test') {
@@ -59,7 +62,9 @@ describe('the email step', () => {
   });
 
   it('says how long a rate limit lasts, and accepts an earlier code', async () => {
-    mockApiRoute('POST /auth/code/request', () => createErrorResponse(429, 'rate_limited', { retryAfterSeconds: 1500 }));
+    mockApiRoute('POST /auth/code/request', () =>
+      createErrorResponse(429, 'rate_limited', { retryAfterSeconds: 1500 }),
+    );
     submitEmail();
     expect(await screen.findByRole('alert')).toHaveTextContent(/25 minutes/);
 
@@ -78,15 +83,18 @@ describe('the email step', () => {
 });
 
 describe('the code step', () => {
-  it.each(['123456', '123 456', '１２３４５６', '123456 is your Tonelark code'])('signs in when %j is pasted', async (text) => {
-    const route = mockApiRoute('POST /auth/code/verify', () => SESSION);
+  it.each(['123456', '123 456', '１２３４５６', '123456 is your Tonelark code'])(
+    'signs in when %j is pasted',
+    async (text) => {
+      const route = mockApiRoute('POST /auth/code/verify', () => SESSION);
 
-    await enterCode(text);
+      await enterCode(text);
 
-    await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
-    expect(route.mock.calls[0][0].body).toMatchObject({ code: '123456' });
-    expect(useSessionStore.getState()).toEqual(SESSION);
-  });
+      await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
+      expect(route.mock.calls[0][0].body).toMatchObject({ code: '123456' });
+      expect(useSessionStore.getState()).toEqual(SESSION);
+    },
+  );
 
   it.each([
     { code: 'code_invalid', details: { remainingAttemptCount: 4 }, message: /4 tries left/ },

@@ -13,13 +13,21 @@ const CLAIM = { productId: 'remove_ads', providerRef: 'order-1' };
 const NO_PURCHASE = { adsRemoved: false, purchases: [] };
 const COMPLETED = { adsRemoved: true, purchases: [{ ...CLAIM, status: 'completed' }] };
 
-const adSlot = { Banner: ({ isPersonalized }) => <Text>{isPersonalized ? 'Personalized ad' : 'Generic ad'}</Text> };
+const adSlot = {
+  Banner: ({ isPersonalized }) => <Text>{isPersonalized ? 'Personalized ad' : 'Generic ad'}</Text>,
+};
 
 async function renderPurchaseRows(purchaseResult = { status: 'purchased', providerRef: CLAIM.providerRef }) {
   const billing = { purchase: jest.fn(async () => purchaseResult), restore: jest.fn(async () => [CLAIM]) };
   const restoreRoute = mockApiRoute('POST /purchases/restore', () => NO_PURCHASE);
   await signInTestUser();
-  renderScreen(<><AdRemovalSection /><AdBanner /></>, { services: { billing, adSlot } });
+  renderScreen(
+    <>
+      <AdRemovalSection />
+      <AdBanner />
+    </>,
+    { services: { billing, adSlot } },
+  );
   return { billing, restoreRoute };
 }
 
@@ -76,7 +84,11 @@ describe('AdRemovalSection', () => {
   });
 
   it.each([
-    ['is pending', () => ({ adsRemoved: false, purchases: [{ ...CLAIM, status: 'pending' }] }), /payment is pending/],
+    [
+      'is pending',
+      () => ({ adsRemoved: false, purchases: [{ ...CLAIM, status: 'pending' }] }),
+      /payment is pending/,
+    ],
     ['is unverified', () => createErrorResponse(422, 'purchase_invalid'), /store couldn’t confirm/],
     ['cannot be recorded', () => createErrorResponse(503, 'purchases_unavailable'), /Tap Restore purchase/],
   ])('keeps the banner and explains when the purchase %s', async (_title, createResponse, message) => {
@@ -102,7 +114,11 @@ describe('AdRemovalSection', () => {
 
   it.each([
     ['the account already has the purchase', COMPLETED, 'Ads removed'],
-    ['the server cannot verify purchases', createErrorResponse(503, 'purchases_unavailable'), /aren’t available/],
+    [
+      'the server cannot verify purchases',
+      createErrorResponse(503, 'purchases_unavailable'),
+      /aren’t available/,
+    ],
   ])('does not open the store when %s', async (_title, response, message) => {
     const { billing, restoreRoute } = await renderPurchaseRows();
     restoreRoute.mockReturnValue(response);

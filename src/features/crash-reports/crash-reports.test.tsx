@@ -9,7 +9,11 @@ import { useSessionStore } from '@/features/account/session-store';
 import { CrashBoundary } from './crash-boundary';
 import { startCrashReports } from './start-crash-reports';
 
-jest.mock('@sentry/react-native', () => ({ ...jest.requireActual('@sentry/react-native'), init: jest.fn(), setUser: jest.fn() }));
+jest.mock('@sentry/react-native', () => ({
+  ...jest.requireActual('@sentry/react-native'),
+  init: jest.fn(),
+  setUser: jest.fn(),
+}));
 
 const DSN = 'https://key@sentry.example.test/1';
 
@@ -46,7 +50,11 @@ describe('CrashBoundary', () => {
       if (fixture.shouldThrow) throw new Error('Rendering failed');
       return <Text>Recovered</Text>;
     }
-    renderScreen(<CrashBoundary onBack={fixture.onBack}><FailingScreen /></CrashBoundary>);
+    renderScreen(
+      <CrashBoundary onBack={fixture.onBack}>
+        <FailingScreen />
+      </CrashBoundary>,
+    );
     return fixture;
   }
 

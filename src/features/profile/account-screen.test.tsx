@@ -58,7 +58,9 @@ describe('signing out', () => {
 
     pressButton('Sign out');
 
-    await waitFor(async () => expect((await listStoredKeys('')).filter((key) => key.includes('user'))).toEqual([]));
+    await waitFor(async () =>
+      expect((await listStoredKeys('')).filter((key) => key.includes('user'))).toEqual([]),
+    );
     expect(getUser()).toBeNull();
   });
 

@@ -13,7 +13,15 @@ import { RequestScreen } from './request-screen';
 jest.mock('@/features/playback/song-actions', () => ({ playSong: jest.fn() }));
 
 function createRequest(fields = {}) {
-  return { id: 'request-1', title: '后来', artist: '刘若英', status: 'pending', rejectReason: null, voters: ['user-1'], ...fields };
+  return {
+    id: 'request-1',
+    title: '后来',
+    artist: '刘若英',
+    status: 'pending',
+    rejectReason: null,
+    voters: ['user-1'],
+    ...fields,
+  };
 }
 
 async function renderSignedIn({ requests = [], openCount = 0, routeParams = {} } = {}) {
@@ -73,7 +81,9 @@ describe('the request form', () => {
   });
 
   it('fills in a match for the prefilled search, and offers to vote for it', async () => {
-    mockApiRoute('GET /request-matches', () => ({ items: [{ title: '后来', artist: '刘若英', voterCount: 2 }] }));
+    mockApiRoute('GET /request-matches', () => ({
+      items: [{ title: '后来', artist: '刘若英', voterCount: 2 }],
+    }));
     await renderSignedIn({ routeParams: { title: 'houlai' } });
 
     fireEvent.press(await screen.findByRole('button', { name: /刘若英/ }));
