@@ -1,35 +1,48 @@
 import { readDataRows } from '../dictionary/data-files.js';
 import type { Lexicon } from '../dictionary/lexicon.js';
 
-/**
- * Maps each traditional or variant character to its simplified form. A character that is also a simplified
- * headword (著, 乾) is left out, because only the surrounding word tells which of the two it is.
- */
-export function createFoldingTable({ wordsBySimplified }: Lexicon): Map<string, string> {
-  const table = new Map<string, string>();
+/** Maps the code point of a traditional or variant character to that of its simplified form. */
+export type FoldingTable = Map<number, number>;
+
+const ITERATION_MARK = getCodePoint('々');
+
+function getCodePoint(text: string, offset = 0): number {
+  return text.codePointAt(offset) ?? 0;
+}
+
+/** Leaves out characters that are also simplified headwords (著, 乾): only the surrounding word tells which is meant. */
+export function createFoldingTable({ wordsBySimplified }: Lexicon): FoldingTable {
+  const table: FoldingTable = new Map();
   const characterWords = [...wordsBySimplified.values()]
-    .flatMap((words) => (words[0]?.reading.includes(' ') ? [] : words))
+    .flat()
+    .filter((word) => /^\p{sc=Han}$/u.test(word.simplified))
     .sort((left, right) => left.frequency - right.frequency);
   // A character with two simplified forms (妳: 你, 奶) ends up with the more frequent one.
   for (const { simplified, entries } of characterWords) {
     for (const { traditional } of entries) {
-      if (!wordsBySimplified.has(traditional)) table.set(traditional, simplified);
+      if (!wordsBySimplified.has(traditional)) table.set(getCodePoint(traditional), getCodePoint(simplified));
     }
   }
   for (const [variant = '', simplified = ''] of readDataRows('annotation/variant-characters.txt')) {
-    table.set(variant, simplified);
+    table.set(getCodePoint(variant), getCodePoint(simplified));
   }
   return table;
 }
 
-/** Returns one lookup character for each input character. */
-export function foldCharacters(characters: string[], table: Map<string, string>): string[] {
-  const folded: string[] = [];
-  for (const character of characters) {
-    // Compatibility ideographs and Kangxi radicals, which PDF text often has, lie outside the main block.
-    const standard = character >= '\u4e00' && character <= '\u9fff' ? character : character.normalize('NFKC');
-    const isIterationMark = character === '々' && folded.length > 0;
-    folded.push(isIterationMark ? (folded.at(-1) ?? '') : (table.get(standard) ?? standard));
+/** Text copied from PDF files often has Kangxi radicals and compatibility ideographs in place of characters. */
+function normalizeCodePoint(codePoint: number): number {
+  const isCommonIdeograph = codePoint >= 0x4e00 && codePoint <= 0x9fff;
+  return isCommonIdeograph ? codePoint : getCodePoint(String.fromCodePoint(codePoint).normalize('NFKC'));
+}
+
+/** Returns the code point under which the dictionary files each character of a hanzi text. */
+export function foldHanzi(text: string, table: FoldingTable): number[] {
+  const folded: number[] = [];
+  for (const character of text) {
+    const codePoint = normalizeCodePoint(getCodePoint(character));
+    folded.push(
+      codePoint === ITERATION_MARK ? (folded.at(-1) ?? codePoint) : (table.get(codePoint) ?? codePoint),
+    );
   }
   return folded;
 }

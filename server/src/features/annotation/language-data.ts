@@ -1,15 +1,26 @@
-import type { HskLevels } from '../dictionary/hsk-levels.js';
+import { readValuesByWord } from '../dictionary/data-files.js';
 import type { Lexicon } from '../dictionary/lexicon.js';
-import { createHeadwordIndex, type HeadwordIndex } from './headword-index.js';
-import { loadReadingRules, type ReadingRules } from './reading-rules.js';
+import { createFoldingTable, type FoldingTable } from './character-folding.js';
+import { loadReadingRules, type ReadingRule } from './reading-rules.js';
+import { createWordTrie, type TrieNode } from './word-trie.js';
 
 /** Everything that the annotator knows about the language. */
 export interface LanguageData {
-  index: HeadwordIndex;
-  rules: ReadingRules;
-  hskLevels: HskLevels;
+  lexicon: Lexicon;
+  foldingTable: FoldingTable;
+  trie: TrieNode;
+  rulesByWord: Map<string, ReadingRule[]>;
+  /** Tags that replace the corpus's. */
+  partsOfSpeechByWord: Map<string, string[]>;
 }
 
 export function loadLanguageData(lexicon: Lexicon): LanguageData {
-  return { index: createHeadwordIndex(lexicon), rules: loadReadingRules(), hskLevels: lexicon.hskLevels };
+  const foldingTable = createFoldingTable(lexicon);
+  return {
+    lexicon,
+    foldingTable,
+    trie: createWordTrie(lexicon, foldingTable),
+    rulesByWord: loadReadingRules(),
+    partsOfSpeechByWord: readValuesByWord('annotation/parts-of-speech.txt'),
+  };
 }

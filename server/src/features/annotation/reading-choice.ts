@@ -1,80 +1,82 @@
 import { pinyin } from 'pinyin-pro';
 
-import type { LexiconWord } from '../dictionary/lexicon.js';
-import { NEUTRAL_TONE, isSameSyllable, parsePinyin } from '../dictionary/readings.js';
-import { findHeadword, type HeadwordIndex } from './headword-index.js';
+import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../dictionary/readings.js';
+import { createPronunciation, listCandidates, type Candidate } from './candidates.js';
+import { foldHanzi } from './character-folding.js';
+import type { LanguageData } from './language-data.js';
 import { SPLIT_OUTCOME } from './reading-rules.js';
-import type { ReadSegment, Segment } from './segment.js';
+import type { OutcomeScores, ReadSegment, Segment } from './segment.js';
 import { removeSandhi } from './tone-sandhi.js';
+import { findNode } from './word-trie.js';
 
-/** The most frequent reading wins unless the rules give another at least 2 points more. */
+/** The most frequent reading wins unless the rules give another outcome at least 2 points more. */
 const DEFAULT_READING_SCORE = 1.5;
 /** A reading that leads by less is marked for the editor to check. */
-const CONFIDENT_MARGIN = 5;
+const CONFIDENT_MARGIN = 12;
 const UNKNOWN_SYLLABLE = `?${NEUTRAL_TONE}`;
+const NO_PRONUNCIATION = createPronunciation([]);
 
-type Reading = Pick<ReadSegment, 'word' | 'syllables' | 'isLowConfidence'>;
+function getScore(candidate: Candidate, { candidates }: Segment, scores: OutcomeScores): number {
+  return (scores.get(candidate.reading) ?? 0) + (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0);
+}
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
-function readByCharacter(index: HeadwordIndex, simplified: string): Reading {
-  const candidatesByCharacter = [...simplified].map((character) => ({
-    character,
-    words: findHeadword(index, character)?.words ?? [],
+function readByCharacter(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {
+  const characters = [...segment.simplified].map((text) => ({
+    text,
+    candidates: listCandidates(data, findNode(data.trie, foldHanzi(text, data.foldingTable)), text),
   }));
-  return {
-    word: null,
-    syllables: candidatesByCharacter.map(
-      ({ character, words }) => words[0]?.reading ?? parsePinyin(pinyin(character)) ?? UNKNOWN_SYLLABLE,
-    ),
-    isLowConfidence: candidatesByCharacter.some(({ words }) => words.length !== 1),
-  };
+  const syllables = characters.map(
+    ({ text, candidates }) => candidates[0]?.reading ?? parsePinyin(pinyin(text)) ?? UNKNOWN_SYLLABLE,
+  );
+  const isLowConfidence = characters.some(({ candidates }) => candidates.length !== 1);
+  return { segment, scores, word: null, pronunciation: createPronunciation(syllables), isLowConfidence };
 }
 
-function readCorrection({ words, simplified }: Segment, reading: string): Reading {
+function readCorrection(segment: Segment, scores: OutcomeScores, reading: string): ReadSegment {
   const syllables = reading.split(' ');
-  const dictionarySyllables = removeSandhi(simplified, syllables);
+  const dictionarySyllables = removeSandhi(segment.simplified, syllables);
   // Singers give a neutral syllable its full tone, and references disagree on many: tài yang or tài yáng.
-  const differsOnlyInNeutralTones = (candidate: LexiconWord): boolean =>
-    candidate.reading
-      .split(' ')
-      .every((syllable, index) => isSameSyllable(syllable, dictionarySyllables[index] ?? ''));
+  const differsOnlyInNeutralTones = ({ pronunciation }: Candidate): boolean =>
+    pronunciation.syllables.every((syllable, index) =>
+      isSameSyllable(syllable, dictionarySyllables[index] ?? ''),
+    );
   const word =
-    words.find((candidate) => [reading, dictionarySyllables.join(' ')].includes(candidate.reading)) ??
-    words.find(differsOnlyInNeutralTones);
-  return { word: word ?? null, syllables, isLowConfidence: false };
+    segment.candidates.find((candidate) =>
+      [reading, dictionarySyllables.join(' ')].includes(candidate.reading),
+    ) ??
+    segment.candidates.find(differsOnlyInNeutralTones) ??
+    null;
+  return { segment, scores, word, pronunciation: createPronunciation(syllables), isLowConfidence: false };
 }
 
-function readByScores(words: LexiconWord[], scores: Map<string, number>): Reading {
-  const [best, runnerUp] = words
-    .map((word, rank) => ({
-      word,
-      rank,
-      score: (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
-    }))
-    .filter(({ word, rank }) => rank === 0 || word.isCommonReading || scores.has(word.reading))
-    .sort((left, right) => right.score - left.score);
-  const rivalScore = Math.max(runnerUp?.score ?? -Infinity, scores.get(SPLIT_OUTCOME) ?? -Infinity);
-  return {
-    word: best?.word ?? null,
-    syllables: best?.word.reading.split(' ') ?? [],
-    isLowConfidence: (best?.score ?? 0) - rivalScore < CONFIDENT_MARGIN,
-  };
+function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Candidate): ReadSegment {
+  let word = defaultWord;
+  let bestScore = getScore(defaultWord, segment, scores);
+  let rivalScore = scores.get(SPLIT_OUTCOME) ?? -Infinity;
+  for (const candidate of segment.candidates) {
+    if (candidate === defaultWord || !(candidate.isPlausible || scores.has(candidate.reading))) continue;
+    const score = getScore(candidate, segment, scores);
+    rivalScore = Math.max(rivalScore, Math.min(score, bestScore));
+    if (score > bestScore) [word, bestScore] = [candidate, score];
+  }
+  const isLowConfidence =
+    bestScore - rivalScore < CONFIDENT_MARGIN || (word.hasPolyphone && segment.hasAmbiguousBoundary);
+  return { segment, scores, word, pronunciation: word.pronunciation, isLowConfidence };
 }
 
 /** Whether the rules favour splitting the word over every reading of it. */
-export function shouldSplit(segment: Segment, scores: Map<string, number>): boolean {
+export function shouldSplit({ segment, scores }: ReadSegment): boolean {
   const splitScore = scores.get(SPLIT_OUTCOME);
   if (splitScore === undefined || segment.correction) return false;
-  return segment.words.every(
-    (word, rank) => splitScore > (scores.get(word.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
-  );
+  return segment.candidates.every((candidate) => splitScore > getScore(candidate, segment, scores));
 }
 
-export function chooseReading(index: HeadwordIndex, segment: Segment, scores: Map<string, number>): Reading {
-  if (segment.kind !== 'hanzi') return { word: null, syllables: [], isLowConfidence: false };
+export function chooseReading(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {
+  if (segment.kind !== 'hanzi')
+    return { segment, scores, word: null, pronunciation: NO_PRONUNCIATION, isLowConfidence: false };
   const correctedReading = segment.correction?.pinyin && parsePinyin(segment.correction.pinyin);
-  if (correctedReading) return readCorrection(segment, correctedReading);
-  return segment.words.length > 0
-    ? readByScores(segment.words, scores)
-    : readByCharacter(index, segment.simplified);
+  if (correctedReading) return readCorrection(segment, scores, correctedReading);
+  const defaultWord = segment.candidates[0];
+  return defaultWord ? readByScores(segment, scores, defaultWord) : readByCharacter(data, segment, scores);
 }

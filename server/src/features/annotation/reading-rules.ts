@@ -1,23 +1,19 @@
-import { readdirSync } from 'node:fs';
+import { listDataFiles, parseReadingField, readDataRows } from '../dictionary/data-files.js';
+import { matchesPattern } from './pattern-matching.js';
+import { parsePattern, type Pattern, type WordClasses } from './pattern-parser.js';
+import type { OutcomeScores, Segment } from './segment.js';
 
-import { dataDirectory, parseReadingField, readDataRows } from '../dictionary/data-files.js';
-import type { ContextWord } from './rule-context.js';
-import { matchesPattern, parsePattern, type Pattern, type WordClasses } from './rule-patterns.js';
-
-const RULES_DIRECTORY = 'annotation/rules/';
+const NO_SCORES: OutcomeScores = new Map();
 
 /** The outcome which says that the characters do not form this word here. */
 export const SPLIT_OUTCOME = 'split';
 
-interface ReadingRule {
-  /** A reading, or SPLIT_OUTCOME. */
+export interface ReadingRule {
+  /** A reading, a traditional form, or SPLIT_OUTCOME. */
   outcome: string;
   weight: number;
   pattern: Pattern;
 }
-
-/** The rules of each simplified word. */
-export type ReadingRules = Map<string, ReadingRule[]>;
 
 function loadWordClasses(): WordClasses {
   const classes: WordClasses = new Map();
@@ -27,37 +23,51 @@ function loadWordClasses(): WordClasses {
   return classes;
 }
 
-export function loadReadingRules(): ReadingRules {
+/** Returns the rules of each simplified word. */
+export function loadReadingRules(): Map<string, ReadingRule[]> {
   const classes = loadWordClasses();
-  const rules: ReadingRules = new Map();
-  for (const fileName of readdirSync(new URL(RULES_DIRECTORY, dataDirectory)).filter((name) =>
-    name.endsWith('.txt'),
-  )) {
-    let targets: string[] = [];
-    for (const [firstField = '', ...fields] of readDataRows(RULES_DIRECTORY + fileName)) {
-      if (firstField === '=') {
-        targets = fields;
-        continue;
-      }
-      const rule = {
-        outcome: parseReadingField(firstField),
-        weight: Number(fields[0]),
-        pattern: parsePattern(fields.slice(1), classes),
-      };
-      for (const target of targets) rules.set(target, [...(rules.get(target) ?? []), rule]);
+  const rulesByWord = new Map<string, ReadingRule[]>();
+  let targets: string[] = [];
+  for (const [firstField = '', ...fields] of listDataFiles('annotation/rules/').flatMap(readDataRows)) {
+    if (firstField === '=') {
+      targets = fields;
+      continue;
+    }
+    const pattern = parsePattern(fields.slice(1), classes);
+    for (const [word = '', targetReading = ''] of targets.map((target) => target.split(':'))) {
+      const outcome = parseReadingField(firstField === '*' ? targetReading : firstField);
+      rulesByWord.set(word, [
+        ...(rulesByWord.get(word) ?? []),
+        { outcome, weight: Number(fields[0]), pattern },
+      ]);
     }
   }
-  return rules;
+  return rulesByWord;
 }
 
-/** Sums the weights of the matching rules of the word at `position`, by outcome. */
-export function scoreOutcomes(
-  rules: ReadingRules,
-  context: ContextWord[],
-  position: number,
-): Map<string, number> {
+/** A space beside digits or Latin text ("3 只猫") is typography, and does not end the phrase. */
+function isPadding({ kind, text }: Segment, index: number, segments: Segment[]): boolean {
+  return (
+    kind === 'separator' &&
+    text === ' ' &&
+    [segments[index - 1], segments[index + 1]].some((neighbor) => neighbor?.kind === 'alphanumeric')
+  );
+}
+
+/** Returns the segments that rules see. */
+export function createRuleContext(segments: Segment[]): Segment[] {
+  return segments.some(isPadding)
+    ? segments.filter((segment, index) => !isPadding(segment, index, segments))
+    : segments;
+}
+
+export function scoreSegment(segment: Segment, context: Segment[]): OutcomeScores {
+  const rules = segment.candidates[0]?.rules;
+  if (!rules) return NO_SCORES;
+
+  const position = context.indexOf(segment);
   const scores = new Map<string, number>();
-  for (const { outcome, weight, pattern } of rules.get(context[position]?.text ?? '') ?? []) {
+  for (const { outcome, weight, pattern } of rules) {
     if (matchesPattern(pattern, context, position)) scores.set(outcome, (scores.get(outcome) ?? 0) + weight);
   }
   return scores;

@@ -1,22 +1,29 @@
-import type { LexiconWord } from '../dictionary/lexicon.js';
 import type { TokenCorrection } from './annotation-request.js';
+import type { Candidate, Pronunciation } from './candidates.js';
 
-/** A span of a line that becomes one token. Offsets count code points. */
+/** A span of a line that becomes one token. */
 export interface Segment {
+  /** Offset in the line, in code points. */
   start: number;
-  end: number;
   text: string;
   kind: 'hanzi' | 'alphanumeric' | 'separator';
-  /** The simplified form of the most likely word, or the folded text. */
+  /** The simplified form of the most likely word, or else the folded text. */
   simplified: string;
-  /** The dictionary words that the text can stand for, most likely first. */
-  words: LexiconWord[];
-  correction?: TokenCorrection;
+  candidates: Candidate[];
+  tagMask: number;
+  /** Whether another segmentation of these characters is nearly as likely. */
+  hasAmbiguousBoundary: boolean;
+  correction: TokenCorrection | null;
 }
 
-/** A segment with its reading, before tone sandhi. */
-export interface ReadSegment extends Segment {
-  word: LexiconWord | null;
-  syllables: string[];
+/** The sum of the weights of a segment's matching rules, by outcome. */
+export type OutcomeScores = ReadonlyMap<string, number>;
+
+export interface ReadSegment {
+  segment: Segment;
+  scores: OutcomeScores;
+  word: Candidate | null;
+  /** Before tone sandhi. */
+  pronunciation: Pronunciation;
   isLowConfidence: boolean;
 }

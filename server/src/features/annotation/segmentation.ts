@@ -1,142 +1,111 @@
-import type { LexiconWord } from '../dictionary/lexicon.js';
 import type { TokenCorrection } from './annotation-request.js';
-import { foldCharacters } from './character-folding.js';
-import { findHeadword, getCost, type HeadwordIndex } from './headword-index.js';
+import { listCandidates } from './candidates.js';
+import { foldHanzi } from './character-folding.js';
+import { getCorrectionEnd } from './corrections.js';
+import type { LanguageData } from './language-data.js';
 import type { Segment } from './segment.js';
+import { findBestEdges, isAmbiguous, type LatticeEdge } from './word-lattice.js';
+import { createTagMask } from './word-tags.js';
+import { findNode } from './word-trie.js';
 
+/** Captures hanzi in group 1 and a word or number ("don't", "3.5") in group 2. The rest is punctuation and spaces. */
 const RUN_PATTERN =
-  /(?<hanzi>\p{sc=Han}+)|(?<alphanumeric>(?:(?!\p{sc=Han})[\p{L}\p{N}]\p{M}*(?:['’.](?=[a-z\d]))?)+)|[^\p{sc=Han}\p{L}\p{N}]+/gu;
+  /(\p{sc=Han}+)|((?:(?!\p{sc=Han})[\p{L}\p{N}]\p{M}*(?:['’.](?=[a-z\d]))?)+)|[^\p{sc=Han}\p{L}\p{N}]+/gu;
+const DIGITS_TAG_MASK = createTagMask(['m', 'digits']);
+const LATIN_TAG_MASK = createTagMask(['n', 'latin']);
+const DOUBLED_TAG_MASK = createTagMask(['doubled']);
 
-export interface LineText {
-  text: string;
-  characters: string[];
-  /** One lookup character for each of `characters`. */
-  folded: string[];
+/** A range of code points in a line. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface SegmentationConstraints {
+  /** Spans that are one token each, in line order. */
   corrections: TokenCorrection[];
+  /** Spans that must not be one token. */
+  rejectedSpans: Span[];
 }
 
-function getCorrectionEnd({ start, text }: TokenCorrection): number {
-  return start + [...text].length;
+function sliceCodePoints(text: string, codePointCount: number, start: number, end: number): string {
+  return text.length === codePointCount ? text.slice(start, end) : [...text].slice(start, end).join('');
 }
 
-export function createLineText(index: HeadwordIndex, text: string, corrections: TokenCorrection[]): LineText {
-  const characters = [...text];
-  const matching = corrections.filter(
-    (correction) =>
-      characters.slice(correction.start, getCorrectionEnd(correction)).join('') === correction.text,
+function appendHanziRun(
+  segments: Segment[],
+  data: LanguageData,
+  text: string,
+  runStart: number,
+  { corrections, rejectedSpans }: SegmentationConstraints,
+): number {
+  const codePoints = foldHanzi(text, data.foldingTable);
+  const edges = findBestEdges(
+    data.trie,
+    codePoints,
+    (start, end) =>
+      !rejectedSpans.some((span) => span.start === runStart + start && span.end === runStart + end) &&
+      !corrections.some(
+        (correction) => correction.start > runStart + start && correction.start < runStart + end,
+      ),
   );
-  const isOverridden = (correction: TokenCorrection, position: number): boolean =>
-    matching
-      .slice(position + 1)
-      .some(
-        (later) => later.start < getCorrectionEnd(correction) && correction.start < getCorrectionEnd(later),
-      );
+
+  let previousEdge: LatticeEdge | undefined;
+  for (let start = 0; start < codePoints.length;) {
+    const correction = corrections.find((candidate) => candidate.start === runStart + start) ?? null;
+    const end = correction
+      ? getCorrectionEnd(correction) - runStart
+      : (edges[start]?.end ?? codePoints.length);
+    const node = correction ? findNode(data.trie, codePoints.slice(start, end)) : edges[start]?.node;
+    const wordText = sliceCodePoints(text, codePoints.length, start, end);
+    const candidates = listCandidates(data, node, wordText);
+    const isRepeatedCharacter = start > 0 && end === start + 1 && codePoints[start] === codePoints[start - 1];
+    segments.push({
+      start: runStart + start,
+      text: wordText,
+      kind: 'hanzi',
+      simplified: candidates[0]?.simplified ?? String.fromCodePoint(...codePoints.slice(start, end)),
+      candidates,
+      tagMask: (candidates[0]?.tagMask ?? 0) | (isRepeatedCharacter ? DOUBLED_TAG_MASK : 0),
+      // A rival word that starts in the previous segment can reach into this one.
+      hasAmbiguousBoundary: !correction && (isAmbiguous(edges[start]) || isAmbiguous(previousEdge)),
+      correction,
+    });
+    previousEdge = edges[start];
+    start = end;
+  }
+  return runStart + codePoints.length;
+}
+
+function createOtherSegment(text: string, start: number, isAlphanumeric: boolean): Segment {
+  const alphanumericTagMask = isAlphanumeric && /^\p{N}/u.test(text) ? DIGITS_TAG_MASK : LATIN_TAG_MASK;
   return {
+    start,
     text,
-    characters,
-    folded: foldCharacters(characters, index.foldingTable),
-    corrections: matching
-      .filter((correction, position) => !isOverridden(correction, position))
-      .sort((left, right) => left.start - right.start),
+    kind: isAlphanumeric ? 'alphanumeric' : 'separator',
+    simplified: text,
+    candidates: [],
+    tagMask: isAlphanumeric ? alphanumericTagMask : 0,
+    hasAmbiguousBoundary: false,
+    correction: null,
   };
 }
 
-export function getSpanKey(start: number, end: number): string {
-  return `${start}-${end}`;
-}
-
-/** A traditional form often settles the word: 髮 is only fà, and 隻 is only zhī. */
-function filterByWrittenForm(words: LexiconWord[], text: string): LexiconWord[] {
-  if (words.length < 2) return words;
-  const matching = words.filter(
-    (word) => word.simplified === text || word.entries.some((entry) => entry.traditional === text),
-  );
-  return matching.length > 0 ? matching : words;
-}
-
-function createHanziSegment(index: HeadwordIndex, line: LineText, start: number, end: number): Segment {
-  const text = line.characters.slice(start, end).join('');
-  const spelling = line.folded.slice(start, end).join('');
-  const words = filterByWrittenForm(findHeadword(index, spelling)?.words ?? [], text);
-  return { start, end, text, kind: 'hanzi', simplified: words[0]?.simplified ?? spelling, words };
-}
-
-/** Finds the sequence of dictionary words with the lowest total cost, by dynamic programming from the end. */
-function segmentHanzi(
-  index: HeadwordIndex,
-  line: LineText,
-  runStart: number,
-  runEnd: number,
-  excludedSpans: Set<string>,
+/** Splits a line into dictionary words, other words and separators. */
+export function segmentLine(
+  data: LanguageData,
+  line: string,
+  constraints: SegmentationConstraints,
 ): Segment[] {
-  const remainingCosts: number[] = [];
-  const wordEnds: number[] = [];
-  for (let start = runEnd - 1; start >= runStart; start--) {
-    let spelling = line.folded[start] ?? '';
-    let lowestCost =
-      (findHeadword(index, spelling)?.cost ?? getCost(0)) + (remainingCosts[start + 1 - runStart] ?? 0);
-    let bestEnd = start + 1;
-    const maxLength = Math.max(
-      index.maxLengthByPrefix.get(spelling + line.folded[start + 1]) ?? 1,
-      index.maxAddedLength,
-    );
-    for (let end = start + 2; end <= Math.min(runEnd, start + maxLength); end++) {
-      spelling += line.folded[end - 1];
-      const cost = (findHeadword(index, spelling)?.cost ?? Infinity) + (remainingCosts[end - runStart] ?? 0);
-      if (cost < lowestCost && !excludedSpans.has(getSpanKey(start, end)))
-        [lowestCost, bestEnd] = [cost, end];
-    }
-    remainingCosts[start - runStart] = lowestCost;
-    wordEnds[start - runStart] = bestEnd;
-  }
-
-  const segments: Segment[] = [];
-  for (let start = runStart; start < runEnd;) {
-    const end = wordEnds[start - runStart] ?? runEnd;
-    segments.push(createHanziSegment(index, line, start, end));
-    start = end;
-  }
-  return segments;
-}
-
-function segmentAroundCorrections(
-  index: HeadwordIndex,
-  line: LineText,
-  runStart: number,
-  runEnd: number,
-  excludedSpans: Set<string>,
-): Segment[] {
-  const segments: Segment[] = [];
-  let start = runStart;
-  for (const correction of line.corrections.filter(
-    (candidate) => candidate.start >= runStart && candidate.start < runEnd,
-  )) {
-    segments.push(...segmentHanzi(index, line, start, correction.start, excludedSpans));
-    start = getCorrectionEnd(correction);
-    segments.push({ ...createHanziSegment(index, line, correction.start, start), correction });
-  }
-  return segments.concat(segmentHanzi(index, line, start, runEnd, excludedSpans));
-}
-
-/** Splits a line into dictionary words and other runs. No word covers a span in `excludedSpans`. */
-export function segmentLine(index: HeadwordIndex, line: LineText, excludedSpans: Set<string>): Segment[] {
   const segments: Segment[] = [];
   let start = 0;
-  for (const { 0: text, groups } of line.text.matchAll(RUN_PATTERN)) {
-    const end = start + [...text].length;
-    if (groups?.hanzi) {
-      segments.push(...segmentAroundCorrections(index, line, start, end, excludedSpans));
+  for (let match = RUN_PATTERN.exec(line); match; match = RUN_PATTERN.exec(line)) {
+    if (match[1]) {
+      start = appendHanziRun(segments, data, match[0], start, constraints);
     } else {
-      segments.push({
-        start,
-        end,
-        text,
-        kind: groups?.alphanumeric ? 'alphanumeric' : 'separator',
-        simplified: text,
-        words: [],
-      });
+      segments.push(createOtherSegment(match[0], start, match[2] !== undefined));
+      start += [...match[0]].length;
     }
-    start = end;
   }
   return segments;
 }

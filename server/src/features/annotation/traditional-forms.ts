@@ -1,33 +1,23 @@
-import { once } from 'es-toolkit';
-
-import { convertToTraditional, selectEntries } from '../dictionary/senses.js';
+import { convertToTraditional } from '../dictionary/senses.js';
 import type { ReadSegment } from './segment.js';
 
-/** A line is traditional if a word is written in a traditional form, and none in a form that is only simplified. */
-function isTraditionalLine(segments: ReadSegment[]): boolean {
-  const isWrittenAsTraditional = ({ word, text }: ReadSegment): boolean =>
-    word?.entries.some((entry) => entry.traditional === text) ?? true;
-  return (
-    segments.some((segment) => segment.text !== segment.simplified) &&
-    segments.every((segment) => segment.text !== segment.simplified || isWrittenAsTraditional(segment))
-  );
+function isOnlySimplified({ segment, word }: ReadSegment): boolean {
+  return segment.text === word?.simplified && !word.traditionalForms.includes(segment.text);
 }
 
-/** Returns the traditional form of each segment: the editor's own if there is one, else that of the word's sense. */
-export function getTraditionalForms(segments: ReadSegment[]): string[] {
-  const isTraditional = isTraditionalLine(segments);
-  const getConvertedCharacters = once(() => [
-    ...convertToTraditional(segments.map((segment) => segment.simplified).join('')),
-  ]);
+/** A line is traditional if some word is not written in its simplified form, and none is written only as simplified. */
+export function isTraditionalLine(line: ReadSegment[]): boolean {
+  return line.some(({ segment }) => segment.text !== segment.simplified) && !line.some(isOnlySimplified);
+}
 
-  return segments.map(({ kind, text, simplified, word, correction, start, end }) => {
-    if (correction?.traditional) return correction.traditional;
-    if (kind !== 'hanzi' || isTraditional || text !== simplified) return text;
-
-    const forms = word ? selectEntries(word).map((entry) => entry.traditional) : [];
-    if (forms[0] && forms.every((form) => form === forms[0])) return forms[0];
-    // OpenCC's phrase table tells the senses apart in context: 一碗麵, but 一面牆.
-    const converted = getConvertedCharacters().slice(start, end).join('');
-    return forms.includes(converted) ? converted : (forms[0] ?? converted);
-  });
+/** Returns the form that the editor wrote or chose, else that of the sense which the rules favour. */
+export function getTraditionalForm(
+  { segment, word, scores }: ReadSegment,
+  isInTraditionalLine: boolean,
+): string {
+  const { kind, text, simplified, correction } = segment;
+  if (correction?.traditional) return correction.traditional;
+  if (kind !== 'hanzi' || isInTraditionalLine || text !== simplified) return text;
+  if (!word) return convertToTraditional(text);
+  return word.senseForms.find((form) => scores.has(form)) ?? word.senseForms[0] ?? text;
 }

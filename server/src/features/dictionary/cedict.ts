@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 
+import { readDataText } from './data-files.js';
+
 export interface CedictEntry {
   traditional: string;
   simplified: string;
@@ -11,8 +13,10 @@ export interface CedictEntry {
 
 const ENTRY_PATTERN = /^([^#\s]\S*) (\S+) \[([^\]]*)\] \/(.*)\/\r?$/gm;
 
+/** Returns CC-CEDICT followed by the project's own entries. */
 export function readCedictText(): string {
-  return createRequire(import.meta.url)('hanzi/lib/data/cedict_ts.u8.js') as string;
+  const cedictText = createRequire(import.meta.url)('hanzi/lib/data/cedict_ts.u8.js') as string;
+  return `${cedictText}\n${readDataText('dictionary/supplement.txt')}`;
 }
 
 export function parseCedict(text: string): CedictEntry[] {

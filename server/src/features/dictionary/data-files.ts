@@ -1,6 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 export const dataDirectory = new URL('../../../data/', import.meta.url);
+
+/** Returns the relative paths of the text files in a data directory, in name order. */
+export function listDataFiles(relativeDirectory: string): string[] {
+  return readdirSync(new URL(relativeDirectory, dataDirectory))
+    .filter((name) => name.endsWith('.txt'))
+    .sort()
+    .map((name) => relativeDirectory + name);
+}
 
 export function readDataText(relativePath: string): string {
   return readFileSync(new URL(relativePath, dataDirectory), 'utf8');
@@ -18,4 +26,13 @@ export function readDataRows(relativePath: string): string[][] {
 /** Data files join the syllables of a reading with "-", because whitespace separates their fields. */
 export function parseReadingField(field: string): string {
   return field.replaceAll('-', ' ');
+}
+
+/** Reads rows of "value word word…" as the values of each word. */
+export function readValuesByWord(relativePath: string): Map<string, string[]> {
+  const valuesByWord = new Map<string, string[]>();
+  for (const [value = '', ...words] of readDataRows(relativePath)) {
+    for (const word of words) valuesByWord.set(word, [...(valuesByWord.get(word) ?? []), value]);
+  }
+  return valuesByWord;
 }

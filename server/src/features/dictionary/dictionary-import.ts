@@ -5,10 +5,9 @@ import type { Database } from '../../db/database.js';
 import { words, type NewWordRow } from '../../db/schema/dictionary.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { readCedictText } from './cedict.js';
-import { readDataText } from './data-files.js';
-import { HSK_LEVELS_PATH } from './hsk-levels.js';
+import { listDataFiles, readDataText } from './data-files.js';
 import { importIfChanged } from './import-if-changed.js';
-import { loadLexicon, READING_ORDER_PATH } from './lexicon.js';
+import { loadLexicon } from './lexicon.js';
 import { createWordRows } from './word-rows.js';
 
 /** Increment it when `createWordRows` changes its output, so that the next import rewrites the rows. */
@@ -60,11 +59,7 @@ async function writeWords({ database, catalogue, reportProgress }: DictionaryImp
 
 /** Imports CC-CEDICT with HSK levels. Returns false if the database was already up to date. */
 export function importDictionary(options: DictionaryImportOptions): Promise<boolean> {
-  const contents = [
-    ROW_FORMAT_VERSION,
-    readCedictText(),
-    readDataText(HSK_LEVELS_PATH),
-    readDataText(READING_ORDER_PATH),
-  ];
+  const dataTexts = listDataFiles('dictionary/').map(readDataText);
+  const contents = [ROW_FORMAT_VERSION, readCedictText(), ...dataTexts];
   return importIfChanged(options.database, { name: 'cedict', contents }, () => writeWords(options));
 }

@@ -1,8 +1,6 @@
 import { parseReadingField, readDataRows } from './data-files.js';
 import { isSameSyllable } from './readings.js';
 
-export const HSK_LEVELS_PATH = 'dictionary/hsk-levels.txt';
-
 export interface HskLevels {
   getLevel(simplified: string, reading: string): number | null;
   /** The listed level, else the lowest level of a listed word that contains it, else the highest of its parts. */
@@ -18,7 +16,7 @@ export function loadHskLevels(): HskLevels {
   const listedLevels = new Map<string, number>();
   const occurrencesByText = new Map<string, Occurrence[]>();
 
-  for (const [word = '', readingField = '', levelField] of readDataRows(HSK_LEVELS_PATH)) {
+  for (const [word = '', readingField = '', levelField] of readDataRows('dictionary/hsk-levels.txt')) {
     const reading = parseReadingField(readingField);
     const syllables = reading.split(' ');
     const level = Number(levelField);

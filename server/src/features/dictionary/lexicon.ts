@@ -5,8 +5,6 @@ import { parseReadingField, readDataRows } from './data-files.js';
 import { loadHskLevels, type HskLevels } from './hsk-levels.js';
 import { hasOrdinaryDefinition } from './meanings.js';
 
-export const READING_ORDER_PATH = 'dictionary/reading-order.txt';
-
 /** An unlisted reading is common if it has at least this fraction of the first reading's frequency. */
 const COMMON_READING_RATIO = 0.1;
 
@@ -97,7 +95,10 @@ export function loadLexicon(): Lexicon {
 
   const syllableFrequencies = countSyllableFrequencies(wordsBySimplified);
   const readingOrder = new Map(
-    readDataRows(READING_ORDER_PATH).map(([word, ...readings]) => [word, readings.map(parseReadingField)]),
+    readDataRows('dictionary/reading-order.txt').map(([word, ...readings]) => [
+      word,
+      readings.map(parseReadingField),
+    ]),
   );
   for (const [simplified, words] of wordsBySimplified) {
     if (words.length > 1) {

@@ -41,6 +41,11 @@ export function hasOrdinaryDefinition(entry: CedictEntry): boolean {
   return splitDefinitions(entry).some(isOrdinaryDefinition);
 }
 
+/** True for a rare spelling, even if the entry repeats some definitions of the usual one. */
+export function isVariantSpelling(entry: CedictEntry): boolean {
+  return /^[^/]*variant of /.test(entry.definitions);
+}
+
 /** Returns the word that a "variant of" or "see" entry points to. */
 export function findReferencedWord(entry: CedictEntry): { simplified: string; reading?: string } | null {
   const [, simplified, reading] = REFERENCED_WORD.exec(entry.definitions) ?? [];

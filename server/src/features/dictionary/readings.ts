@@ -1,5 +1,7 @@
 // A "reading" is CC-CEDICT's lower-case numbered form ("nu:3 ren2"). "Pinyin" is the tone-marked form.
 
+import { memoize } from 'es-toolkit';
+
 export const NEUTRAL_TONE = 5;
 
 /** Combining macron, acute, caron and grave: tones 1 to 4. */
@@ -23,14 +25,17 @@ export function getTones(reading: string): number[] {
     .map(getTone);
 }
 
-function formatSyllable(syllable: string): string {
+const formatSyllable = memoize((syllable: string): string => {
   if (!NUMBERED_SYLLABLE.test(syllable)) return syllable;
   const mark = TONE_MARKS[getTone(syllable) - 1] ?? '';
   return removeTone(syllable).replace('u:', 'ü').replace(MARKED_LETTER, `$&${mark}`).normalize('NFC');
-}
+});
 
 export function formatPinyin(reading: string): string {
-  return reading.split(' ').map(formatSyllable).join(' ');
+  return reading
+    .split(' ')
+    .map((syllable) => formatSyllable(syllable))
+    .join(' ');
 }
 
 function parseSyllable(text: string): string | null {

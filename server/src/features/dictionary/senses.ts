@@ -1,8 +1,9 @@
 import { groupBy, once, sortBy, uniq } from 'es-toolkit';
 import { Converter } from 'opencc-js/cn2t';
 import type { CedictEntry } from './cedict.js';
+import { parseReadingField, readDataRows } from './data-files.js';
 import type { Lexicon, LexiconWord } from './lexicon.js';
-import { findReferencedWord, getMeanings, hasOrdinaryDefinition } from './meanings.js';
+import { findReferencedWord, getMeanings, hasOrdinaryDefinition, isVariantSpelling } from './meanings.js';
 import type { WordSense } from './word-schemas.js';
 
 const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }));
@@ -11,16 +12,43 @@ export function convertToTraditional(simplifiedText: string): string {
   return getTraditionalConverter()(simplifiedText);
 }
 
+const getUsualForms = once(
+  () =>
+    new Map(
+      readDataRows('dictionary/usual-traditional-forms.txt').map(([simplified, ...forms]) => [
+        simplified,
+        forms,
+      ]),
+    ),
+);
+const getFirstMeanings = once(
+  () =>
+    new Map(
+      readDataRows('dictionary/first-meanings.txt').map(([simplified, reading = '', ...text]) => [
+        `${simplified} ${parseReadingField(reading)}`,
+        text.join(' '),
+      ]),
+    ),
+);
+
 /** Returns the entries worth showing to a learner, the most common first. */
-export function selectEntries(word: LexiconWord): CedictEntry[] {
-  if (word.entries.length === 1) return word.entries;
-  const ordinaryEntries = word.entries.filter(hasOrdinaryDefinition);
-  const usualTraditional = convertToTraditional(word.simplified);
-  return sortBy(ordinaryEntries.length > 0 ? ordinaryEntries : word.entries, [
+export function selectEntries({ simplified, entries }: LexiconWord): CedictEntry[] {
+  if (entries.length === 1) return entries;
+  const ordinaryEntries = entries.filter(hasOrdinaryDefinition);
+  const standardEntries = ordinaryEntries.filter((entry) => !isVariantSpelling(entry));
+  const usualForms = [...(getUsualForms().get(simplified) ?? []), convertToTraditional(simplified)];
+  return sortBy([standardEntries, ordinaryEntries].find((tier) => tier.length > 0) ?? entries, [
     (entry) => Number(entry.isProperNoun),
-    (entry) => Number(entry.traditional !== usualTraditional),
+    (entry) =>
+      usualForms.includes(entry.traditional) ? usualForms.indexOf(entry.traditional) : usualForms.length,
     (entry) => -entry.definitions.split('/').length,
   ]);
+}
+
+export function moveEverydayMeaningFirst({ simplified, reading }: LexiconWord, meanings: string[]): string[] {
+  const text = getFirstMeanings().get(`${simplified} ${reading}`);
+  const everydayMeaning = text && meanings.find((meaning) => meaning.includes(text));
+  return uniq(everydayMeaning ? [everydayMeaning, ...meanings] : meanings);
 }
 
 /** Replaces a bare pointer ("erhua variant of 玩") with the meanings of the word that it points to. */
@@ -36,7 +64,8 @@ export function getSenses(word: LexiconWord, lexicon: Lexicon): WordSense[] {
   const entriesByTraditional = groupBy(entries, (entry) => entry.traditional);
   return uniq(entries.map((entry) => entry.traditional)).map((traditional) => ({
     traditional,
-    meanings: uniq(
+    meanings: moveEverydayMeaningFirst(
+      word,
       (entriesByTraditional[traditional] ?? []).flatMap((entry) => resolveMeanings(entry, lexicon)),
     ),
   }));

@@ -1,10 +1,9 @@
-import { uniq } from 'es-toolkit';
 import { pinyin } from 'pinyin-pro';
 
 import type { NewWordRow } from '../../db/schema/dictionary.js';
 import type { Lexicon, LexiconWord } from './lexicon.js';
 import { formatPinyin, getTones } from './readings.js';
-import { getSenses } from './senses.js';
+import { getSenses, moveEverydayMeaningFirst } from './senses.js';
 import { createWordId } from './word-id.js';
 
 /**
@@ -29,7 +28,10 @@ export function createWordRows(simplified: string, lexicon: Lexicon): NewWordRow
       pinyin: formatPinyin(word.reading),
       tones: getTones(word.reading),
       senses,
-      meaningsEn: uniq(senses.flatMap((sense) => sense.meanings)),
+      meaningsEn: moveEverydayMeaningFirst(
+        word,
+        senses.flatMap((sense) => sense.meanings),
+      ),
       meaningsEs: [],
       hskLevel: lexicon.hskLevels.getLevel(simplified, word.reading),
       estimatedLevel: lexicon.hskLevels.estimateLevel(simplified, word.reading),

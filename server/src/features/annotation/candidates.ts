@@ -1,0 +1,93 @@
+import { uniq } from 'es-toolkit';
+
+import type { Lexicon, LexiconWord } from '../dictionary/lexicon.js';
+import { hasOrdinaryDefinition } from '../dictionary/meanings.js';
+import { formatPinyin, getTones, isSameSyllable } from '../dictionary/readings.js';
+import { selectEntries } from '../dictionary/senses.js';
+import { createWordId } from '../dictionary/word-id.js';
+import type { LanguageData } from './language-data.js';
+import type { ReadingRule } from './reading-rules.js';
+import { getWordTagMask } from './word-tags.js';
+import type { TrieNode } from './word-trie.js';
+
+/** Below this corpus frequency, little is known about which reading is usual. */
+const RARE_WORD_FREQUENCY = 2000;
+
+export interface Pronunciation {
+  /** With tone numbers. */
+  syllables: string[];
+  pinyin: string;
+  tones: number[];
+  /** Whether a syllable could be 一 or 不, whose tones change in context. */
+  mayHaveSandhi: boolean;
+}
+
+/** A dictionary word with all that annotation needs, computed once. */
+export interface Candidate {
+  simplified: string;
+  reading: string;
+  pronunciation: Pronunciation;
+  wordId: string;
+  estimatedLevel: number | null;
+  /** The form of each ordinary sense, most common first. */
+  senseForms: string[];
+  /** Every traditional form, including variants. */
+  traditionalForms: string[];
+  /** Whether this reading is possible even when no rule supports it. */
+  isPlausible: boolean;
+  /** Whether one of its characters has another common reading, which a different segmentation could give it. */
+  hasPolyphone: boolean;
+  tagMask: number;
+  rules: ReadingRule[] | undefined;
+}
+
+export function createPronunciation(syllables: string[]): Pronunciation {
+  const reading = syllables.join(' ');
+  return {
+    syllables,
+    pinyin: formatPinyin(reading),
+    tones: getTones(reading),
+    mayHaveSandhi: /yi1|bu4/.test(reading),
+  };
+}
+
+function hasPolyphone({ wordsBySimplified }: Lexicon, { simplified, reading }: LexiconWord): boolean {
+  const syllables = reading.split(' ');
+  return [...simplified].some((character, index) =>
+    wordsBySimplified
+      .get(character)
+      ?.some((word) => word.isCommonReading && !isSameSyllable(word.reading, syllables[index] ?? '')),
+  );
+}
+
+function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
+  const { simplified, reading } = word;
+  return {
+    simplified,
+    reading,
+    pronunciation: createPronunciation(reading.split(' ')),
+    wordId: createWordId(simplified, reading),
+    estimatedLevel: data.lexicon.hskLevels.estimateLevel(simplified, reading),
+    senseForms: uniq(selectEntries(word).map((entry) => entry.traditional)),
+    traditionalForms: word.entries.map((entry) => entry.traditional),
+    isPlausible:
+      word.isCommonReading ||
+      (word.frequency < RARE_WORD_FREQUENCY && word.entries.some(hasOrdinaryDefinition)),
+    hasPolyphone: hasPolyphone(data.lexicon, word),
+    tagMask: getWordTagMask(word, data.partsOfSpeechByWord.get(simplified)),
+    rules: data.rulesByWord.get(simplified),
+  };
+}
+
+/** Returns the words of a trie node that `text` can stand for, most likely first. */
+export function listCandidates(data: LanguageData, node: TrieNode | undefined, text: string): Candidate[] {
+  if (!node) return [];
+  node.candidates ??= node.words.map((word) => createCandidate(data, word));
+  if (node.candidates.length < 2) return node.candidates;
+
+  // A traditional form often settles the word: 髮 is only fà, and 隻 is only zhī.
+  const matching = node.candidates.filter(
+    (candidate) => candidate.simplified === text || candidate.traditionalForms.includes(text),
+  );
+  return matching.length > 0 ? matching : node.candidates;
+}
