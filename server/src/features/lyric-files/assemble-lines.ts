@@ -23,7 +23,10 @@ function omitRows(rows: TimedRow[], reason: OmittedRow['reason']): OmittedRow[] 
 
 /** Sorts the rows that make up one line into lyric, translation and omitted text. */
 export function assignRoles(sourceRows: TimedRow[]): RowRoles {
-  const trimmedRows = sourceRows.map((row) => ({ ...row, ...trimTimedText(row) }));
+  // Text copied from a web page has no-break spaces, at which a line would not wrap.
+  const trimmedRows = sourceRows
+    .map((row) => ({ ...row, text: row.text.replaceAll('\u00a0', ' ') }))
+    .map((row) => ({ ...row, ...trimTimedText(row) }));
   const [creditRows, textRows] = partition(trimmedRows, ({ text }) => isCredit(text));
   const rows = textRows
     .map((row) => ({ ...row, ...trimTimedText(row, getDuetPrefixLength(row.text)) }))

@@ -71,6 +71,7 @@ describe('rows that share a start time', () => {
     ['回来', 'huí lái', undefined],
     ['我的好妈妈', 'Mi mamá', 'Mi mamá'],
     ['你在哪里', '¿Dónde estás?', '¿Dónde estás?'],
+    ['早上好', 'Good\u00a0morning', 'Good morning'],
     ['小明在家', 'Xiǎomíng is at home', 'Xiǎomíng is at home'],
   ])('tells pinyin from a translation: %s / %s', async (hanzi, row, expectedTranslation) => {
     const { lines } = await parseTimedLyrics(`[00:01.00]${hanzi}\n[00:01.00]${row}`);
