@@ -5,7 +5,7 @@ import type { EditorToken } from './draft-schemas.js';
 
 export type AnnotationDependencies = Pick<Dependencies, 'database' | 'annotator'>;
 
-export interface LineToAnnotate {
+interface LineToAnnotate {
   hanzi: string;
   /** The line's tokens before its text changed. Those that are corrected stay. */
   previousTokens?: EditorToken[];

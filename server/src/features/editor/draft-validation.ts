@@ -22,7 +22,7 @@ export function resolveLineTimes(lines: DraftLine[], durationMs: number): TimedD
   }));
 }
 
-export function hasValidPinyin({ text, pinyin, tones }: EditorToken): boolean {
+function hasValidPinyin({ text, pinyin, tones }: EditorToken): boolean {
   const hanziCount = countHanzi(text);
   if (hanziCount === 0) return pinyin === '' && tones.length === 0;
   return parsePinyin(pinyin)?.split(' ').length === hanziCount && tones.length === hanziCount;

@@ -4,12 +4,12 @@ import { countHanzi } from './row-classification.js';
 
 const MAX_START_DIFFERENCE_MS = 1000;
 
-export interface TranslationTarget {
+interface TranslationTarget {
   hanzi: string;
   startMs: number | null;
 }
 
-export interface MatchedTranslations {
+interface MatchedTranslations {
   /** One entry per target line; null where the source has none. */
   translations: (string | null)[];
   unmatchedTexts: string[];

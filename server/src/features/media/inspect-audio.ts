@@ -18,7 +18,7 @@ const containerByExtension: Record<string, string> = {
   opus: 'ogg',
 };
 
-export interface AudioInfo {
+interface AudioInfo {
   container: string;
   /** The duration that the file's header declares, if it declares one. */
   durationMs: number | null;
@@ -30,7 +30,7 @@ export function createCorruptAudioError(cause: string): ApiError {
   return new ApiError('audio_corrupt', `The audio file is truncated or damaged: ${cause}`);
 }
 
-export function assertAudioDuration(durationMs: number): void {
+function assertAudioDuration(durationMs: number): void {
   if (durationMs <= limits.audioDurationMs) return;
   const message = `The audio is longer than the limit of ${limits.audioDurationMs / 60_000} minutes`;
   throw new ApiError('audio_too_long', message, { maxDurationMs: limits.audioDurationMs });

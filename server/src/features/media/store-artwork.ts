@@ -15,7 +15,7 @@ sharp.cache(false);
 const MAX_SIDE_PIXELS = 800;
 const SUPPORTED_EXTENSIONS = new Set(['jpg', 'png', 'webp', 'avif', 'gif']);
 
-export interface StoredArtwork {
+interface StoredArtwork {
   artworkName: string;
   ambientColor: string;
 }

@@ -5,7 +5,7 @@ import { OperatorError } from '../../operator-error.js';
 import { importSong, readSongSource, type ImportOutcome, type SongImportOptions } from './song-importer.js';
 import { SongFileError } from './song-source.js';
 
-export interface ImportProgress {
+interface ImportProgress {
   /** 1-based. */
   songNumber: number;
   songCount: number;

@@ -8,7 +8,7 @@ import {
 } from '../editor/draft-annotation.js';
 import type { EditorToken } from '../editor/draft-schemas.js';
 
-export interface LineReading {
+interface LineReading {
   hanzi: string;
   /** The result of `parsePinyin`, with one syllable per hanzi. Null leaves the choice to the annotator. */
   reading: string | null;
