@@ -46,11 +46,18 @@ export function useLyricScroll({
   );
 
   function scrollToRestPosition(lineIndex: number, animated: boolean): void {
-    void listRef.current?.scrollToIndex({
-      index: Math.max(0, lineIndex),
-      viewPosition: REST_POSITION,
-      animated,
-    });
+    const list = listRef.current;
+    const index = Math.max(0, lineIndex);
+    const layout = list?.getLayout(index);
+    if (!list || !layout) return;
+
+    const offset = list.getFirstItemOffset() + layout.y - (viewportHeight - layout.height) * REST_POSITION;
+    // scrollToIndex renders the list several times to measure unseen rows, which a nearby row does not need.
+    if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < viewportHeight) {
+      list.scrollToOffset({ offset, animated });
+    } else {
+      void list.scrollToIndex({ index, viewPosition: REST_POSITION, animated });
+    }
   }
 
   const scrollAboveSheet = useEffectEvent((lineIndex: number) => {
