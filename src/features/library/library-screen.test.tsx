@@ -59,7 +59,7 @@ describe('song cards', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: /等你回来/ }));
 
-    expect(router.navigate).toHaveBeenCalledWith('/player');
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/player'));
   });
 });
 

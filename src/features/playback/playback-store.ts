@@ -23,3 +23,21 @@ export const usePlaybackStore = create<PlaybackState>(() => ({
   hasEnded: false,
   excerptId: null,
 }));
+
+/** Resolves when the audio is ready or has failed, or after timeoutMs. */
+export function waitForBuffering(timeoutMs: number): Promise<void> {
+  if (usePlaybackStore.getState().status !== 'buffering') return Promise.resolve();
+
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, timeoutMs);
+    const unsubscribe = usePlaybackStore.subscribe(({ status }) => {
+      if (status !== 'buffering') finishWaiting();
+    });
+
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}

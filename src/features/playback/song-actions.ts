@@ -6,8 +6,14 @@ import type { LyricLine, Song } from '@/lib/api/types';
 
 import type { AudioSource } from './audio-engine';
 import { playback } from './playback';
+import { waitForBuffering } from './playback-store';
 import { addRecentSong } from './recent-songs-store';
 import { selectNextSong, startSongSession, useSongStore } from './song-store';
+
+/** About the length of a press animation, so the wait does not show. */
+const MAX_SCREEN_DELAY_MS = 150;
+
+let isOpeningScreen = false;
 
 export type AudioSong = Pick<
   Song,
@@ -28,8 +34,8 @@ export function createAudioSource(song: AudioSong): AudioSource {
   };
 }
 
-/** Plays a song without opening the player screen. The song that is already open goes on where it is. */
-export function startSong(song: Song, queue: readonly Song[] = []): void {
+/** The song that is already open goes on where it is. */
+function startAudio(song: Song): void {
   const { song: openSong, previewLines } = useSongStore.getState();
   if (openSong?.id === song.id && openSong.audioUrl === song.audioUrl && !previewLines) {
     playback.play();
@@ -37,14 +43,30 @@ export function startSong(song: Song, queue: readonly Song[] = []): void {
     playback.open(createAudioSource(song), true);
     startSongSession();
   }
+}
+
+function showSong(song: Song, queue: readonly Song[]): void {
   useSongStore.setState({ song, queue, previewLines: null });
   addRecentSong(song);
 }
 
+/** Plays a song without opening the player screen. */
+export function startSong(song: Song, queue: readonly Song[] = []): void {
+  startAudio(song);
+  showSong(song, queue);
+}
+
 /** Plays a song and opens the player screen. `queue` includes the song; playback goes on through it. */
 export function playSong(song: Song, queue: readonly Song[] = []): void {
-  startSong(song, queue);
-  router.navigate('/player');
+  if (isOpeningScreen) return;
+  isOpeningScreen = true;
+  startAudio(song);
+  // Starting the audio needs the JavaScript thread, which rendering the screen would occupy.
+  void waitForBuffering(MAX_SCREEN_DELAY_MS).then(() => {
+    isOpeningScreen = false;
+    showSong(song, queue);
+    router.navigate('/player');
+  });
 }
 
 export function playNextSong(): void {

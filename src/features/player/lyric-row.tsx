@@ -38,6 +38,7 @@ export const LyricRow = memo(function LyricRow({
   const { t, language } = useTranslation();
   const colors = useColors();
   const showTranslation = useSettingsStore((settings) => settings.showTranslation);
+  const showToneColors = useSettingsStore((settings) => settings.showToneColors);
   const sungTokenCount = usePositionStore((position) =>
     position.lineIndex === lineIndex ? position.sungTokenCount : null,
   );
@@ -77,24 +78,20 @@ export const LyricRow = memo(function LyricRow({
           <Icon name="refresh" size={16} color="textMuted" />
         </View>
       </Pressable>
-      <LyricText
-        tokens={line.tokens}
-        color={isEmphasized ? 'text' : 'textMuted'}
-        isHighlighted={isHighlighted}
-        onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
-        onTokenLongPress={openGrammar}
-      />
-      {translation !== '' && (
-        <Text
-          variant="label"
-          weight="regular"
-          align="center"
-          color={isEmphasized ? 'text' : 'textMuted'}
-          style={styles.translation}
-        >
-          {translation}
-        </Text>
-      )}
+      {/* Opacity dims a line without redrawing its characters. Tone colours need full contrast. */}
+      <View style={[styles.content, !isEmphasized && !showToneColors && styles.dimmed]}>
+        <LyricText
+          tokens={line.tokens}
+          isHighlighted={isHighlighted}
+          onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
+          onTokenLongPress={openGrammar}
+        />
+        {translation !== '' && (
+          <Text variant="label" weight="regular" align="center" style={styles.translation}>
+            {translation}
+          </Text>
+        )}
+      </View>
     </View>
   );
 });
@@ -109,6 +106,8 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radii.lg,
   },
+  content: { pointerEvents: 'box-none' },
+  dimmed: { opacity: 0.66 },
   hidden: { opacity: 0 },
   translation: { marginTop: 2, paddingHorizontal: 20, pointerEvents: 'none' },
 });

@@ -11,8 +11,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 import { formatDuration } from '@/lib/format-duration';
 
-/** A finer position moves the thumb by less than a point, and only costs renders. */
-const DISPLAY_STEP_MS = 250;
+/** One step moves the thumb by about a point; finer steps only cost renders. */
+const DISPLAY_STEP_MS = 500;
 
 export function Scrubber({ durationMs }: { durationMs: number }): ReactElement {
   const { t } = useTranslation();

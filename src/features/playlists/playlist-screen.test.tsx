@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { useSongStore } from '@/features/playback/song-store';
@@ -38,7 +38,7 @@ it('plays from the tapped song through the playlist', async () => {
 
   await pressButtons(/^夏, /);
 
-  expect(useSongStore.getState()).toMatchObject({ song: songs[1], queue: songs });
+  await waitFor(() => expect(useSongStore.getState()).toMatchObject({ song: songs[1], queue: songs }));
 });
 
 it('keeps an unpublished song in place as unavailable, and skips it in playback', async () => {
@@ -47,7 +47,7 @@ it('keeps an unpublished song in place as unavailable, and skips it in playback'
   await pressButtons('Play');
 
   expect(screen.getByRole('button', { name: '春, No longer available' })).toBeOnTheScreen();
-  expect(useSongStore.getState().queue).toEqual(songs.slice(1));
+  await waitFor(() => expect(useSongStore.getState().queue).toEqual(songs.slice(1)));
 });
 
 it('moves a song from its options', async () => {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -101,11 +101,15 @@ export function AnnotatedText<Token extends AnnotatedToken>({
       {...sentenceProps}
       style={[styles.line, align === 'center' && styles.centered]}
     >
-      {clusters.map((cluster, clusterIndex) => (
-        <View key={clusterIndex} style={styles.cluster}>
-          {cluster.map(renderSegment)}
-        </View>
-      ))}
+      {clusters.map((cluster, clusterIndex) =>
+        cluster.length === 1 ? (
+          <Fragment key={clusterIndex}>{cluster.map(renderSegment)}</Fragment>
+        ) : (
+          <View key={clusterIndex} style={styles.cluster}>
+            {cluster.map(renderSegment)}
+          </View>
+        ),
+      )}
     </View>
   );
 }
