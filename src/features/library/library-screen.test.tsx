@@ -149,7 +149,7 @@ it('caches the loaded songs', async () => {
 
   await screen.findByText('夏天');
 
-  expect(await readCachedSongs()).toEqual([ballad, chartSong]);
+  await waitFor(async () => expect(await readCachedSongs()).toEqual([ballad, chartSong]));
 });
 
 it('appends the next page at the end of the list', async () => {
