@@ -6,11 +6,13 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
+import { createNativeUploadBody } from '@/lib/api/upload-file';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
 import { Root } from '@/root';
 
 import { browserTokenStorage } from './browser-token-storage';
+import { createBrowserUploadBody } from './browser-upload-body';
 import { fakeAdSlot } from './fake-ad-slot';
 import { fakeBilling, FakeStoreDialog } from './fake-billing';
 
@@ -35,6 +37,7 @@ startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
 const services: Services = {
   apiUrl: testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl(),
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
+  createUploadBody: isBrowser ? createBrowserUploadBody : createNativeUploadBody,
   billing: fakeBilling,
   adSlot: fakeAdSlot,
   requestTrackingConsent,

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
+import { createNativeUploadBody } from '@/lib/api/upload-file';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
 import { requestSystemTrackingConsent } from '@/lib/tracking-consent';
@@ -14,6 +15,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 const services: Services = {
   apiUrl,
   tokenStorage: secureTokenStorage,
+  createUploadBody: createNativeUploadBody,
   billing: null,
   adSlot: null,
   requestTrackingConsent: requestSystemTrackingConsent,

@@ -1,3 +1,4 @@
+import { createNativeUploadBody } from '@/lib/api/upload-file';
 import type { Services, TokenStorage } from '@/lib/services';
 
 import { TEST_API_URL } from './fake-api';
@@ -20,6 +21,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     apiUrl: TEST_API_URL,
     tokenStorage: createMemoryTokenStorage(),
+    createUploadBody: createNativeUploadBody,
     billing: null,
     adSlot: null,
     requestTrackingConsent: async () => false,

@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Schemas } from './api/types';
+import type { CreateUploadBody } from './api/upload-file';
 
 export interface TokenStorage {
   readToken: () => Promise<string | null>;
@@ -27,6 +28,7 @@ export interface AdSlot {
 export interface Services {
   apiUrl: string;
   tokenStorage: TokenStorage;
+  createUploadBody: CreateUploadBody;
   billing: Billing | null;
   adSlot: AdSlot | null;
   /** Resolves to whether ads may be personalized. */

@@ -4,17 +4,23 @@ import { ads } from './ads';
 import { common } from './common';
 import { crash } from './crash';
 import { dictionary } from './dictionary';
+import { editor } from './editor';
 import { errors } from './errors';
 import { grammar } from './grammar';
 import { library } from './library';
+import { lyricEditor } from './lyric-editor';
+import { lyricImport } from './lyric-import';
 import { player } from './player';
 import { playlists } from './playlists';
 import { reports } from './reports';
 import { requests } from './requests';
 import { settings } from './settings';
 import { signIn } from './sign-in';
+import { songEditor } from './song-editor';
 import { sync } from './sync';
+import { timingEditor } from './timing-editor';
 import { tutor } from './tutor';
+import { wordEditor } from './word-editor';
 
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
 export const stringsByNamespace = {
@@ -24,15 +30,21 @@ export const stringsByNamespace = {
   common,
   crash,
   dictionary,
+  editor,
   errors,
   grammar,
   library,
+  lyricEditor,
+  lyricImport,
   player,
   playlists,
   reports,
   requests,
   settings,
   signIn,
+  songEditor,
   sync,
+  timingEditor,
   tutor,
+  wordEditor,
 };

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Dock } from '@/components/ui/dock';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TAB_BAR_HEIGHT, TabBar } from '@/components/ui/tab-bar';
+import { useSessionStore } from '@/features/account/session-store';
 import { NowPlayingBar } from '@/features/player/now-playing-bar';
 import { DockHeightContext } from '@/hooks/use-bottom-inset';
 import { useTranslation } from '@/hooks/use-translation';
@@ -19,6 +20,7 @@ function createTabOptions(title: string, selectedIcon: IconName, icon: IconName)
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  const isEditor = useSessionStore(({ user }) => user?.role === 'editor');
   const [dockHeight, setDockHeight] = useState(TAB_BAR_HEIGHT);
 
   return (
@@ -40,6 +42,12 @@ export default function TabsLayout(): ReactElement {
           name="playlists"
           options={createTabOptions(t('common.tabs.playlists'), 'list', 'list-outline')}
         />
+        <Tabs.Protected guard={isEditor}>
+          <Tabs.Screen
+            name="editor"
+            options={createTabOptions(t('common.tabs.editor'), 'create', 'create-outline')}
+          />
+        </Tabs.Protected>
         <Tabs.Screen
           name="settings"
           options={createTabOptions(t('common.tabs.settings'), 'settings', 'settings-outline')}

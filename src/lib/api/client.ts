@@ -30,6 +30,10 @@ export function setApiAuthentication(nextAuthentication: ApiAuthentication): voi
   authentication = nextAuthentication;
 }
 
+export function getApiAuthentication(): ApiAuthentication | null {
+  return authentication;
+}
+
 /** Makes the server's root-relative media URLs absolute. */
 export function resolveMediaUrl(url: string): string {
   return url.startsWith('/') ? baseUrl + url : url;

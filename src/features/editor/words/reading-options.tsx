@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { CardGroup } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { ScalePressable } from '@/components/ui/scale-pressable';
+import { Skeleton } from '@/components/ui/skeleton';
+import { LoadingState } from '@/components/ui/states';
+import { radii } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
+import { getErrorMessage } from '@/lib/api/api-error';
+import { callApi } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+
+import type { EditorToken } from '../draft/draft-types';
+
+const MAX_SHOWN_MEANING_COUNT = 3;
+
+interface ReadingOptionsProps {
+  token: EditorToken;
+  isDisabled: boolean;
+  onChoose: (alternative: Schemas['WordAlternative']) => void;
+}
+
+export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { simplified } = token;
+  const { data, error, refetch } = useQuery({
+    // Under "word", so that it reloads with the dictionary's other queries.
+    queryKey: ['word', 'alternatives', simplified],
+    queryFn: () =>
+      callApi((api) => api.GET('/editor/words/alternatives', { params: { query: { simplified } } })),
+  });
+
+  if (!data && error) {
+    const action = { label: t('common.retry'), onPress: () => void refetch() };
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        variant="warning"
+        message={getErrorMessage(error, t)}
+        action={action}
+      />
+    );
+  }
+  if (!data) {
+    return (
+      <LoadingState>
+        <Skeleton height={88} borderRadius={radii.lg} />
+      </LoadingState>
+    );
+  }
+  if (data.alternatives.length === 0)
+    return <Banner icon="book-outline" message={t('wordEditor.notInDictionary')} />;
+
+  const senses = data.alternatives.filter(({ wordId }) => wordId === token.wordId);
+  const currentSense = senses.find(({ traditional }) => traditional === token.traditional) ?? senses[0];
+
+  return (
+    <CardGroup title={t('wordEditor.readings', { text: token.text })}>
+      {data.alternatives.map((alternative) => {
+        const { wordId, pinyin, traditional, meaningsEn } = alternative;
+        const isSelected = alternative === currentSense;
+        return (
+          <ScalePressable
+            key={`${wordId}:${traditional}`}
+            role="radio"
+            aria-checked={isSelected}
+            pressedScale={0.99}
+            onPress={isDisabled ? undefined : () => onChoose(alternative)}
+          >
+            <Row
+              title={traditional === simplified ? pinyin : `${pinyin} · ${traditional}`}
+              subtitle={meaningsEn.slice(0, MAX_SHOWN_MEANING_COUNT).join('; ')}
+              trailing={
+                <Icon
+                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={24}
+                  color={isSelected ? 'accentText' : 'textMuted'}
+                />
+              }
+            />
+          </ScalePressable>
+        );
+      })}
+    </CardGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from './define-strings';
+
+export const timingEditor = defineStrings({
+  en: {
+    emptyTitle: 'Nothing to time yet',
+    needsAudio: 'Add the audio under Details first.',
+    needsLyrics: 'Add the words under Lyrics first.',
+    tapAlong: 'Tap along',
+    tapFromHere: 'Tap along from here',
+    tapToStart: 'Tap when line %{number} starts',
+    tapToFinish: 'Tap when the last line ends',
+    repeatLine: 'Go back one line',
+    endLine: 'End line',
+    shiftAll: 'Shift all',
+    shiftTitle: 'Shift all lines',
+    shiftHint: 'Plus makes the lyrics appear later.',
+    startMs: { label: 'Start', earlier: 'Start 100 ms earlier', later: 'Start 100 ms later' },
+    endMs: { label: 'End', earlier: 'End 100 ms earlier', later: 'End 100 ms later' },
+  },
+  es: {
+    emptyTitle: 'Aún no hay nada que sincronizar',
+    needsAudio: 'Primero añade el audio en Datos.',
+    needsLyrics: 'Primero añade el texto en Letra.',
+    tapAlong: 'Marcar',
+    tapFromHere: 'Marcar desde aquí',
+    tapToStart: 'Toca cuando empiece la línea %{number}',
+    tapToFinish: 'Toca cuando termine la última línea',
+    repeatLine: 'Retroceder una línea',
+    endLine: 'Fin de línea',
+    shiftAll: 'Mover todo',
+    shiftTitle: 'Mover todas las líneas',
+    shiftHint: 'Con más, la letra aparece más tarde.',
+    startMs: { label: 'Inicio', earlier: 'Empezar 100 ms antes', later: 'Empezar 100 ms después' },
+    endMs: { label: 'Fin', earlier: 'Terminar 100 ms antes', later: 'Terminar 100 ms después' },
+  },
+});
