@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import type { AiClient } from '../src/integrations/ai/ai-client.js';
 
 const sampleTexts = {
@@ -31,9 +33,7 @@ export const sampleAiClient: AiClient = {
     return Promise.resolve({
       pattern,
       summary: notice,
-      parts: line.words
-        .filter((word) => /[\p{L}\p{N}]/u.test(word))
-        .map((segment) => ({ segment, role, gloss })),
+      parts: chunk(line.words, 3).map((words) => ({ segment: words.join(''), role, gloss })),
       reuse: [
         { hanzi: '这是一个例子。', translation: reuse[0] },
         { hanzi: '这也是一个例子。', translation: reuse[1] },

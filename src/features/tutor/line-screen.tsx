@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
@@ -19,7 +20,8 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine, Schemas } from '@/lib/api/types';
 
 /** A longer line scrolls inside its card, so that it leaves room for the content below. */
-const MAX_PINNED_HEIGHT = 170;
+const MAX_PINNED_HEIGHT_RATIO = 0.22;
+const COMPACT_HEIGHT_THRESHOLD = 700;
 
 export interface LineScreenContentProps {
   line: LyricLine;
@@ -40,6 +42,8 @@ export function LineScreen({ title, signedOutMessage, renderContent }: LineScree
   const lines = useSongLines(songId);
   const line = lines.data?.find(({ id }) => id === lineId);
   const userId = useSessionStore((session) => session.user?.id);
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const visibleHeight = useWindowDimensions().height - keyboardHeight;
   const [selection, setSelection] = useState<WordSelection | null>(null);
 
   return (
@@ -52,10 +56,10 @@ export function LineScreen({ title, signedOutMessage, renderContent }: LineScree
         <>
           <YStack paddingHorizontal="$lg" paddingBottom="$md">
             <Card paddingVertical="$md">
-              <ScrollView style={{ maxHeight: MAX_PINNED_HEIGHT }}>
+              <ScrollView style={{ maxHeight: visibleHeight * MAX_PINNED_HEIGHT_RATIO }}>
                 <LearnerText
                   tokens={line.tokens}
-                  size="medium"
+                  size={visibleHeight < COMPACT_HEIGHT_THRESHOLD ? 'example' : 'medium'}
                   align="center"
                   onTokenPress={(index) =>
                     setSelection({ token: line.tokens[index]!, source: song && { song, line } })

@@ -64,7 +64,7 @@ export function QuestionComposer({
             onChangeText={onChangeText}
             editable={!isLimitReached}
             multiline
-            style={styles.input}
+            style={[styles.input, text === '' && { height: INPUT_HEIGHT }]}
           />
         </YStack>
         <IconButton
