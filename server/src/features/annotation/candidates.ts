@@ -85,9 +85,6 @@ export function listCandidates(data: LanguageData, node: TrieNode | undefined, t
   node.candidates ??= node.words.map((word) => createCandidate(data, word));
   if (node.candidates.length < 2) return node.candidates;
 
-  // A traditional form often settles the word: 髮 is only fà, and 隻 is only zhī.
-  const matching = node.candidates.filter(
-    (candidate) => candidate.simplified === text || candidate.traditionalForms.includes(text),
-  );
-  return matching.length > 0 ? matching : node.candidates;
+  // 著 can stand for 着 or 著, but 着 only for itself.
+  return text === node.candidates[0]?.simplified ? node.candidates.filter((candidate) => candidate.simplified === text) : node.candidates;
 }

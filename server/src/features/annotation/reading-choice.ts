@@ -11,13 +11,16 @@ import { findNode } from './word-trie.js';
 
 /** The most frequent reading wins unless the rules give another outcome at least 2 points more. */
 const DEFAULT_READING_SCORE = 1.5;
+/** A traditional form tells the reading (髮 fà, 隻 zhī), but not for certain: lyrics are often converted by software. */
+const WRITTEN_FORM_SCORE = 8;
 /** A reading that leads by less is marked for the editor to check. */
 const CONFIDENT_MARGIN = 12;
 const UNKNOWN_SYLLABLE = `?${NEUTRAL_TONE}`;
 const NO_PRONUNCIATION = createPronunciation([]);
 
-function getScore(candidate: Candidate, { candidates }: Segment, scores: OutcomeScores): number {
-  return (scores.get(candidate.reading) ?? 0) + (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0);
+function getScore(candidate: Candidate, { candidates, text, simplified }: Segment, scores: OutcomeScores): number {
+  const matchesWrittenForm = text !== simplified && candidate.traditionalForms.includes(text);
+  return (scores.get(candidate.reading) ?? 0) + (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0) + (matchesWrittenForm ? WRITTEN_FORM_SCORE : 0);
 }
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
@@ -53,10 +56,11 @@ function readCorrection(segment: Segment, scores: OutcomeScores, reading: string
 function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Candidate): ReadSegment {
   let word = defaultWord;
   let bestScore = getScore(defaultWord, segment, scores);
-  let rivalScore = scores.get(SPLIT_OUTCOME) ?? -Infinity;
+  let rivalScore = scores.get(SPLIT_OUTCOME) ?? -Infinity ;
   for (const candidate of segment.candidates) {
-    if (candidate === defaultWord || !(candidate.isPlausible || scores.has(candidate.reading))) continue;
+    if (candidate === defaultWord) continue;
     const score = getScore(candidate, segment, scores);
+    if (score === 0 && !candidate.isPlausible) continue;
     rivalScore = Math.max(rivalScore, Math.min(score, bestScore));
     if (score > bestScore) [word, bestScore] = [candidate, score];
   }
@@ -69,7 +73,7 @@ function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Cand
 export function shouldSplit({ segment, scores }: ReadSegment): boolean {
   const splitScore = scores.get(SPLIT_OUTCOME);
   if (splitScore === undefined || segment.correction) return false;
-  return segment.candidates.every((candidate) => splitScore > getScore(candidate, segment, scores));
+  return segment.candidates.every((candidate, rank) => splitScore > (scores.get(candidate.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0));
 }
 
 export function chooseReading(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {
