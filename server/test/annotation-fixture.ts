@@ -17,5 +17,7 @@ export function joinTokens(tokens, field, separator) {
 
 /** `index` counts code points. */
 export function getPinyinAt(line, index) {
-  return annotate(line).flatMap(({ text, pinyin }) => [...text].map((_character, offset) => pinyin.split(' ')[offset]))[index];
+  return annotate(line).flatMap(({ text, pinyin }) =>
+    [...text].map((_character, offset) => pinyin.split(' ')[offset]),
+  )[index];
 }

@@ -10,20 +10,33 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const lineArbitrary = fc.string({
   maxLength: 30,
   unit: fc.oneof(
-    { weight: 6, arbitrary: fc.constantFrom(...'我你的了得地着还都会长一不个人只为重行儿头发著乾髮後𠮷𪚥々〇⼀') },
-    { weight: 2, arbitrary: fc.constantFrom(' ', '，', 'a', '3', '.', "'", '\u0301', '\ufe0f', '\ud800', '🎵') },
+    {
+      weight: 6,
+      arbitrary: fc.constantFrom(...'我你的了得地着还都会长一不个人只为重行儿头发著乾髮後𠮷𪚥々〇⼀'),
+    },
+    {
+      weight: 2,
+      arbitrary: fc.constantFrom(' ', '，', 'a', '3', '.', "'", '\u0301', '\ufe0f', '\ud800', '🎵'),
+    },
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
   ),
 });
 
 describe('token invariants', () => {
   it('concatenates to exactly the line', () => {
-    fc.assert(fc.property(lineArbitrary, (line) => joinTokens(annotate(line), 'text', '') === line), PROPERTY_OPTIONS);
+    fc.assert(
+      fc.property(lineArbitrary, (line) => joinTokens(annotate(line), 'text', '') === line),
+      PROPERTY_OPTIONS,
+    );
   });
 
   it('never mixes hanzi and other characters in a token', () => {
     fc.assert(
-      fc.property(lineArbitrary, (line) => annotate(line).every(({ text }) => new Set([...text].map((character) => HANZI.test(character))).size === 1)),
+      fc.property(lineArbitrary, (line) =>
+        annotate(line).every(
+          ({ text }) => new Set([...text].map((character) => HANZI.test(character))).size === 1,
+        ),
+      ),
       PROPERTY_OPTIONS,
     );
   });
@@ -44,7 +57,9 @@ describe('token invariants', () => {
   it('keeps the number of characters in both scripts', () => {
     fc.assert(
       fc.property(lineArbitrary, (line) =>
-        annotate(line).every(({ text, simplified, traditional }) => [simplified, traditional].every((form) => [...form].length === [...text].length)),
+        annotate(line).every(({ text, simplified, traditional }) =>
+          [simplified, traditional].every((form) => [...form].length === [...text].length),
+        ),
       ),
       PROPERTY_OPTIONS,
     );
@@ -114,7 +129,10 @@ describe('readings', () => {
 
   it('gives two readings of one character different word ids', () => {
     const tokens = annotate('还没还');
-    expect([tokens.at(0).wordId, tokens.at(-1).wordId]).toEqual([getWordId('还', 'hái'), getWordId('还', 'huán')]);
+    expect([tokens.at(0).wordId, tokens.at(-1).wordId]).toEqual([
+      getWordId('还', 'hái'),
+      getWordId('还', 'huán'),
+    ]);
   });
 
   it('flags a reading that the context does not settle', () => {
@@ -141,7 +159,8 @@ describe('scripts', () => {
     ['你想干什么', '你想幹什麼'],
     ['只有两只猫', '只有兩隻貓'],
   ])('converts between %s and %s with the same words', (simplified, traditional) => {
-    const withoutText = (line) => annotate(line).map((token) => [token.simplified, token.traditional, token.pinyin, token.wordId]);
+    const withoutText = (line) =>
+      annotate(line).map((token) => [token.simplified, token.traditional, token.pinyin, token.wordId]);
 
     expect(joinTokens(annotate(simplified), 'traditional', '')).toBe(traditional);
     expect(withoutText(traditional)).toEqual(withoutText(simplified));

@@ -86,5 +86,7 @@ export function listCandidates(data: LanguageData, node: TrieNode | undefined, t
   if (node.candidates.length < 2) return node.candidates;
 
   // 著 can stand for 着 or 著, but 着 only for itself.
-  return text === node.candidates[0]?.simplified ? node.candidates.filter((candidate) => candidate.simplified === text) : node.candidates;
+  return text === node.candidates[0]?.simplified
+    ? node.candidates.filter((candidate) => candidate.simplified === text)
+    : node.candidates;
 }

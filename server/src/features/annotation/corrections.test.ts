@@ -19,7 +19,9 @@ describe('corrections', () => {
   });
 
   it('links a word whose corrected pinyin has the spoken tone of 一', () => {
-    expect(annotate('一样', [{ start: 0, text: '一样', pinyin: 'yí yàng' }])[0].wordId).toBe(getWordId('一样', 'yī yàng'));
+    expect(annotate('一样', [{ start: 0, text: '一样', pinyin: 'yí yàng' }])[0].wordId).toBe(
+      getWordId('一样', 'yī yàng'),
+    );
   });
 
   it('splits a word', () => {
@@ -27,7 +29,9 @@ describe('corrections', () => {
   });
 
   it('merges characters that are no word into a token without a word id', () => {
-    expect(annotate('云雀歌', [{ start: 0, text: '云雀歌' }])).toMatchObject([{ pinyin: 'yún què gē', traditional: '雲雀歌', wordId: null }]);
+    expect(annotate('云雀歌', [{ start: 0, text: '云雀歌' }])).toMatchObject([
+      { pinyin: 'yún què gē', traditional: '雲雀歌', wordId: null },
+    ]);
   });
 
   it('applies a chosen sense', () => {
@@ -39,7 +43,10 @@ describe('corrections', () => {
   });
 
   it('applies the later of two overlapping corrections', () => {
-    const corrections = [{ start: 0, text: '我爱' }, { start: 1, text: '爱你' }];
+    const corrections = [
+      { start: 0, text: '我爱' },
+      { start: 1, text: '爱你' },
+    ];
     expect(joinTokens(annotate('我爱你', corrections), 'text', '/')).toBe('我/爱你');
   });
 
@@ -57,7 +64,10 @@ describe('added words', () => {
   const addedWords = [{ hanzi: '云雀歌', traditional: '雲雀歌', pinyin: 'yún què gē' }];
 
   it.each(['唱云雀歌', '唱雲雀歌'])('finds an added word in %s', (line) => {
-    expect(annotate(line, [], addedWords)[1]).toMatchObject({ simplified: '云雀歌', wordId: getWordId('云雀歌', 'yún què gē') });
+    expect(annotate(line, [], addedWords)[1]).toMatchObject({
+      simplified: '云雀歌',
+      wordId: getWordId('云雀歌', 'yún què gē'),
+    });
   });
 
   it('does not keep added words for later requests', () => {
@@ -69,6 +79,8 @@ describe('added words', () => {
     const addedReading = [{ hanzi: '谁', traditional: '誰', pinyin: 'shuí' }];
 
     expect(annotate('谁', [], addedReading)[0].pinyin).toBe('shéi');
-    expect(annotate('谁', [{ start: 0, text: '谁', pinyin: 'shuí' }], addedReading)[0].wordId).toBe(getWordId('谁', 'shuí'));
+    expect(annotate('谁', [{ start: 0, text: '谁', pinyin: 'shuí' }], addedReading)[0].wordId).toBe(
+      getWordId('谁', 'shuí'),
+    );
   });
 });

@@ -18,9 +18,17 @@ const CONFIDENT_MARGIN = 12;
 const UNKNOWN_SYLLABLE = `?${NEUTRAL_TONE}`;
 const NO_PRONUNCIATION = createPronunciation([]);
 
-function getScore(candidate: Candidate, { candidates, text, simplified }: Segment, scores: OutcomeScores): number {
+function getScore(
+  candidate: Candidate,
+  { candidates, text, simplified }: Segment,
+  scores: OutcomeScores,
+): number {
   const matchesWrittenForm = text !== simplified && candidate.traditionalForms.includes(text);
-  return (scores.get(candidate.reading) ?? 0) + (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0) + (matchesWrittenForm ? WRITTEN_FORM_SCORE : 0);
+  return (
+    (scores.get(candidate.reading) ?? 0) +
+    (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0) +
+    (matchesWrittenForm ? WRITTEN_FORM_SCORE : 0)
+  );
 }
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
@@ -56,7 +64,7 @@ function readCorrection(segment: Segment, scores: OutcomeScores, reading: string
 function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Candidate): ReadSegment {
   let word = defaultWord;
   let bestScore = getScore(defaultWord, segment, scores);
-  let rivalScore = scores.get(SPLIT_OUTCOME) ?? -Infinity ;
+  let rivalScore = scores.get(SPLIT_OUTCOME) ?? -Infinity;
   for (const candidate of segment.candidates) {
     if (candidate === defaultWord) continue;
     const score = getScore(candidate, segment, scores);
@@ -73,7 +81,10 @@ function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Cand
 export function shouldSplit({ segment, scores }: ReadSegment): boolean {
   const splitScore = scores.get(SPLIT_OUTCOME);
   if (splitScore === undefined || segment.correction) return false;
-  return segment.candidates.every((candidate, rank) => splitScore > (scores.get(candidate.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0));
+  return segment.candidates.every(
+    (candidate, rank) =>
+      splitScore > (scores.get(candidate.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
+  );
 }
 
 export function chooseReading(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {

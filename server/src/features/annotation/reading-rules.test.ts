@@ -13,7 +13,11 @@ const classes = new Map([['@pet', ['猫', '狗']]]);
 /** Tests the pattern on the word 只 in the line. */
 function matchLine(pattern, line) {
   const segments = segmentLine(getTestLanguageData(), line, { corrections: [], rejectedSpans: [] });
-  return matchesPattern(parsePattern(pattern.split(' '), classes), segments, segments.findIndex(({ text }) => text === '只'));
+  return matchesPattern(
+    parsePattern(pattern.split(' '), classes),
+    segments,
+    segments.findIndex(({ text }) => text === '只'),
+  );
 }
 
 describe('patterns', () => {
@@ -45,22 +49,40 @@ describe('patterns', () => {
 describe('rule files', () => {
   function listTargets() {
     const { rulesByWord, trie, foldingTable } = getTestLanguageData();
-    return [...rulesByWord].map(([text, rules]) => ({ text, rules, words: findNode(trie, foldHanzi(text, foldingTable))?.words ?? [] }));
+    const findWords = (text) => findNode(trie, foldHanzi(text, foldingTable))?.words ?? [];
+    // The rules of 着 also decide between the words that its traditional form 著 stands for.
+    const findRivals = (word) => word.entries.flatMap((entry) => findWords(entry.traditional));
+    return [...rulesByWord].map(([text, rules]) => ({
+      text,
+      rules,
+      words: findWords(text).flatMap(findRivals),
+    }));
   }
 
   it('names only dictionary words', () => {
-    expect(listTargets().filter(({ words }) => words.length === 0).map(({ text }) => text)).toEqual([]);
+    expect(
+      listTargets()
+        .filter(({ words }) => words.length === 0)
+        .map(({ text }) => text),
+    ).toEqual([]);
   });
 
   it('has no rule whose outcome none of its words can have', () => {
-    const isPossible = (outcome, word) => word.reading === outcome || word.entries.some((entry) => entry.traditional === outcome);
+    const isPossible = (outcome, word) =>
+      word.reading === outcome || word.entries.some((entry) => entry.traditional === outcome);
     const usablePatterns = new Set(
       listTargets().flatMap(({ rules, words }) =>
-        rules.filter(({ outcome }) => outcome === SPLIT_OUTCOME || words.some((word) => isPossible(outcome, word))).map((rule) => rule.pattern),
+        rules
+          .filter(
+            ({ outcome }) => outcome === SPLIT_OUTCOME || words.some((word) => isPossible(outcome, word)),
+          )
+          .map((rule) => rule.pattern),
       ),
     );
 
-    const unusableRules = listTargets().flatMap(({ text, rules }) => rules.filter((rule) => !usablePatterns.has(rule.pattern)).map((rule) => `${text} ${rule.outcome}`));
+    const unusableRules = listTargets().flatMap(({ text, rules }) =>
+      rules.filter((rule) => !usablePatterns.has(rule.pattern)).map((rule) => `${text} ${rule.outcome}`),
+    );
 
     expect(unusableRules).toEqual([]);
   });

@@ -8,15 +8,31 @@ import { importDictionary } from './dictionary-import.js';
 import { importIfChanged } from './import-if-changed.js';
 import { createAddedWordRow } from './word-editing.js';
 
-it('imports every word under a distinct id beside the words that editors added', { timeout: 240_000 }, async () => {
-  const { database, services } = await createTestServer();
-  await database.insert(words).values(createAddedWordRow({ hanzi: '云雀歌', traditional: '雲雀歌', reading: 'yun2 que4 ge1', meaningsEn: ['lark song'], meaningsEs: [] }));
+it(
+  'imports every word under a distinct id beside the words that editors added',
+  { timeout: 240_000 },
+  async () => {
+    const { database, services } = await createTestServer();
+    await database
+      .insert(words)
+      .values(
+        createAddedWordRow({
+          hanzi: '云雀歌',
+          traditional: '雲雀歌',
+          reading: 'yun2 que4 ge1',
+          meaningsEn: ['lark song'],
+          meaningsEs: [],
+        }),
+      );
 
-  await importDictionary({ database, catalogue: services.catalogue, reportProgress: vi.fn() });
+    await importDictionary({ database, catalogue: services.catalogue, reportProgress: vi.fn() });
 
-  const dictionaryWordCount = [...getTestLexicon().wordsBySimplified.values()].flat().length;
-  expect(await database.select({ rowCount: count() }).from(words)).toEqual([{ rowCount: dictionaryWordCount + 1 }]);
-});
+    const dictionaryWordCount = [...getTestLexicon().wordsBySimplified.values()].flat().length;
+    expect(await database.select({ rowCount: count() }).from(words)).toEqual([
+      { rowCount: dictionaryWordCount + 1 },
+    ]);
+  },
+);
 
 it('keeps edited English and Spanish meanings when a word is imported again', async () => {
   const { database } = await createTestServer();
@@ -32,7 +48,10 @@ it('keeps edited English and Spanish meanings when a word is imported again', as
 it('updates meanings that no editor wrote', async () => {
   const { database } = await createTestServer();
   const [{ id, meaningsEn }] = await insertWords(database, ['猫']);
-  await database.update(words).set({ meaningsEn: ['outdated'] }).where(eq(words.id, id));
+  await database
+    .update(words)
+    .set({ meaningsEn: ['outdated'] })
+    .where(eq(words.id, id));
 
   await insertWords(database, ['猫']);
 
@@ -49,7 +68,9 @@ it('imports a data set only when its contents changed', async () => {
 it('runs an interrupted import again', async () => {
   const { database } = await createTestServer();
   const dataSet = { name: 'sample', contents: ['a'] };
-  await expect(importIfChanged(database, dataSet, () => Promise.reject(new Error('interrupted')))).rejects.toThrow();
+  await expect(
+    importIfChanged(database, dataSet, () => Promise.reject(new Error('interrupted'))),
+  ).rejects.toThrow();
 
   expect(await importIfChanged(database, dataSet, vi.fn())).toBe(true);
 });

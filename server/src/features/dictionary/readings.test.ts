@@ -28,7 +28,10 @@ it.each(['', 'nǐhǎo', 'ma6', 'mǎ3', '好'])('rejects "%s"', (pinyin) => {
 
 it('parses back the pinyin of every HSK word', () => {
   const { wordsBySimplified, hskLevels } = getTestLexicon();
-  const readings = [...wordsBySimplified.values()].flat().filter((word) => hskLevels.getLevel(word.simplified, word.reading)).map((word) => word.reading);
+  const readings = [...wordsBySimplified.values()]
+    .flat()
+    .filter((word) => hskLevels.getLevel(word.simplified, word.reading))
+    .map((word) => word.reading);
 
   expect(readings.map((reading) => parsePinyin(formatPinyin(reading)))).toEqual(readings);
 });

@@ -12,7 +12,9 @@ async function insertCatExample(database, { hanzi, sortOrder, isHidden = false }
   const [tokens] = await insertWordsOfLines(database, [hanzi]);
   const id = `example-${sortOrder}`;
   const textTokens = tokens.map(({ isLowConfidence: _isLowConfidence, ...token }) => token);
-  await database.insert(examples).values({ id, hanzi, en: 'Translation', tokens: textTokens, source: 'project', isHidden });
+  await database
+    .insert(examples)
+    .values({ id, hanzi, en: 'Translation', tokens: textTokens, source: 'project', isHidden });
   await database.insert(exampleWords).values({ wordId: CAT_ID, exampleId: id, sortOrder });
 }
 
@@ -23,7 +25,14 @@ describe('GET /words/{id}', () => {
 
     const { body } = await client.get(`/words/${id}`).expect(200);
 
-    expect(body).toMatchObject({ hanzi: '唱歌', pinyin: 'chàng gē', tones: [4, 1], hskLevel: 2, examples: [], songLines: [] });
+    expect(body).toMatchObject({
+      hanzi: '唱歌',
+      pinyin: 'chàng gē',
+      tones: [4, 1],
+      hskLevel: 2,
+      examples: [],
+      songLines: [],
+    });
   });
 
   it('explains each character in the reading and sense that the word uses', async () => {
@@ -39,7 +48,12 @@ describe('GET /words/{id}', () => {
   it('returns the first three visible examples in order', async () => {
     const { client, database } = await createTestServer();
     await insertCatExample(database, { hanzi: '猫在哪里', sortOrder: 0, isHidden: true });
-    for (const [hanzi, sortOrder] of [['猫很小', 4], ['我爱猫。', 1], ['猫来了', 3], ['他有猫', 2]]) {
+    for (const [hanzi, sortOrder] of [
+      ['猫很小', 4],
+      ['我爱猫。', 1],
+      ['猫来了', 3],
+      ['他有猫', 2],
+    ]) {
       await insertCatExample(database, { hanzi, sortOrder });
     }
 
@@ -50,7 +64,8 @@ describe('GET /words/{id}', () => {
 
   it('returns lines of at most two songs', async () => {
     const server = await createTestServer();
-    for (const title of ['A', 'B', 'C']) await publishTestSong(server, { title, lines: ['我爱猫', '猫爱我'] });
+    for (const title of ['A', 'B', 'C'])
+      await publishTestSong(server, { title, lines: ['我爱猫', '猫爱我'] });
     await insertWords(server.database, ['猫']);
 
     const { body } = await server.client.get(`/words/${CAT_ID}`);
@@ -64,7 +79,12 @@ describe('GET /words/{id}', () => {
     await insertWords(database, ['猫']);
     await client.get(`/words/${CAT_ID}`).expect(200);
 
-    await services.catalogue.applyChange((transaction) => transaction.update(words).set({ meaningsEs: ['gato'] }).where(eq(words.id, CAT_ID)));
+    await services.catalogue.applyChange((transaction) =>
+      transaction
+        .update(words)
+        .set({ meaningsEs: ['gato'] })
+        .where(eq(words.id, CAT_ID)),
+    );
 
     expect((await client.get(`/words/${CAT_ID}`)).body.meaningsEs).toEqual(['gato']);
   });
@@ -100,7 +120,9 @@ describe('GET /songs/{id}/words', () => {
 
     const { body } = await server.client.get(`/songs/${song.id}/words`);
 
-    expect(body.words[0].songLines).toMatchObject([{ song: { id: otherSong.id }, line: { hanzi: '我爱猫' } }]);
+    expect(body.words[0].songLines).toMatchObject([
+      { song: { id: otherSong.id }, line: { hanzi: '我爱猫' } },
+    ]);
   });
 
   it('returns no words for a song without hanzi', async () => {
