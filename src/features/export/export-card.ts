@@ -1,0 +1,33 @@
+import { getLineTranslation, getWordMeanings } from '@/features/dictionary/localized-content';
+import { createEntryToken } from '@/features/dictionary/word-selection';
+import type { Settings } from '@/features/settings/settings-store';
+import type { VocabEntry } from '@/features/sync/engine/sync-types';
+import { joinSyllables } from '@/lib/pinyin';
+
+export type ExportSettings = Pick<Settings, 'script' | 'uiLanguage' | 'showToneColors'>;
+
+/** An entry's texts in the learner's script and language, each on one line. */
+interface ExportCard {
+  hanzi: string;
+  meanings: string;
+  source: { hanzi: string; pinyin: string; translation: string; songTitle: string } | null;
+}
+
+/** Tabs and line breaks are the formats' delimiters, and Pleco reads private-use characters as markup. */
+export function flattenText(text: string): string {
+  return text.replace(/[\s\p{Cc}\uE000-\uF8FF]+/gu, ' ').trim();
+}
+
+export function createExportCard(entry: VocabEntry, { script, uiLanguage }: ExportSettings): ExportCard {
+  const { word, sourceLine, sourceSong } = entry;
+  return {
+    hanzi: flattenText(createEntryToken(entry)[script]),
+    meanings: flattenText(getWordMeanings(word, uiLanguage).join('; ')),
+    source: sourceLine && {
+      hanzi: flattenText(sourceLine.tokens.map((token) => token[script]).join('')),
+      pinyin: flattenText(sourceLine.tokens.map((token) => joinSyllables(token.pinyin)).join(' ')),
+      translation: flattenText(getLineTranslation(sourceLine, uiLanguage)),
+      songTitle: flattenText(sourceSong?.titleScripts[script] ?? ''),
+    },
+  };
+}

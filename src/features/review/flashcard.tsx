@@ -1,0 +1,108 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { XStack, YStack } from 'tamagui';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/layout';
+import { LearnerText } from '@/features/dictionary/learner-text';
+import { getWordMeanings } from '@/features/dictionary/localized-content';
+import { SourceLineCard } from '@/features/dictionary/source-line-card';
+import { SpeakButton } from '@/features/dictionary/speak-button';
+import { createEntryToken } from '@/features/dictionary/word-selection';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import type { VocabEntry } from '@/features/sync/engine/sync-types';
+import { isNewEntry } from '@/features/sync/vocab-index';
+import { useColors } from '@/hooks/use-colors';
+import { useTranslation } from '@/hooks/use-translation';
+
+import type { ReviewCard } from './use-review-session';
+
+const FLIP_DURATION_MS = 260;
+const EDGE_ON_DEGREES = -90;
+/** Longer words would not fit one row of a 320-point screen at the flashcard size. */
+const MAX_LARGE_SYLLABLE_COUNT = 3;
+/** The Word Sheet lists the rest. */
+const MAX_MEANING_COUNT = 4;
+
+function getWordSize({ word }: VocabEntry): 'flashcard' | 'display' {
+  return word.tones.length > MAX_LARGE_SYLLABLE_COUNT ? 'display' : 'flashcard';
+}
+
+export function Flashcard({ card, onReveal }: { card: ReviewCard; onReveal: () => void }): ReactElement {
+  const colors = useColors();
+  const { entry, isRevealed } = card;
+  const rotationDegrees = useSharedValue(0);
+  const flipStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 1200 }, { rotateY: `${rotationDegrees.get()}deg` }],
+  }));
+
+  // Only one side is ever mounted, so a screen reader cannot reach the answer early.
+  useLayoutEffect(() => {
+    if (!isRevealed) return;
+    rotationDegrees.set(EDGE_ON_DEGREES);
+    rotationDegrees.set(withTiming(0, { duration: FLIP_DURATION_MS }));
+  }, [isRevealed, rotationDegrees]);
+
+  return (
+    <Animated.View testID="flashcard" style={[styles.card, { backgroundColor: colors.surface }, flipStyle]}>
+      {isRevealed ? <CardBack entry={entry} /> : <CardFront entry={entry} onPress={onReveal} />}
+    </Animated.View>
+  );
+}
+
+function CardFront({ entry, onPress }: { entry: VocabEntry; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const script = useSettingsStore((settings) => settings.script);
+  const token = createEntryToken(entry);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={token[script]}
+      accessibilityLanguage="zh-CN"
+      accessibilityHint={t('review.reveal')}
+      onPress={onPress}
+      style={styles.front}
+    >
+      <XStack minHeight={24}>{isNewEntry(entry) && <Badge variant="info" label={t('review.newWord')} />}</XStack>
+      {/* Tone colours would give away part of the answer. */}
+      <LearnerText tokens={[token]} size={getWordSize(entry)} hasPinyin={() => false} showToneColors={false} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('review.flipHint')}
+      </Text>
+    </Pressable>
+  );
+}
+
+function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
+  const { t, language } = useTranslation();
+  const { word } = entry;
+
+  return (
+    <ScrollView contentContainerStyle={styles.back}>
+      <XStack alignItems="center" justifyContent="space-between" minHeight={44}>
+        {word.hskLevel === null ? (
+          <Badge label={t('common.notInHsk')} />
+        ) : (
+          <Badge variant="accent" label={t('common.hskLevel', { level: word.hskLevel })} />
+        )}
+        <SpeakButton word={word} />
+      </XStack>
+      <YStack flexGrow={1} justifyContent="center" gap="$sm" paddingBottom="$lg">
+        <LearnerText tokens={[createEntryToken(entry)]} size={getWordSize(entry)} />
+        <Text variant="bodyLarge" align="center">
+          {getWordMeanings(word, language).slice(0, MAX_MEANING_COUNT).join('; ')}
+        </Text>
+      </YStack>
+      <SourceLineCard entry={entry} background="background" />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, marginHorizontal: spacing.lg, borderRadius: radii.xl, overflow: 'hidden' },
+  front: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.xl },
+  back: { flexGrow: 1, padding: spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { YStack } from 'tamagui';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { SearchField } from '@/components/ui/search-field';
+import { HSK_LEVELS } from '@/features/settings/settings-store';
+import { useTranslation } from '@/hooks/use-translation';
+import { limits } from '@/lib/api/limits.generated';
+
+import type { VocabFilter } from './vocab-filter';
+
+const ORIGIN_OPTIONS = ['all', 'auto', 'manual'] as const;
+const LEVEL_OPTIONS = ['all', ...HSK_LEVELS, null] as const;
+
+interface FilterControlsProps {
+  filter: VocabFilter;
+  onChange: (changes: Partial<VocabFilter>) => void;
+}
+
+export function FilterControls({ filter, onChange }: FilterControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isLevelSheetOpen, setIsLevelSheetOpen] = useState(false);
+  const hasLevel = filter.hskLevel !== 'all';
+
+  function getLevelLabel(level: VocabFilter['hskLevel']): string {
+    if (level === 'all') return t('vocabulary.allLevels');
+    return level === null ? t('common.notInHsk') : t('common.hskLevel', { level });
+  }
+
+  return (
+    <YStack gap="$sm">
+      <SearchField
+        label={t('vocabulary.searchLabel')}
+        placeholder={t('vocabulary.searchPlaceholder')}
+        maxLength={limits.searchQueryLength}
+        value={filter.query}
+        onChangeText={(query) => onChange({ query })}
+      />
+      <ChipRow>
+        {ORIGIN_OPTIONS.map((origin) => (
+          <Chip
+            key={origin}
+            label={t(`vocabulary.origins.${origin}`)}
+            isSelected={filter.origin === origin}
+            onPress={() => onChange({ origin })}
+          />
+        ))}
+        <Chip
+          role="button"
+          label={hasLevel ? getLevelLabel(filter.hskLevel) : t('vocabulary.levelChip')}
+          trailingIcon="chevron-down"
+          isSelected={hasLevel}
+          onPress={() => setIsLevelSheetOpen(true)}
+        />
+      </ChipRow>
+      <ActionSheet
+        isOpen={isLevelSheetOpen}
+        onClose={() => setIsLevelSheetOpen(false)}
+        title={t('vocabulary.levelTitle')}
+        actions={LEVEL_OPTIONS.map((hskLevel) => ({
+          label: getLevelLabel(hskLevel),
+          isSelected: hskLevel === filter.hskLevel,
+          onPress: () => onChange({ hskLevel }),
+        }))}
+      />
+    </YStack>
+  );
+}

@@ -1,0 +1,85 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { YStack } from 'tamagui';
+
+import { EmptyState } from '@/components/ui/states';
+import { spacing } from '@/constants/layout';
+import { DueCard } from '@/features/review/due-card';
+import type { VocabEntry } from '@/features/sync/engine/sync-types';
+import { useSyncStore } from '@/features/sync/sync-store';
+import { selectVocabIndex } from '@/features/sync/vocab-index';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useTranslation } from '@/hooks/use-translation';
+
+import { FilterControls } from './filter-controls';
+import { EMPTY_FILTER, findEntries, type VocabFilter } from './vocab-filter';
+import { VocabRow } from './vocab-row';
+
+const SEARCH_DEBOUNCE_MS = 150;
+/** FlashList computes a layout for every item of its data, so the data grows with the scroll position. */
+const PAGE_SIZE = 100;
+
+/** Keeps its last value while another screen is in front, so that a grade does not filter the list again. */
+function useNewestEntries(): readonly VocabEntry[] {
+  const isFocused = useIsFocused();
+  const { newestEntries } = useSyncStore(selectVocabIndex);
+  const [shownEntries, setShownEntries] = useState(newestEntries);
+  if (isFocused && shownEntries !== newestEntries) setShownEntries(newestEntries);
+  return shownEntries;
+}
+
+export function VocabList({ onEntryPress }: { onEntryPress: (entry: VocabEntry) => void }): ReactElement {
+  const { t, language } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useDebouncedValue(filter.query, SEARCH_DEBOUNCE_MS);
+  const { origin, hskLevel } = filter;
+  const entries = findEntries(useNewestEntries(), { query, origin, hskLevel }, { language, limit });
+
+  const listRef = useRef<FlashListRef<VocabEntry>>(null);
+  useScrollToTop(listRef);
+
+  function updateFilter(changes: Partial<VocabFilter>): void {
+    setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+    setLimit(PAGE_SIZE);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      keyExtractor={(entry) => entry.wordId}
+      renderItem={({ item, index }) => (
+        <VocabRow
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+          onPress={onEntryPress}
+        />
+      )}
+      ListHeaderComponent={
+        <YStack gap="$md" paddingBottom="$sm">
+          <DueCard />
+          <FilterControls filter={filter} onChange={updateFilter} />
+        </YStack>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title={t('vocabulary.noMatch.title')}
+          message={t('vocabulary.noMatch.message')}
+          action={{ label: t('vocabulary.noMatch.action'), onPress: () => updateFilter(EMPTY_FILTER) }}
+        />
+      }
+      onEndReached={() => setLimit(entries.length + PAGE_SIZE)}
+      onEndReachedThreshold={3}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}

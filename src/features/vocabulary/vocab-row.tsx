@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Separator } from '@/components/ui/card';
+import { ScalePressable } from '@/components/ui/scale-pressable';
+import { Text } from '@/components/ui/text';
+import { radii, spacing } from '@/constants/layout';
+import { LearnerText } from '@/features/dictionary/learner-text';
+import { getWordMeanings } from '@/features/dictionary/localized-content';
+import { createEntryToken } from '@/features/dictionary/word-selection';
+import { useSettingsStore } from '@/features/settings/settings-store';
+import type { VocabEntry } from '@/features/sync/engine/sync-types';
+import { deleteWordWithUndo } from '@/features/sync/vocab-actions';
+import { useColors } from '@/hooks/use-colors';
+import { useTranslation } from '@/hooks/use-translation';
+import { joinSyllables } from '@/lib/pinyin';
+
+import { SwipeToDelete } from './swipe-to-delete';
+
+interface VocabRowProps {
+  entry: VocabEntry;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (entry: VocabEntry) => void;
+}
+
+export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): ReactElement {
+  const { t, language } = useTranslation();
+  const colors = useColors();
+  const script = useSettingsStore((settings) => settings.script);
+  const { wordId, word, sourceSong, origin } = entry;
+  const token = createEntryToken(entry);
+  const pinyin = joinSyllables(word.pinyin);
+  const [meaning] = getWordMeanings(word, language);
+  const level = word.hskLevel === null ? null : t('common.hskLevel', { level: word.hskLevel });
+  const source = [sourceSong?.titleScripts[script], origin === 'auto' && t('vocabulary.autoSaved')]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View
+      style={[styles.card, { backgroundColor: colors.surface }, isFirst && styles.first, isLast && styles.last]}
+    >
+      {!isFirst && <Separator />}
+      <SwipeToDelete itemId={wordId} onDelete={() => deleteWordWithUndo(wordId)}>
+        <ScalePressable
+          testID="vocab-row"
+          aria-label={[token[script], pinyin, meaning, level, source].filter(Boolean).join(', ')}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={() => void deleteWordWithUndo(wordId)}
+          pressedScale={1}
+          onPress={() => onPress(entry)}
+          style={styles.row}
+        >
+          <View aria-hidden style={styles.hanzi}>
+            <LearnerText tokens={[token]} size="medium" align="left" hasPinyin={() => false} />
+          </View>
+          <View style={styles.details}>
+            <Text numberOfLines={2}>
+              <Text weight="semibold">{pinyin}</Text>
+              {`  ${meaning ?? ''}`}
+            </Text>
+            {source !== '' && (
+              <Text variant="footnote" color="textMuted" numberOfLines={1}>
+                {source}
+              </Text>
+            )}
+          </View>
+          {level !== null && <Badge variant="accent" label={level} />}
+        </ScalePressable>
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  hanzi: { minWidth: 60, maxWidth: '34%' },
+  details: { flex: 1 },
+});
