@@ -9,10 +9,12 @@ import { startCrashReports } from '@/features/crash-reports/start-crash-reports'
 import { createNativeUploadBody } from '@/lib/api/upload-file';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
+import { shareTextFile } from '@/lib/share-text-file';
 import { Root } from '@/root';
 
 import { browserTokenStorage } from './browser-token-storage';
 import { createBrowserUploadBody } from './browser-upload-body';
+import { downloadTextFile } from './download-text-file';
 import { fakeAdSlot } from './fake-ad-slot';
 import { fakeBilling, FakeStoreDialog } from './fake-billing';
 
@@ -41,6 +43,7 @@ const services: Services = {
   billing: fakeBilling,
   adSlot: fakeAdSlot,
   requestTrackingConsent,
+  shareTextFile: isBrowser ? downloadTextFile : shareTextFile,
 };
 
 registerRootComponent(() => (

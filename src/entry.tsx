@@ -4,6 +4,7 @@ import { startCrashReports } from '@/features/crash-reports/start-crash-reports'
 import { createNativeUploadBody } from '@/lib/api/upload-file';
 import { secureTokenStorage } from '@/lib/secure-token-storage';
 import type { Services } from '@/lib/services';
+import { shareTextFile } from '@/lib/share-text-file';
 import { requestSystemTrackingConsent } from '@/lib/tracking-consent';
 import { Root } from '@/root';
 
@@ -19,6 +20,7 @@ const services: Services = {
   billing: null,
   adSlot: null,
   requestTrackingConsent: requestSystemTrackingConsent,
+  shareTextFile,
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -23,6 +23,7 @@ export function createVocabEntry(fields: Partial<Schemas['VocabEntry']> = {}): S
       meaningsEn: ['time'],
       meaningsEs: ['tiempo'],
       hskLevel: 2,
+      isDefaultReading: true,
     },
     sourceSongId: null,
     sourceLineId: null,

@@ -25,6 +25,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     billing: null,
     adSlot: null,
     requestTrackingConsent: async () => false,
+    shareTextFile: async () => undefined,
     ...overrides,
   };
 }

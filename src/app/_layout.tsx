@@ -43,6 +43,7 @@ export default function RootLayout(): ReactElement {
         />
         <Stack.Screen name="grammar" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="tutor" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="review" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <PlaybackHost />

@@ -24,6 +24,11 @@ export interface AdSlot {
   Banner: ComponentType<{ isPersonalized: boolean }>;
 }
 
+export interface TextFile {
+  name: string;
+  content: string;
+}
+
 /** Everything that differs between entry points. Each entry point passes its own to `Root`. */
 export interface Services {
   apiUrl: string;
@@ -33,6 +38,8 @@ export interface Services {
   adSlot: AdSlot | null;
   /** Resolves to whether ads may be personalized. */
   requestTrackingConsent: () => Promise<boolean>;
+  /** Opens the share sheet with a UTF-8 file. */
+  shareTextFile: (file: TextFile) => Promise<void>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

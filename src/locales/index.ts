@@ -14,12 +14,14 @@ import { player } from './player';
 import { playlists } from './playlists';
 import { reports } from './reports';
 import { requests } from './requests';
+import { review } from './review';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { songEditor } from './song-editor';
 import { sync } from './sync';
 import { timingEditor } from './timing-editor';
 import { tutor } from './tutor';
+import { vocabulary } from './vocabulary';
 import { wordEditor } from './word-editor';
 
 /** Each property is the first segment of its strings' keys, as in `t('common.retry')`. */
@@ -40,11 +42,13 @@ export const stringsByNamespace = {
   playlists,
   reports,
   requests,
+  review,
   settings,
   signIn,
   songEditor,
   sync,
   timingEditor,
   tutor,
+  vocabulary,
   wordEditor,
 };

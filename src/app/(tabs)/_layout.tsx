@@ -39,6 +39,10 @@ export default function TabsLayout(): ReactElement {
           options={createTabOptions(t('common.tabs.library'), 'musical-notes', 'musical-notes-outline')}
         />
         <Tabs.Screen
+          name="vocabulary"
+          options={createTabOptions(t('common.tabs.vocabulary'), 'albums', 'albums-outline')}
+        />
+        <Tabs.Screen
           name="playlists"
           options={createTabOptions(t('common.tabs.playlists'), 'list', 'list-outline')}
         />

@@ -10,6 +10,7 @@ export const buttonVariants = {
   tinted: { background: 'accentTint', foreground: 'accentText' },
   neutral: { background: 'surfaceInset', foreground: 'text' },
   surface: { background: 'surface', foreground: 'text' },
+  inverse: { background: 'onFill', foreground: 'accentFill' },
   link: { background: null, foreground: 'accentText' },
   plain: { background: null, foreground: 'textMuted' },
 } satisfies Record<string, ButtonColors>;

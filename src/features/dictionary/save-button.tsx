@@ -1,32 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { showToast } from '@/components/ui/toast';
-import { useIsWordSaved, useSyncStore } from '@/features/sync/sync-store';
-import { deleteWord, restoreEntry, saveWords } from '@/features/sync/vocab-actions';
+import type { WordToSave } from '@/features/sync/engine/vocab-edits';
+import { useIsWordSaved } from '@/features/sync/sync-store';
+import { deleteWordWithUndo, restoreEntry, saveWords } from '@/features/sync/vocab-actions';
 import { useTranslation } from '@/hooks/use-translation';
-import type { Word } from '@/lib/api/types';
 
 import type { WordSelection } from './word-selection';
 
 interface SaveButtonProps {
-  word: Word;
-  source: WordSelection['source'];
+  word: WordToSave['word'];
+  selection: WordSelection;
 }
 
-export function SaveButton({ word, source }: SaveButtonProps): ReactElement {
+export function SaveButton({ word, selection: { source, entry } }: SaveButtonProps): ReactElement {
   const { t } = useTranslation();
   const isSaved = useIsWordSaved(word.id);
 
-  // Removing a word discards its review schedule, so a stray tap can be undone.
-  async function removeWord(): Promise<void> {
-    const entry = useSyncStore.getState().entriesByWordId.get(word.id);
-    if (!entry || !(await deleteWord(word.id))) return;
-    showToast({
-      message: t('dictionary.removed'),
-      type: 'info',
-      action: { label: t('common.undo'), onPress: () => void restoreEntry(entry) },
-    });
+  function saveWord(): Promise<boolean> {
+    return entry ? restoreEntry(entry) : saveWords([{ word, source }]);
   }
 
   return (
@@ -35,7 +27,7 @@ export function SaveButton({ word, source }: SaveButtonProps): ReactElement {
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
       variant={isSaved ? 'primary' : 'tinted'}
       size="small"
-      onPress={() => void (isSaved ? removeWord() : saveWords([{ word, source }]))}
+      onPress={() => void (isSaved ? deleteWordWithUndo(word.id) : saveWord())}
     />
   );
 }

@@ -4,14 +4,14 @@ import { XStack, YStack } from 'tamagui';
 import { Badge } from '@/components/ui/badge';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
-import type { Word } from '@/lib/api/types';
+import type { Schemas } from '@/lib/api/types';
 
 import { LearnerText } from './learner-text';
 import type { WordSelection } from './word-selection';
 
 interface WordHeadingProps {
   token: WordSelection['token'];
-  word: Word | undefined;
+  word: Schemas['VocabWord'] | undefined;
   /** Buttons, beside the word. */
   children: ReactNode;
 }

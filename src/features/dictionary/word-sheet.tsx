@@ -11,10 +11,11 @@ import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
 import { recordLookup } from '@/features/sync/vocab-actions';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
-import type { Word } from '@/lib/api/types';
+import type { Schemas } from '@/lib/api/types';
 
 import { getWordMeanings } from './localized-content';
 import { SaveButton } from './save-button';
+import { SourceLineCard } from './source-line-card';
 import { SpeakButton } from './speak-button';
 import { WordCharacters } from './word-characters';
 import { WordExamples } from './word-examples';
@@ -49,9 +50,10 @@ export function WordSheet({ selection, onClose }: WordSheetProps): ReactElement 
 }
 
 function WordSheetContent({ selection }: { selection: WordSelection }): ReactElement {
-  const { token, source, songSessionId } = selection;
-  const sourceSongId = source?.song.id ?? null;
+  const { token, source, songSessionId, entry } = selection;
+  const sourceSongId = source?.song.id ?? entry?.sourceSongId ?? null;
   const { word, error, refetch } = useWord(token.wordId, sourceSongId);
+  const headword = word ?? (entry && { ...entry.word, id: entry.wordId });
 
   useEffect(() => {
     if (token.wordId !== null && songSessionId) recordLookup({ wordId: token.wordId, songSessionId, source });
@@ -59,13 +61,14 @@ function WordSheetContent({ selection }: { selection: WordSelection }): ReactEle
 
   return (
     <>
-      <WordHeading token={token} word={word}>
-        {word && <SpeakButton word={word} />}
-        {word && <SaveButton word={word} source={source} />}
+      <WordHeading token={token} word={headword}>
+        {headword && <SpeakButton word={headword} />}
+        {headword && <SaveButton word={headword} selection={selection} />}
       </WordHeading>
+      {headword && <WordMeanings word={headword} />}
+      {entry && <SourceLineCard entry={entry} background="surface" />}
       {word ? (
         <>
-          <WordMeanings word={word} />
           <WordExamples word={word} />
           <WordSongLines word={word} sourceSongId={sourceSongId} />
           <WordCharacters word={word} />
@@ -86,7 +89,7 @@ function WordSheetContent({ selection }: { selection: WordSelection }): ReactEle
   );
 }
 
-function WordMeanings({ word }: { word: Word }): ReactElement {
+function WordMeanings({ word }: { word: Schemas['VocabWord'] }): ReactElement {
   const { language } = useTranslation();
   const meanings = getWordMeanings(word, language);
 

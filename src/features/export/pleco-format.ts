@@ -1,5 +1,5 @@
 import type { VocabEntry } from '@/features/sync/engine/sync-types';
-import { removeDiacritics } from '@/lib/pinyin';
+import { foldText } from '@/lib/fold-text';
 
 import { createExportCard, type ExportSettings, flattenText } from './export-card';
 
@@ -9,7 +9,7 @@ const CATEGORY_LINE = '//Tonelark';
 
 /** Pleco reads tone numbers more reliably than tone marks, and spells ü as v. */
 function formatNumberedPinyin({ pinyin, tones }: VocabEntry['word']): string {
-  return removeDiacritics(pinyin.normalize('NFD').replaceAll('u\u0308', 'v'))
+  return foldText(pinyin.normalize('NFD').replaceAll('u\u0308', 'v'))
     .split(' ')
     .map((syllable, index) => `${syllable}${tones[index] ?? 5}`)
     .join('');

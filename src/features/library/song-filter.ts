@@ -1,4 +1,5 @@
 import type { Schemas, Song } from '@/lib/api/types';
+import { foldText } from '@/lib/fold-text';
 
 export interface SongFilter {
   query: string;
@@ -24,12 +25,4 @@ export function filterSongs(songs: Song[], { query, genre, sort }: SongFilter): 
       ? (right.knownPercent ?? 0) - (left.knownPercent ?? 0)
       : Date.parse(right.publishedAt) - Date.parse(left.publishedAt),
   );
-}
-
-/** Folds case, width and diacritics. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
 }

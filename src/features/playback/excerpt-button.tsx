@@ -1,11 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useTranslation } from '@/hooks/use-translation';
 
-import { type ExcerptLine, playLineExcerpt } from './line-excerpt';
+import { type ExcerptLine, playLineExcerpt, useIsExcerptActive } from './line-excerpt';
 import { playback } from './playback';
-import { usePlaybackStore } from './playback-store';
 import type { AudioSong } from './song-actions';
 
 interface ExcerptButtonProps {
@@ -17,14 +16,7 @@ interface ExcerptButtonProps {
 /** Plays or stops one line. The line also stops when the button leaves the screen. */
 export function ExcerptButton({ song, line, label }: ExcerptButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isActive = usePlaybackStore((state) => state.excerptId === line.id);
-
-  useEffect(
-    () => () => {
-      if (usePlaybackStore.getState().excerptId === line.id) playback.stopExcerpt();
-    },
-    [line.id],
-  );
+  const isActive = useIsExcerptActive(line.id);
 
   return (
     <IconButton

@@ -26,7 +26,11 @@ export function CaughtUpState({ queue, gradedCount }: CaughtUpStateProps): React
 
   return (
     <YStack flexGrow={1} gap="$md">
-      <EmptyState icon="checkmark-done" title={t('review.caughtUp')} message={lines.filter(Boolean).join('\n')} />
+      <EmptyState
+        icon="checkmark-done"
+        title={t('review.caughtUp')}
+        message={lines.filter(Boolean).join('\n')}
+      />
       {deferredNewCount > 0 && (
         <Card gap="$md">
           <Text color="textMuted" align="center">

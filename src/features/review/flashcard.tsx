@@ -66,9 +66,16 @@ function CardFront({ entry, onPress }: { entry: VocabEntry; onPress: () => void 
       onPress={onPress}
       style={styles.front}
     >
-      <XStack minHeight={24}>{isNewEntry(entry) && <Badge variant="info" label={t('review.newWord')} />}</XStack>
+      <XStack minHeight={24}>
+        {isNewEntry(entry) && <Badge variant="info" label={t('review.newWord')} />}
+      </XStack>
       {/* Tone colours would give away part of the answer. */}
-      <LearnerText tokens={[token]} size={getWordSize(entry)} hasPinyin={() => false} showToneColors={false} />
+      <LearnerText
+        tokens={[token]}
+        size={getWordSize(entry)}
+        hasPinyin={() => false}
+        showToneColors={false}
+      />
       <Text variant="caption" color="textMuted" align="center">
         {t('review.flipHint')}
       </Text>

@@ -34,7 +34,11 @@ function drawCard({ nextEntry, dueCount }: ReviewQueue): ReviewCard | null {
 }
 
 export function useReviewSession(queue: ReviewQueue & { now: Date }): ReviewSession {
-  const [state, setState] = useState<SessionState>({ card: drawCard(queue), gradedCards: [], isSaving: false });
+  const [state, setState] = useState<SessionState>({
+    card: drawCard(queue),
+    gradedCards: [],
+    isSaving: false,
+  });
   const { card, gradedCards, isSaving } = state;
   // Two presses can arrive before a render, and both would read the same state.
   const savedStateRef = useRef<SessionState | null>(null);
@@ -44,7 +48,11 @@ export function useReviewSession(queue: ReviewQueue & { now: Date }): ReviewSess
   const isCardDue = storedEntry !== undefined && isEntryDue(storedEntry, queue.now);
   if (!isSaving && !isCardDue && (card || queue.nextEntry)) setState({ ...state, card: drawCard(queue) });
 
-  async function saveSchedule(wordId: string, schedule: ReviewSchedule, nextState: SessionState): Promise<void> {
+  async function saveSchedule(
+    wordId: string,
+    schedule: ReviewSchedule,
+    nextState: SessionState,
+  ): Promise<void> {
     if (isSaving || savedStateRef.current === state) return;
     savedStateRef.current = state;
     setState({ ...state, isSaving: true });

@@ -5,7 +5,8 @@ import { callApi } from '@/lib/api/client';
 
 import { createSyncApi } from './engine/sync-api';
 import { startSettingsSync } from './settings-sync';
-import { syncEngine } from './sync-store';
+import { syncEngine, useSyncStore } from './sync-store';
+import { selectVocabIndex } from './vocab-index';
 
 /** Retries failed requests and picks up other devices' edits. */
 export const SYNC_INTERVAL_MS = 30_000;
@@ -29,6 +30,8 @@ export function startSync(): () => void {
   const stopFunctions = [
     () => clearInterval(timer),
     startSettingsSync(),
+    // Builds the index as the records arrive, so that opening Vocabulary does not have to.
+    useSyncStore.subscribe(selectVocabIndex),
     useSessionStore.subscribe(followSession),
     onlineManager.subscribe(synchronizeIfActive),
     focusManager.subscribe(synchronizeIfActive),

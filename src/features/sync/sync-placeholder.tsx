@@ -8,7 +8,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { SyncState } from './engine/sync-types';
 import { SyncFailureState } from './sync-failure-state';
 
-interface SyncPlaceholderProps {
+export interface SyncPlaceholderProps {
   status: Exclude<SyncState['status'], 'ready'>;
   skeleton?: ReactElement;
   icon: IconName;

@@ -1,3 +1,6 @@
+import { showToast } from '@/components/ui/toast';
+import { translate } from '@/lib/i18n';
+
 import type { ReviewSchedule, VocabEntry } from './engine/sync-types';
 import {
   createReference,
@@ -7,6 +10,7 @@ import {
   type WordToSave,
 } from './engine/vocab-edits';
 import { queueEdits, runEdit } from './run-edit';
+import { useSyncStore } from './sync-store';
 
 /** Words that are already saved keep their schedule. */
 export function saveWords(words: WordToSave[]): Promise<boolean> {
@@ -15,6 +19,18 @@ export function saveWords(words: WordToSave[]): Promise<boolean> {
 
 export function deleteWord(wordId: string): Promise<boolean> {
   return runEdit(() => [{ type: 'deleteWord', wordId }]);
+}
+
+/** Deleting a word discards its review schedule, so a toast offers to undo it. */
+export async function deleteWordWithUndo(wordId: string): Promise<boolean> {
+  const entry = useSyncStore.getState().entriesByWordId.get(wordId);
+  if (!entry || !(await deleteWord(wordId))) return false;
+  showToast({
+    message: translate('dictionary.removed'),
+    type: 'info',
+    action: { label: translate('common.undo'), onPress: () => void restoreEntry(entry) },
+  });
+  return true;
 }
 
 /** Undoes a delete: `entry` returns with its schedule, source and origin. */

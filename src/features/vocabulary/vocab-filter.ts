@@ -1,7 +1,7 @@
 import { getWordMeanings } from '@/features/dictionary/localized-content';
 import type { VocabEntry } from '@/features/sync/engine/sync-types';
+import { foldText } from '@/lib/fold-text';
 import type { Language } from '@/lib/i18n';
-import { removeDiacritics } from '@/lib/pinyin';
 
 export interface VocabFilter {
   query: string;
@@ -20,10 +20,6 @@ interface SearchTerms {
 
 const searchTermsByWord = new WeakMap<VocabEntry['word'], SearchTerms>();
 
-function foldText(text: string): string {
-  return removeDiacritics(text).toLowerCase().trim();
-}
-
 function getSearchTerms(word: VocabEntry['word']): SearchTerms {
   let terms = searchTermsByWord.get(word);
   if (!terms) {
@@ -40,7 +36,7 @@ function getSearchTerms(word: VocabEntry['word']): SearchTerms {
 }
 
 function createQueryMatcher(query: string, language: Language): (word: VocabEntry['word']) => boolean {
-  const text = foldText(query);
+  const text = foldText(query).trim();
   if (text === '') return () => true;
   // Learners type tones as digits, and ü as v or u:.
   const pinyin = text.replace(/[\s'’:1-5]/g, '').replaceAll('v', 'u');

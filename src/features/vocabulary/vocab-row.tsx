@@ -40,7 +40,12 @@ export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): Re
 
   return (
     <View
-      style={[styles.card, { backgroundColor: colors.surface }, isFirst && styles.first, isLast && styles.last]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
     >
       {!isFirst && <Separator />}
       <SwipeToDelete itemId={wordId} onDelete={() => deleteWordWithUndo(wordId)}>

@@ -77,7 +77,15 @@ export async function createEntrySnapshots(
     return {
       wordId,
       word: {
-        ...pick(wordRow, ['hanzi', 'pinyin', 'tones', 'meaningsEn', 'meaningsEs', 'hskLevel']),
+        ...pick(wordRow, [
+          'hanzi',
+          'pinyin',
+          'tones',
+          'meaningsEn',
+          'meaningsEs',
+          'hskLevel',
+          'isDefaultReading',
+        ]),
         traditional: token?.traditional ?? wordRow.traditional,
       },
       sourceSongId: song && songId ? songId : null,

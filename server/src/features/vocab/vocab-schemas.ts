@@ -18,6 +18,7 @@ const vocabWordSchema = z
     meaningsEn: z.array(z.string()),
     meaningsEs: z.array(z.string()),
     hskLevel: hskLevelSchema.nullable(),
+    isDefaultReading: z.boolean(),
   })
   .meta({ id: 'VocabWord' });
 

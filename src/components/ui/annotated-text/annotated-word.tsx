@@ -27,7 +27,7 @@ export interface AnnotatedWordProps {
 }
 
 export function getMaxFontScale(size: AnnotatedTextSize): number {
-  return size === 'display' ? 1.2 : 2;
+  return size === 'display' || size === 'flashcard' ? 1.2 : 2;
 }
 
 /** Uses React Native's primitives, not the themed Text: a line change redraws every cell of two lines. */

@@ -33,6 +33,7 @@ export const textSizeStyles = {
   medium: createSizeStyles(26, 13),
   large: createSizeStyles(32, 16),
   display: createSizeStyles(48, 18),
+  flashcard: createSizeStyles(68, 21),
 };
 
 export type AnnotatedTextSize = keyof typeof textSizeStyles;

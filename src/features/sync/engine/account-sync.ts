@@ -1,4 +1,4 @@
-import { applyMutations } from './apply-mutations';
+import { type Prediction, predictRecords } from './apply-mutations';
 import { MutationQueue } from './mutation-queue';
 import { Replica } from './replica';
 import { estimateServerTime, stampEdit } from './server-clock';
@@ -25,6 +25,7 @@ export interface Account {
 export class AccountSync {
   isLoaded = false;
   private hasFailed = false;
+  private prediction: Prediction | null = null;
   private readonly signal = { aborted: false };
   private readonly queue: MutationQueue;
   private readonly replica: Replica;
@@ -58,8 +59,9 @@ export class AccountSync {
     const pendingEdits = mutations.filter(
       (mutation) => mutation.edit.type !== 'recordLookup' && !this.synchronizer?.sentMutations.has(mutation),
     );
+    this.prediction = predictRecords(this.replica.records, mutations, this.prediction);
     return {
-      ...applyMutations(this.replica.records, mutations),
+      ...this.prediction.predictedRecords,
       status: this.getStatus(),
       pendingEditCount: pendingEdits.length,
     };

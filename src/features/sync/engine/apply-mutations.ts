@@ -4,20 +4,12 @@ import type { EntrySnapshot, Mutation, Playlist, SyncedRecords, VocabEntry } fro
 
 const INITIAL_EASE = 2.5;
 
-/** Copies `source` on the first write, so that a collection that no mutation touches keeps its identity. */
-class CopyOnWriteMap<Value> {
-  private copy: Map<string, Value> | undefined;
-
-  constructor(private readonly source: ReadonlyMap<string, Value>) {}
-
-  get current(): ReadonlyMap<string, Value> {
-    return this.copy ?? this.source;
-  }
-
-  get writable(): Map<string, Value> {
-    this.copy ??= new Map(this.source);
-    return this.copy;
-  }
+function getPredictedValue<Value>(
+  stored: ReadonlyMap<string, Value>,
+  changes: ReadonlyMap<string, Value | undefined>,
+  id: string,
+): Value | undefined {
+  return changes.has(id) ? changes.get(id) : stored.get(id);
 }
 
 function createEntry(snapshot: EntrySnapshot, createdAt: string): VocabEntry {
@@ -35,10 +27,10 @@ function createEntry(snapshot: EntrySnapshot, createdAt: string): VocabEntry {
 }
 
 /** Predicts the records once the server has applied `mutations`. The server's answer later replaces the prediction. */
-export function applyMutations(records: SyncedRecords, mutations: Mutation[]): SyncedRecords {
-  const entries = new CopyOnWriteMap<VocabEntry>(records.entriesByWordId);
-  const playlists = new CopyOnWriteMap<Playlist>(records.playlistsById);
-  const songs = new CopyOnWriteMap<Song | null>(records.songsById);
+function applyMutations(records: SyncedRecords, mutations: Mutation[]): SyncedRecords {
+  const entryChanges = new Map<string, VocabEntry | undefined>();
+  const playlistChanges = new Map<string, Playlist | undefined>();
+  const songChanges = new Map<string, Song | null>();
   let { settings } = records;
 
   for (const { edit, editedAtMs } of mutations) {
@@ -46,25 +38,26 @@ export function applyMutations(records: SyncedRecords, mutations: Mutation[]): S
     switch (edit.type) {
       case 'saveWords':
         for (const snapshot of edit.snapshots) {
-          if (entries.current.has(snapshot.wordId)) continue;
-          entries.writable.set(snapshot.wordId, createEntry(snapshot, updatedAt));
+          if (getPredictedValue(records.entriesByWordId, entryChanges, snapshot.wordId)) continue;
+          entryChanges.set(snapshot.wordId, createEntry(snapshot, updatedAt));
         }
         break;
       case 'writeEntry':
-        entries.writable.set(edit.entry.wordId, { ...edit.entry, updatedAt });
+        entryChanges.set(edit.entry.wordId, { ...edit.entry, updatedAt });
         break;
       case 'deleteWord':
-        entries.writable.delete(edit.wordId);
+        entryChanges.set(edit.wordId, undefined);
         break;
       case 'createPlaylist':
       case 'updatePlaylist': {
-        const createdAt = playlists.current.get(edit.playlist.id)?.createdAt ?? updatedAt;
-        playlists.writable.set(edit.playlist.id, { ...edit.playlist, createdAt, updatedAt });
-        for (const song of edit.addedSongs) songs.writable.set(song.id, song);
+        const createdAt =
+          getPredictedValue(records.playlistsById, playlistChanges, edit.playlist.id)?.createdAt ?? updatedAt;
+        playlistChanges.set(edit.playlist.id, { ...edit.playlist, createdAt, updatedAt });
+        for (const song of edit.addedSongs) songChanges.set(song.id, song);
         break;
       }
       case 'deletePlaylist':
-        playlists.writable.delete(edit.playlistId);
+        playlistChanges.set(edit.playlistId, undefined);
         break;
       case 'updateSettings':
         settings = { ...settings, ...edit.settings };
@@ -74,9 +67,32 @@ export function applyMutations(records: SyncedRecords, mutations: Mutation[]): S
     }
   }
   return {
-    entriesByWordId: entries.current,
-    playlistsById: playlists.current,
-    songsById: songs.current,
+    entriesByWordId: records.entriesByWordId.withChanges(entryChanges),
+    playlistsById: records.playlistsById.withChanges(playlistChanges),
+    songsById: records.songsById.withChanges(songChanges),
     settings,
   };
+}
+
+export interface Prediction {
+  records: SyncedRecords;
+  mutations: Mutation[];
+  predictedRecords: SyncedRecords;
+}
+
+/** When the queue has only grown since `previous`, applies just the new mutations, so other records keep their identity. */
+export function predictRecords(
+  records: SyncedRecords,
+  mutations: Mutation[],
+  previous: Prediction | null,
+): Prediction {
+  const fieldNames = Object.keys(records) as (keyof SyncedRecords)[];
+  const isReusable =
+    previous !== null &&
+    fieldNames.every((name) => records[name] === previous.records[name]) &&
+    previous.mutations.every((mutation, index) => mutation === mutations[index]);
+  const predictedRecords = isReusable
+    ? applyMutations(previous.predictedRecords, mutations.slice(previous.mutations.length))
+    : applyMutations(records, mutations);
+  return { records, mutations, predictedRecords };
 }

@@ -1,4 +1,5 @@
 import { chunkArray } from './chunk-array';
+import { LayeredMap } from './layered-map';
 import { listKeys } from './storage-keys';
 import type { KeyValueStorage } from './sync-types';
 
@@ -15,7 +16,7 @@ export interface PageFormat<Value> {
 /** A map stored in pages of bounded size. A record stays in its page, so a change rewrites only that page. */
 export class PagedCollection<Value> {
   /** Replaced, never mutated, on a change. */
-  records: ReadonlyMap<string, Value> = new Map();
+  records = new LayeredMap<Value>();
   private readonly pages: (Set<string> | undefined)[] = [];
   private readonly pageIndexById = new Map<string, number>();
   private readonly dirtyPageIndexes = new Set<number>();
@@ -43,27 +44,26 @@ export class PagedCollection<Value> {
         }
       }
     }
-    this.records = records;
+    this.records = new LayeredMap(records);
   }
 
   update(writtenRecords: [id: string, value: Value][], removedIds: string[]): void {
-    if (writtenRecords.length === 0 && removedIds.length === 0) return;
-    const records = new Map(this.records);
+    const changes = new Map<string, Value | undefined>();
     for (const id of removedIds) {
       const pageIndex = this.pageIndexById.get(id);
       if (pageIndex === undefined) continue;
-      records.delete(id);
+      changes.set(id, undefined);
       this.pageIndexById.delete(id);
       this.pages[pageIndex]?.delete(id);
       this.dirtyPageIndexes.add(pageIndex);
     }
     for (const [id, value] of writtenRecords) {
       const pageIndex = this.pageIndexById.get(id) ?? this.findPageWithSpace();
-      records.set(id, value);
+      changes.set(id, value);
       this.addToPage(id, pageIndex);
       this.dirtyPageIndexes.add(pageIndex);
     }
-    this.records = records;
+    this.records = this.records.withChanges(changes);
   }
 
   clear(): void {

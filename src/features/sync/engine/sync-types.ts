@@ -1,5 +1,7 @@
 import type { Schemas, Song } from '@/lib/api/types';
 
+import type { LayeredMap } from './layered-map';
+
 export type SyncedSettings = Schemas['SyncedSettings'];
 export type ChangePage = Schemas['ChangePage'];
 export type RejectionCode = Schemas['ErrorCode'];
@@ -29,10 +31,10 @@ export interface Mutation {
 }
 
 export interface SyncedRecords {
-  entriesByWordId: ReadonlyMap<string, VocabEntry>;
-  playlistsById: ReadonlyMap<string, Playlist>;
+  entriesByWordId: LayeredMap<VocabEntry>;
+  playlistsById: LayeredMap<Playlist>;
   /** The songs of all playlists. One that was withdrawn has the status `draft`, or is null if it was never seen. */
-  songsById: ReadonlyMap<string, Song | null>;
+  songsById: LayeredMap<Song | null>;
   settings: SyncedSettings;
 }
 

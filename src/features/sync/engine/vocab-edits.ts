@@ -41,12 +41,12 @@ function createSourceLine(line: WordSource['line']): EntrySnapshot['sourceLine']
 
 /** Stands in for the server's snapshot until the save is synchronized. */
 function createSnapshot({ word, source }: WordToSave): EntrySnapshot {
-  const { id, hanzi, pinyin, tones, meaningsEn, meaningsEs, hskLevel } = word;
+  const { id, hanzi, pinyin, tones, meaningsEn, meaningsEs, hskLevel, isDefaultReading } = word;
   const { traditional } = source?.line.tokens.find((token) => token.wordId === id) ?? word;
   const song = source?.song;
   return {
     ...createReference(id, source),
-    word: { hanzi, traditional, pinyin, tones, meaningsEn, meaningsEs, hskLevel },
+    word: { hanzi, traditional, pinyin, tones, meaningsEn, meaningsEs, hskLevel, isDefaultReading },
     sourceSong: song
       ? { title: song.title, titleScripts: song.titleScripts, artworkUrl: song.artworkUrl }
       : null,
