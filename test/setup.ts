@@ -6,6 +6,7 @@ import { setApiUrl } from '@/lib/api/client';
 import { queryClient } from '@/lib/query-client';
 
 import { installFakeApi, TEST_API_URL } from './fake-api';
+import { pauseVideoPlayers } from './mocks/expo-video';
 import { resetStores } from './mocks/zustand';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -54,3 +55,5 @@ beforeEach(async () => {
   resetStores();
   await AsyncStorage.clear();
 });
+
+afterAll(pauseVideoPlayers);
