@@ -1,0 +1,1 @@
+export { SongWordsScreen as default } from '@/features/song-words/song-words-screen';
