@@ -44,6 +44,8 @@ export default function RootLayout(): ReactElement {
         <Stack.Screen name="grammar" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="tutor" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="review" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="song/[id]/words" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="song/[id]/practice" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <PlaybackHost />

@@ -12,12 +12,14 @@ import { lyricEditor } from './lyric-editor';
 import { lyricImport } from './lyric-import';
 import { player } from './player';
 import { playlists } from './playlists';
+import { practice } from './practice';
 import { reports } from './reports';
 import { requests } from './requests';
 import { review } from './review';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { songEditor } from './song-editor';
+import { songWords } from './song-words';
 import { sync } from './sync';
 import { timingEditor } from './timing-editor';
 import { tutor } from './tutor';
@@ -40,12 +42,14 @@ export const stringsByNamespace = {
   lyricImport,
   player,
   playlists,
+  practice,
   reports,
   requests,
   review,
   settings,
   signIn,
   songEditor,
+  songWords,
   sync,
   timingEditor,
   tutor,

@@ -10,8 +10,14 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 /** Room for a field's error message and the submit button between the caret and the keyboard. */
 const KEYBOARD_CLEARANCE = 112;
 
+interface ScreenProps {
+  /** An absolutely positioned layer behind the column and the safe areas. */
+  backdrop?: ReactNode;
+  children: ReactNode;
+}
+
 /** A screen's background and centered column, inside the top and side safe areas. It adds no padding. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+export function Screen({ backdrop, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
@@ -23,7 +29,8 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
       paddingRight={insets.right}
       backgroundColor="$background"
     >
-      <YStack flex={1} width="100%" maxWidth={MAX_CONTENT_WIDTH}>
+      {backdrop}
+      <YStack position="relative" flex={1} width="100%" maxWidth={MAX_CONTENT_WIDTH}>
         {children}
       </YStack>
     </YStack>

@@ -6,7 +6,11 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { useAudioFailure } from './use-audio-failure';
 
-export function AudioNotice(): ReactElement | null {
+export function AudioNotice({
+  onRetry = () => playback.play(),
+}: {
+  onRetry?: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const failure = useAudioFailure();
   if (failure === null) return null;
@@ -16,7 +20,7 @@ export function AudioNotice(): ReactElement | null {
       icon={failure === 'audioOffline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
       message={t(`player.${failure}`)}
       variant="warning"
-      action={{ label: t('common.retry'), onPress: () => playback.play() }}
+      action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
 }

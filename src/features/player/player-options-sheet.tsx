@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CardGroup } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
 import { SegmentedRow } from '@/components/ui/segmented-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { playback } from '@/features/playback/playback';
 import { usePlaybackStore } from '@/features/playback/playback-store';
+import { selectPublishedSongId, useSongStore } from '@/features/playback/song-store';
 import { ReportLink } from '@/features/reports/report-link';
 import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
 import { DisplayOptions } from '@/features/settings/display-options';
@@ -25,6 +28,7 @@ export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps)
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('player.options')} maxHeightRatio={0.7}>
+      <StudyLinks onNavigate={onClose} />
       <PlaybackOptions />
       <DisplayOptions />
       {getCurrentLine && (
@@ -34,6 +38,34 @@ export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps)
         />
       )}
     </Sheet>
+  );
+}
+
+function StudyLinks({ onNavigate }: { onNavigate: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const songId = useSongStore(selectPublishedSongId);
+  if (songId === null) return null;
+
+  const openScreen = (pathname: '/song/[id]/practice' | '/song/[id]/words'): void => {
+    onNavigate();
+    router.push({ pathname, params: { id: songId } });
+  };
+
+  return (
+    <CardGroup>
+      <Row
+        icon="headset"
+        title={t('practice.title')}
+        subtitle={t('practice.subtitle')}
+        onPress={() => openScreen('/song/[id]/practice')}
+      />
+      <Row
+        icon="list"
+        title={t('songWords.title')}
+        subtitle={t('songWords.subtitle')}
+        onPress={() => openScreen('/song/[id]/words')}
+      />
+    </CardGroup>
   );
 }
 

@@ -34,7 +34,8 @@ function isIndistinguishable(first: TextToken, second: TextToken): boolean {
 }
 
 function getDistance(answer: TextToken, token: TextToken): number {
-  const levelDifference = (answer.estimatedLevel ?? UNLISTED_LEVEL) - (token.estimatedLevel ?? UNLISTED_LEVEL);
+  const levelDifference =
+    (answer.estimatedLevel ?? UNLISTED_LEVEL) - (token.estimatedLevel ?? UNLISTED_LEVEL);
   return (
     getSoundDistance(answer.pinyin, token.pinyin) +
     LENGTH_WEIGHT * Math.abs(answer.tones.length - token.tones.length) +

@@ -40,7 +40,10 @@ export function OptionButton({ option, status, isDisabled, onPress }: OptionButt
       aria-label={labelParts.filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.surface, borderColor: colors[mark?.color ?? 'separator'] }]}
+      style={[
+        styles.button,
+        { backgroundColor: colors.surface, borderColor: colors[mark?.color ?? 'separator'] },
+      ]}
       testID="practice-option"
     >
       <YStack aria-hidden>

@@ -14,7 +14,11 @@ const INITIAL_GROUPS = [
 
 /** Removes the tones, which singing hides, and the erhua suffix, which singers often drop. Keeps ü. */
 function listSyllables(pinyin: string): string[] {
-  const tonelessPinyin = pinyin.toLowerCase().normalize('NFD').replace(TONE_MARK_PATTERN, '').normalize('NFC');
+  const tonelessPinyin = pinyin
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(TONE_MARK_PATTERN, '')
+    .normalize('NFC');
   return tonelessPinyin.split(' ').filter((syllable) => syllable !== 'r');
 }
 

@@ -53,7 +53,10 @@ export function generateQuestions(
   const occurrences = listOccurrences(lines, words).filter(
     ({ token }) => isPracticeWord(token) && !song.titleScripts.simplified.includes(token.simplified),
   );
-  const candidates = sortByKey(occurrences, ({ token }) => WORD_STATUSES.indexOf(getWordStatus(token)) + random());
+  const candidates = sortByKey(
+    occurrences,
+    ({ token }) => WORD_STATUSES.indexOf(getWordStatus(token)) + random(),
+  );
 
   const questions: Question[] = [];
   for (const candidate of candidates) {
@@ -63,8 +66,14 @@ export function generateQuestions(
 
     const { token, line } = candidate;
     const leadInLine = findLeadInLine(lines, line);
-    const distractors = selectDistractors(token, [...line.tokens, ...(leadInLine?.tokens ?? [])], pool, random);
-    if (distractors) questions.push({ ...candidate, leadInLine, options: sortByKey([token, ...distractors], random) });
+    const distractors = selectDistractors(
+      token,
+      [...line.tokens, ...(leadInLine?.tokens ?? [])],
+      pool,
+      random,
+    );
+    if (distractors)
+      questions.push({ ...candidate, leadInLine, options: sortByKey([token, ...distractors], random) });
   }
   return sortByKey(questions, ({ line }) => line.index);
 }

@@ -47,7 +47,11 @@ export function ResultView({ song, round, onRestart }: ResultViewProps): ReactEl
             {t('practice.result.score', { correctCount, total: round.questions.length })}
           </Text>
           {bestStreak >= MIN_STREAK_LENGTH && (
-            <Badge variant="warning" icon="flame" label={t('practice.result.bestStreak', { count: bestStreak })} />
+            <Badge
+              variant="warning"
+              icon="flame"
+              label={t('practice.result.bestStreak', { count: bestStreak })}
+            />
           )}
         </YStack>
         {missedQuestions.length > 0 && (
@@ -72,7 +76,9 @@ export function ResultView({ song, round, onRestart }: ResultViewProps): ReactEl
           variant={unsavedWords.length > 0 ? 'neutral' : 'primary'}
           onPress={onRestart}
         />
-        {unsavedWords.length === 0 && <Button label={t('common.done')} variant="neutral" onPress={navigateBack} />}
+        {unsavedWords.length === 0 && (
+          <Button label={t('common.done')} variant="neutral" onPress={navigateBack} />
+        )}
       </ScreenFooter>
       <SongWordSheet song={song} songWord={selectedWord} onClose={() => setSelectedWord(null)} />
     </>

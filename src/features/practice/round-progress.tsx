@@ -46,6 +46,11 @@ export function RoundProgress({ round }: { round: Round }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   segment: { flex: 1, height: 7, borderRadius: radii.pill },
 });

@@ -27,7 +27,9 @@ export interface RoundScore {
 
 /** Only the first choice for a question counts. */
 export function recordChoice(round: Round, choice: TextToken): Round {
-  return round.choices.length > round.questionIndex ? round : { ...round, choices: [...round.choices, choice] };
+  return round.choices.length > round.questionIndex
+    ? round
+    : { ...round, choices: [...round.choices, choice] };
 }
 
 /** Has no effect until the current question is answered. */

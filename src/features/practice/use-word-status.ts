@@ -1,4 +1,5 @@
 import { useIsWordKnown } from '@/features/dictionary/known-words';
+import { isEntryDue } from '@/features/review/review-queue';
 import { syncEngine, useSyncStore } from '@/features/sync/sync-store';
 import type { TextToken } from '@/lib/api/types';
 
@@ -10,7 +11,7 @@ export function useWordStatus(): (token: TextToken) => WordStatus {
 
   return (token) => {
     const entry = entriesByWordId.get(token.wordId ?? '');
-    if (entry) return Date.parse(entry.dueAt) <= syncEngine.getServerTime() ? 'due' : 'saved';
+    if (entry) return isEntryDue(entry, syncEngine.getServerTime()) ? 'due' : 'saved';
     return isWordKnown(token) ? 'known' : 'new';
   };
 }

@@ -3,7 +3,9 @@ import type { TextToken } from '@/lib/api/types';
 /** Returns the indexes of the tokens that spell any part of an occurrence of text, such as 天空 for 天. */
 export function findSpellingIndexes(tokens: readonly TextToken[], text: string): number[] {
   const lineText = joinTokens(tokens);
-  const tokenIndexByOffset = tokens.flatMap((token, index) => Array<number>(token.simplified.length).fill(index));
+  const tokenIndexByOffset = tokens.flatMap((token, index) =>
+    Array<number>(token.simplified.length).fill(index),
+  );
   const indexes = tokenIndexByOffset.flatMap((_, offset) =>
     lineText.startsWith(text, offset) ? tokenIndexByOffset.slice(offset, offset + text.length) : [],
   );

@@ -54,25 +54,27 @@ function SongWordsContent({ song, songWords }: { song: Song; songWords: SongWord
 
   if (songWords.length === 0) {
     return (
-      <EmptyState icon="book-outline" title={t('songWords.empty.title')} message={t('songWords.empty.message')} />
+      <EmptyState
+        icon="book-outline"
+        title={t('songWords.empty.title')}
+        message={t('songWords.empty.message')}
+      />
     );
   }
 
   return (
     <>
+      <SyncBanner />
       <SongWordList
         songWords={songWords}
         onWordPress={setSelectedWord}
         header={
-          <YStack gap="$md">
-            <SyncBanner />
-            <KnownSummary
-              song={song}
-              wordCount={songWords.length}
-              knownCount={songWords.filter(({ token }) => isWordKnown(token)).length}
-              savedCount={songWords.length - unsavedWords.length}
-            />
-          </YStack>
+          <KnownSummary
+            song={song}
+            wordCount={songWords.length}
+            knownCount={songWords.filter(({ token }) => isWordKnown(token)).length}
+            savedCount={songWords.length - unsavedWords.length}
+          />
         }
       />
       <ScreenFooter>

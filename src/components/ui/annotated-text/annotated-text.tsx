@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
 
 import { AnnotatedWord, getMaxFontScale } from './annotated-word';
+import { BlankWord } from './blank-word';
 import { type AnnotatedToken, groupIntoClusters, type Script, type TextSegment } from './text-clusters';
 import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
 
@@ -54,6 +55,7 @@ export function AnnotatedText<Token extends AnnotatedToken>({
   function renderSegment({ tokenIndex, text }: TextSegment, segmentIndex: number): ReactElement | null {
     const token = tokens[tokenIndex];
     if (!token) return null;
+    if (token.isBlank) return <BlankWord key={segmentIndex} size={size} />;
     const isTokenHighlighted = isHighlighted?.(token, tokenIndex) ?? false;
     const textColor = colors[isTokenHighlighted && !showToneColors ? 'accentText' : color];
 

@@ -5,6 +5,8 @@ export type Script = 'simplified' | 'traditional';
 export interface AnnotatedToken extends Pick<TextToken, Script | 'pinyin' | 'tones'> {
   wordId?: string | null;
   isLowConfidence?: boolean;
+  /** Draws an empty box. Only screen readers get the token's text. */
+  isBlank?: boolean;
 }
 
 /** A word with its reading, or a part of a token without one. */
