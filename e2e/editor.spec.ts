@@ -23,7 +23,11 @@ const LYRIC_FILE = [
   '[00:06.00]I still miss you',
 ].join('\n');
 
-test('a request becomes a published song that the learner plays', async ({ page, secondDevice: learnerPage, t }) => {
+test('a request becomes a published song that the learner plays', async ({
+  page,
+  secondDevice: learnerPage,
+  t,
+}) => {
   test.slow();
   const title = createTitle();
   await Promise.all([signIn(page, { role: 'editor' }), signIn(learnerPage)]);
@@ -85,7 +89,10 @@ test('tapping along times each line at the audio position', async ({ page, t }) 
   await page.getByRole('button', { name: t('timingEditor.tapAlong') }).click();
 
   const tapRanges = [];
-  for (const name of [...[1, 2].map((number) => t('timingEditor.tapToStart', { number })), t('timingEditor.tapToFinish')]) {
+  for (const name of [
+    ...[1, 2].map((number) => t('timingEditor.tapToStart', { number })),
+    t('timingEditor.tapToFinish'),
+  ]) {
     await expectAudioToAdvance(page);
     const beforeMs = (await readAudio(page)).positionMs;
     await page.getByRole('button', { name }).click();
@@ -98,6 +105,40 @@ test('tapping along times each line at the audio position', async ({ page, t }) 
     expect(timeMs).toBeGreaterThanOrEqual(Math.floor(tapRanges[index][0]));
     expect(timeMs).toBeLessThanOrEqual(Math.ceil(tapRanges[index][1]));
   });
+});
+
+test('a split applies to the repeat of its line and survives a text edit', async ({ page, t }) => {
+  const { api } = await signIn(page, { role: 'editor' });
+  const { id } = await createDraft(api, [createLine('飞机来了'), createLine('飞机来了')]);
+  await page.goto(`/editor/song/${id}`);
+  await getDraftLine(page, 0).getByRole('button', { name: '飞机' }).click();
+  await page.getByRole('button', { name: t('wordEditor.split', { text: '飞 / 机' }) }).click();
+  await expect(page.getByRole('button', { name: t('wordEditor.merge', { text: '飞机' }) })).toBeVisible();
+  await closeSheet(page);
+
+  await getDraftLine(page, 1).click({ position: { x: 200, y: 12 } });
+  await page.getByRole('textbox', { name: t('lyricEditor.line.hanzi') }).fill('你的飞机来了');
+  await pressDone(page);
+
+  await expect(getDraftLine(page, 1).getByRole('button', { name: '你' })).toBeVisible();
+  await expect(getDraftLine(page, 1).getByRole('button', { name: /^机/ })).toBeVisible();
+});
+
+test('pasted translations go to the chosen language', async ({ page, t }) => {
+  const { api } = await signIn(page, { role: 'editor' });
+  const { id } = await createDraft(api, [createLine('纸飞机飞过操场'), createLine('落在你的肩膀')]);
+  await page.goto(`/editor/song/${id}`);
+  await page.getByRole('button', { name: t('lyricImport.title') }).click();
+
+  await page.getByRole('radio', { name: t('lyricImport.modes.translations') }).click();
+  await page.getByRole('radio', { name: t('editor.languages.es') }).click();
+  await page.getByRole('textbox', { name: t('lyricImport.paste') }).fill('Vuela un avión\nCae en tu hombro');
+  await page.getByRole('button', { name: t('lyricImport.importText') }).click();
+  await pressDone(page);
+  await waitUntilSaved(page);
+
+  const { lines } = await fetchDraft(api, id);
+  expect(lines.map(({ translationEs }) => translationEs)).toEqual(['Vuela un avión', 'Cae en tu hombro']);
 });
 
 test('the preview plays unpublished lines in the player', async ({ page, t }) => {
@@ -118,7 +159,9 @@ test('an edit that could not be saved survives a restart', async ({ page, t }) =
   await page.goto(`/editor/song/${id}`);
   const artistField = page.getByRole('textbox', { name: t('songEditor.fields.artist') });
   await artistField.waitFor();
-  await page.route(`${apiUrl}/editor/songs/${id}`, (route) => route.request().method() === 'PUT' ? route.abort() : route.continue());
+  await page.route(`${apiUrl}/editor/songs/${id}`, (route) =>
+    route.request().method() === 'PUT' ? route.abort() : route.continue(),
+  );
   await artistField.fill('陈晨');
   await expect(page.getByText(t('songEditor.offline'))).toBeVisible();
 
@@ -130,9 +173,13 @@ test('an edit that could not be saved survives a restart', async ({ page, t }) =
   await expect.poll(async () => (await fetchDraft(api, id)).artist).toBe('陈晨');
 });
 
-test('a link scrolls to its line in a 500-line song, and renders only the lines near it', async ({ page }) => {
+test('a link scrolls to its line in a 500-line song, and renders only the lines near it', async ({
+  page,
+}) => {
   const { api } = await signIn(page, { role: 'editor' });
-  const lines = Array.from({ length: 500 }, (_, index) => createLine(`纸飞机飞过第${index + 1}个操场`, index * 100));
+  const lines = Array.from({ length: 500 }, (_, index) =>
+    createLine(`纸飞机飞过第${index + 1}个操场`, index * 100),
+  );
   const draft = await createDraft(api, lines);
 
   await page.goto(`/editor/song/${draft.id}?lineId=${draft.lines[489].id}`);
@@ -146,6 +193,9 @@ test('a learner has no editor tab, even through a link', async ({ page, t }) => 
 
   await page.goto('/editor');
 
-  await expect(page.getByRole('tab', { name: t('common.tabs.library') })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('tab', { name: t('common.tabs.library') })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
   await expect(page.getByRole('tab', { name: t('common.tabs.editor') })).toBeHidden();
 });

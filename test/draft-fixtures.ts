@@ -11,7 +11,16 @@ export function createEditorToken(text: string, pinyin = '', isLowConfidence = f
 export function createDraftLine(id: string, overrides: Partial<DraftLine> = {}): DraftLine {
   const { tokens = [createEditorToken('我', 'wǒ'), createEditorToken('还', 'hái', true)] } = overrides;
   const hanzi = tokens.map(({ text }) => text).join('');
-  return { id, startMs: null, endMs: null, hanzi, translationEn: '', translationEs: '', tokens, ...overrides };
+  return {
+    id,
+    startMs: null,
+    endMs: null,
+    hanzi,
+    translationEn: '',
+    translationEs: '',
+    tokens,
+    ...overrides,
+  };
 }
 
 export function createDraft(overrides: Partial<Draft> = {}): Draft {
@@ -51,7 +60,13 @@ export function mockDraftServer(overrides: Partial<Draft> = {}) {
       const isCurrent = tokens.map(({ text }) => text).join('') === line.hanzi;
       return { ...line, id, tokens: isCurrent ? tokens : [createEditorToken(line.hanzi, 'xīn')] };
     });
-    server.draft = { ...server.draft, ...details, artist: details.artist.trim(), lines: savedLines, revision: revision + 1 };
+    server.draft = {
+      ...server.draft,
+      ...details,
+      artist: details.artist.trim(),
+      lines: savedLines,
+      revision: revision + 1,
+    };
     return server.draft;
   });
   return Object.assign(server, { saveRoute });

@@ -1,5 +1,14 @@
 import { createAccount, signIn } from '../support/accounts';
-import { createDraft, createLine, createTitle, fetchDraft, getDraftLine, openTab, pressDone, waitUntilSaved } from '../support/editor';
+import {
+  createDraft,
+  createLine,
+  createTitle,
+  fetchDraft,
+  getDraftLine,
+  openTab,
+  pressDone,
+  waitUntilSaved,
+} from '../support/editor';
 import { expect, findSong, test } from '../support/fixtures';
 import { closeSheet } from '../support/player';
 import { captureScreen } from './capture-screen';
@@ -17,11 +26,22 @@ function pressButton(page, name) {
 }
 
 test('editor tab', async ({ page, context, api, t }) => {
-  const [editor, learner, song] = await Promise.all([signIn(page, { role: 'editor' }), createAccount(), findSong(api)]);
+  const [editor, learner, song] = await Promise.all([
+    signIn(page, { role: 'editor' }),
+    createAccount(),
+    findSong(api),
+  ]);
   await editor.api.post('/editor/songs', { data: { titleHanzi: createTitle(), artist: '林小雨' } });
-  await learner.api.post('/requests', { data: { title: createTitle(), artist: '林小雨', note: 'The live version, please' } });
+  await learner.api.post('/requests', {
+    data: { title: createTitle(), artist: '林小雨', note: 'The live version, please' },
+  });
   await learner.api.post('/reports', {
-    data: { kind: 'pinyin', lineId: song.lines[0].id, language: 'en', note: 'The singer says it differently' },
+    data: {
+      kind: 'pinyin',
+      lineId: song.lines[0].id,
+      language: 'en',
+      note: 'The singer says it differently',
+    },
   });
   await page.goto('/editor');
   await expect(page.getByTestId('request-card').first()).toBeVisible();
@@ -53,7 +73,9 @@ test('new song', async ({ page, t }) => {
   await openTab(page, 'lyrics', t);
   await captureScreen(page, 'song-editor-empty');
   await pressButton(page, t('lyricImport.title'));
-  await page.getByRole('textbox', { name: t('lyricImport.paste') }).fill('[00:00.00]作词：林小雨\n[00:02.00]纸飞机');
+  await page
+    .getByRole('textbox', { name: t('lyricImport.paste') })
+    .fill('[00:00.00]作词：林小雨\n[00:02.00]纸飞机');
   await captureScreen(page, 'song-editor-import');
   await pressButton(page, t('lyricImport.importText'));
   await expect(page.getByText(t('lyricImport.omittedTitle'))).toBeVisible();

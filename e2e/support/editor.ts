@@ -19,7 +19,13 @@ export function createLine(hanzi, startMs = null, endMs = null, translationEn = 
 
 /** Creates a draft with details, audio and artwork, through an editor's `api`. */
 export async function createDraft(api, lines) {
-  const details = { titleHanzi: createTitle(), title: 'Paper Plane', artist: '林小雨', genre: 'chart', credit: '' };
+  const details = {
+    titleHanzi: createTitle(),
+    title: 'Paper Plane',
+    artist: '林小雨',
+    genre: 'chart',
+    credit: '',
+  };
   const { id, revision } = await (await api.post('/editor/songs', { data: details })).json();
   for (const [kind, path] of Object.entries(mediaPaths)) {
     const file = { name: kind, mimeType: 'application/octet-stream', buffer: await readFile(path) };
@@ -52,6 +58,9 @@ export function waitUntilSaved(page, t = createTranslate('en')) {
 }
 
 export async function pressDone(page, t = createTranslate('en')) {
-  await page.getByRole('dialog').getByRole('button', { name: t('common.done') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.done') })
+    .click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -58,7 +58,7 @@ export const songEditor = defineStrings({
       invalid_pinyin: '%{text} needs one syllable per character',
     },
     lineProblem: 'Line %{number}: %{message}',
-    problemCount: { one: '1 problem to fix', other: '%{count} problems to fix' },
+    problemCount: { one: '1 problem', other: '%{count} problems' },
     publish: 'Publish',
     published: 'Published',
     publishedToast: 'Published. Learners can play it now.',

@@ -23,9 +23,9 @@ export interface LineRowProps {
 export function LineTimes({ session, index, problems }: Omit<LineRowProps, 'line'>): ReactElement {
   const { t } = useTranslation();
   const range = getLineRange(useDraftLines(session), index, useAudioDuration(session));
-  const times = range
-    ? `${formatTimestamp(range.startMs)} – ${formatTimestamp(range.endMs)}`
-    : t('lyricEditor.untimed');
+  // Without audio, the last line's open end resolves to its start.
+  const timestamps = range && [...new Set([range.startMs, range.endMs])].map(formatTimestamp);
+  const times = timestamps?.join(' – ') ?? t('lyricEditor.untimed');
 
   return (
     <Text
@@ -43,8 +43,8 @@ export function LineProblems({ line, problems }: Pick<LineRowProps, 'line' | 'pr
   const shownProblems = problems.filter((problem) => line.startMs !== null || !isTimingProblem(problem));
   return (
     <YStack marginLeft={-4} gap={2}>
-      {shownProblems.map(({ message }, index) => (
-        <FieldError key={index} message={message} />
+      {shownProblems.map(({ getMessage }, index) => (
+        <FieldError key={index} message={getMessage()} />
       ))}
     </YStack>
   );

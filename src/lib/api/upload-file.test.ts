@@ -14,7 +14,12 @@ async function startUpload(byteCount = 10) {
     abort: jest.fn(),
   };
   Object.assign(globalThis, { XMLHttpRequest: jest.fn(() => request) });
-  const upload = { path: '/audio', file: { ...file, byteCount }, maxBytes: 100, createBody: createNativeUploadBody };
+  const upload = {
+    path: '/audio',
+    file: { ...file, byteCount },
+    maxBytes: 100,
+    createBody: createNativeUploadBody,
+  };
   const result = uploadFile(upload).catch((error: unknown) => error);
   await jest.advanceTimersByTimeAsync(0);
   return { request, result };

@@ -89,8 +89,10 @@ function Bars({
         const isHighlighted =
           highlightedRange !== null && timeMs >= highlightedRange.startMs && timeMs < highlightedRange.endMs;
         const height = Math.max(MIN_BAR_HEIGHT, amplitude * MAX_BAR_HEIGHT);
-        const backgroundColor = isHighlighted ? colors.accentText : colors.separator;
-        return <View key={index} style={[styles.bar, { height, backgroundColor }]} />;
+        const colorStyle = isHighlighted
+          ? { backgroundColor: colors.accentText }
+          : { backgroundColor: colors.textMuted, opacity: 0.4 };
+        return <View key={index} style={[styles.bar, colorStyle, { height }]} />;
       })}
     </View>
   );

@@ -10,7 +10,9 @@ function createContent(lines: DraftLine[]) {
 
 const contentArbitrary = fc
   .tuple(fc.subarray([...'abcdefgh']), fc.array(fc.constantFrom('', 'one', 'two')))
-  .map(([ids, texts]) => createContent(ids.map((id, index) => createDraftLine(id, { translationEn: texts[index] ?? '' }))));
+  .map(([ids, texts]) =>
+    createContent(ids.map((id, index) => createDraftLine(id, { translationEn: texts[index] ?? '' }))),
+  );
 
 it('reproduces any edit from its stored patch', () => {
   fc.assert(
@@ -23,13 +25,20 @@ it('reproduces any edit from its stored patch', () => {
 
 it('changes nothing when the target already has the edit', () => {
   fc.assert(
-    fc.property(contentArbitrary, contentArbitrary, (base, next) => applyPatch(next, createPatch(base, next)) === next),
+    fc.property(
+      contentArbitrary,
+      contentArbitrary,
+      (base, next) => applyPatch(next, createPatch(base, next)) === next,
+    ),
     { seed: 1 },
   );
 });
 
 it('merges changes to different fields of one line', () => {
-  const patch = createPatch(createContent([createDraftLine('a')]), createContent([createDraftLine('a', { startMs: 500 })]));
+  const patch = createPatch(
+    createContent([createDraftLine('a')]),
+    createContent([createDraftLine('a', { startMs: 500 })]),
+  );
 
   const { lines } = applyPatch(createContent([createDraftLine('a', { translationEn: 'Theirs' })]), patch);
 

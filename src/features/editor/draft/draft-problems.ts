@@ -9,8 +9,10 @@ import { formatTimestamp, getLineRange } from './timing-edits';
 type ServerProblem = Schemas['DraftProblem'];
 
 export interface Problem {
+  code: ServerProblem['code'] | 'too_long';
   field: ServerProblem['field'] | 'credit' | 'translationEs';
-  message: string;
+  /** Lazy, because a long song can have a thousand problems and shows only a few. */
+  getMessage: () => string;
   lineId?: string;
   lineNumber?: number;
 }
@@ -53,7 +55,7 @@ function listLengthProblems(texts: Partial<Record<TextFieldName, string>>, t: Tr
   return (Object.keys(characterLimitByField) as TextFieldName[]).flatMap((field) => {
     const [text, limit] = [texts[field]?.trim() ?? '', characterLimitByField[field]];
     const isTooLong = text.length > limit && countCharacters(text) > limit;
-    return isTooLong ? { field, message: t('common.tooLong', { limit }) } : [];
+    return isTooLong ? { code: 'too_long', field, getMessage: () => t('common.tooLong', { limit }) } : [];
   });
 }
 
@@ -64,12 +66,15 @@ export function listProblems(draft: Draft, content: DraftContent, t: Translate):
     ...content.lines.flatMap((line, index) =>
       listLengthProblems(line, t).map((problem) => ({ ...problem, lineId: line.id, lineNumber: index + 1 })),
     ),
-    ...draft.problems.map((problem) => ({ ...problem, message: describeProblem(problem, draft, t) })),
+    ...draft.problems.map((problem) => ({
+      ...problem,
+      getMessage: () => describeProblem(problem, draft, t),
+    })),
   ];
 }
 
 export function findProblemMessage(problems: Problem[], field: Problem['field']): string | undefined {
-  return problems.find((problem) => problem.field === field)?.message;
+  return problems.find((problem) => problem.field === field)?.getMessage();
 }
 
 export function listLineProblems(problems: Problem[], lineId: string): Problem[] {

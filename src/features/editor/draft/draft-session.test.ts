@@ -108,7 +108,11 @@ it('keeps an edit made while the server changes the draft', async () => {
 
   await session.runServerEdit(async () => {
     session.editDetails({ artist: '陈晨' });
-    server.draft = { ...server.draft, revision: 2, lines: [createDraftLine('a', { translationEn: 'By AI' })] };
+    server.draft = {
+      ...server.draft,
+      revision: 2,
+      lines: [createDraftLine('a', { translationEn: 'By AI' })],
+    };
     return { draft: await fetchDraft('draft-1') };
   });
   await session.saveChanges();

@@ -1,6 +1,12 @@
 import { createDraftLine } from '@test/draft-fixtures';
 
-import { applyTranslations, approveTranslations, createImportedLineInputs, isAiDrafted, setTranslation } from './line-edits';
+import {
+  applyTranslations,
+  approveTranslations,
+  createImportedLineInputs,
+  isAiDrafted,
+  setTranslation,
+} from './line-edits';
 
 it('clears the AI mark of the edited language only', () => {
   const line = createDraftLine('a', { aiDraftedLanguages: ['en', 'es'] });
@@ -22,7 +28,13 @@ it('keeps the translation of a line that an import does not match', () => {
 it('imports translations into the chosen language and keeps the other', () => {
   const importedLines = [{ hanzi: '我还', startMs: 0, endMs: null, translation: 'Aún yo' }];
 
-  const inputs = createImportedLineInputs(importedLines, [createDraftLine('a', { translationEn: 'Still me' })], 'es');
+  const inputs = createImportedLineInputs(
+    importedLines,
+    [createDraftLine('a', { translationEn: 'Still me' })],
+    'es',
+  );
 
-  expect(inputs).toEqual([{ hanzi: '我还', startMs: 0, endMs: null, translationEn: 'Still me', translationEs: 'Aún yo' }]);
+  expect(inputs).toEqual([
+    { hanzi: '我还', startMs: 0, endMs: null, translationEn: 'Still me', translationEs: 'Aún yo' },
+  ]);
 });

@@ -3,6 +3,8 @@ import type { Language } from '@/lib/i18n';
 
 import type { DraftLine } from './draft-types';
 
+export const TRANSLATION_LANGUAGES = ['en', 'es'] as const;
+
 export const translationFieldByLanguage = { en: 'translationEn', es: 'translationEs' } as const;
 
 export function updateLine(

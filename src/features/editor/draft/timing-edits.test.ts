@@ -1,7 +1,14 @@
 import { createDraftLine } from '@test/draft-fixtures';
 
 import type { DraftLine } from './draft-types';
-import { formatTimestamp, getLineRange, markLineEnd, markLineStart, nudgeLineEdge, shiftAllLines } from './timing-edits';
+import {
+  formatTimestamp,
+  getLineRange,
+  markLineEnd,
+  markLineStart,
+  nudgeLineEdge,
+  shiftAllLines,
+} from './timing-edits';
 
 const DURATION_MS = 60_000;
 
@@ -24,7 +31,10 @@ it('stops a shift when the first line reaches 0', () => {
 });
 
 it('shifts word times with their line', () => {
-  const line = createDraftLine('a', { startMs: 1000, segments: [{ text: '我还', startMs: 1000, endMs: 1500 }] });
+  const line = createDraftLine('a', {
+    startMs: 1000,
+    segments: [{ text: '我还', startMs: 1000, endMs: 1500 }],
+  });
   expect(shiftAllLines([line], 100)[0]?.segments).toEqual([{ text: '我还', startMs: 1100, endMs: 1600 }]);
 });
 
@@ -44,11 +54,16 @@ it('refuses a nudge that would leave a line no length', () => {
 });
 
 it('lets a nudge repair a line that ends before it starts', () => {
-  expect(listTimes(nudgeLineEdge(createLines([1000, 500]), 0, 'endMs', 100, DURATION_MS))).toEqual(['1000-600']);
+  expect(listTimes(nudgeLineEdge(createLines([1000, 500]), 0, 'endMs', 100, DURATION_MS))).toEqual([
+    '1000-600',
+  ]);
 });
 
 it('reopens the previous end when a tap falls before it', () => {
-  expect(listTimes(markLineStart(createLines([0, 3000], [3000, 5000]), 1, 2500.4))).toEqual(['0-null', '2500-null']);
+  expect(listTimes(markLineStart(createLines([0, 3000], [3000, 5000]), 1, 2500.4))).toEqual([
+    '0-null',
+    '2500-null',
+  ]);
 });
 
 it('ignores an end that is marked before the start', () => {

@@ -1,6 +1,12 @@
 import { createDraftLine, createEditorToken } from '@test/draft-fixtures';
 
-import { findNextUncertainLocation, findTokenSpan, listMerges, listSplits, replaceTokens } from './token-edits';
+import {
+  findNextUncertainLocation,
+  findTokenSpan,
+  listMerges,
+  listSplits,
+  replaceTokens,
+} from './token-edits';
 
 const line = createDraftLine('a', {
   tokens: [createEditorToken('𠮷', 'jí'), createEditorToken('纸飞机', 'zhǐ fēi jī'), createEditorToken('，')],
@@ -8,8 +14,14 @@ const line = createDraftLine('a', {
 
 it('offers every split, with offsets in code points', () => {
   expect(listSplits(findTokenSpan(line, 1)!)).toEqual([
-    [{ start: 1, text: '纸' }, { start: 2, text: '飞机' }],
-    [{ start: 1, text: '纸飞' }, { start: 3, text: '机' }],
+    [
+      { start: 1, text: '纸' },
+      { start: 2, text: '飞机' },
+    ],
+    [
+      { start: 1, text: '纸飞' },
+      { start: 3, text: '机' },
+    ],
   ]);
 });
 
@@ -19,8 +31,14 @@ it('offers no merge with punctuation', () => {
 
 it('steps to the next uncertain reading, and wraps around after the last', () => {
   const lines = [createDraftLine('first'), line, createDraftLine('last')];
-  expect(findNextUncertainLocation(lines, { lineId: 'first', offset: 1 })).toEqual({ lineId: 'last', offset: 1 });
-  expect(findNextUncertainLocation(lines, { lineId: 'last', offset: 1 })).toEqual({ lineId: 'first', offset: 1 });
+  expect(findNextUncertainLocation(lines, { lineId: 'first', offset: 1 })).toEqual({
+    lineId: 'last',
+    offset: 1,
+  });
+  expect(findNextUncertainLocation(lines, { lineId: 'last', offset: 1 })).toEqual({
+    lineId: 'first',
+    offset: 1,
+  });
 });
 
 it('finds no next reading when only the current one is uncertain', () => {

@@ -6,7 +6,14 @@ import { router } from 'expo-router';
 
 import { EditorScreen } from './editor-screen';
 
-const request = { id: 'request-1', title: '纸飞机', artist: '林小雨', status: 'pending', voters: ['a', 'b'], notes: [] };
+const request = {
+  id: 'request-1',
+  title: '纸飞机',
+  artist: '林小雨',
+  status: 'pending',
+  voters: ['a', 'b'],
+  notes: [],
+};
 
 function mockList(path: string, items: unknown[]) {
   mockApiRoute(`GET /editor/${path}`, () => ({ items, nextCursor: null }));
@@ -28,7 +35,9 @@ it('opens the draft of an accepted request', async () => {
 
   await pressButton('Accept');
 
-  await waitFor(() => expect(router.push).toHaveBeenCalledWith({ pathname: '/editor/song/[id]', params: { id: 'draft-1' } }));
+  await waitFor(() =>
+    expect(router.push).toHaveBeenCalledWith({ pathname: '/editor/song/[id]', params: { id: 'draft-1' } }),
+  );
 });
 
 it('rejects a request only with a reason', async () => {
@@ -49,13 +58,26 @@ it('rejects a request only with a reason', async () => {
 
 it('opens the line of a report', async () => {
   mockList('reports', [
-    { id: 'report-1', kind: 'timing', language: 'en', songId: 'song-1', songTitle: '纸飞机', lineId: 'line-3', lineHanzi: '我还', subject: null, note: '' },
+    {
+      id: 'report-1',
+      kind: 'timing',
+      language: 'en',
+      songId: 'song-1',
+      songTitle: '纸飞机',
+      lineId: 'line-3',
+      lineHanzi: '我还',
+      subject: null,
+      note: '',
+    },
   ]);
   renderSection('Reports');
 
   await pressButton('Open line');
 
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/editor/song/[id]', params: { id: 'song-1', lineId: 'line-3' } });
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: '/editor/song/[id]',
+    params: { id: 'song-1', lineId: 'line-3' },
+  });
 });
 
 it.each([

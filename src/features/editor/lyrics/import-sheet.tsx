@@ -15,6 +15,7 @@ import type { Language, Translate } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 
 import type { DraftSession } from '../draft/draft-session';
+import { TRANSLATION_LANGUAGES } from '../draft/line-edits';
 import { useDraftLines } from '../draft/use-draft-session';
 import { useRetainedForm } from '../use-retained-form';
 import {
@@ -27,7 +28,6 @@ import {
 import { ImportSummary } from './import-summary';
 
 const MODES = ['lyrics', 'translations'] as const;
-const LANGUAGES = ['en', 'es'] as const;
 
 function describeImportError(error: unknown, t: Translate): string {
   const message = getErrorMessage(error, t);
@@ -104,7 +104,7 @@ export function ImportSheet({
         <SectionLabel>{t('lyricImport.language')}</SectionLabel>
         <SegmentedControl
           label={t('lyricImport.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`editor.languages.${value}`) }))}
+          options={TRANSLATION_LANGUAGES.map((value) => ({ value, label: t(`editor.languages.${value}`) }))}
           value={language}
           onChange={setLanguage}
         />

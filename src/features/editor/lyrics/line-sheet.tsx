@@ -20,12 +20,11 @@ import {
   isLineBlank,
   setHanzi,
   setTranslation,
+  TRANSLATION_LANGUAGES,
   translationFieldByLanguage,
   updateLine,
 } from '../draft/line-edits';
 import { useDraftLines } from '../draft/use-draft-session';
-
-const LANGUAGES = ['en', 'es'] as const;
 
 interface LineSheetProps {
   session: DraftSession;
@@ -90,7 +89,7 @@ export function LineSheet({
           error={findProblemMessage(problems, 'hanzi')}
           onChangeText={(text) => editLine('hanzi', (currentLine) => setHanzi(currentLine, text))}
         />
-        {LANGUAGES.map((language) => {
+        {TRANSLATION_LANGUAGES.map((language) => {
           const field = translationFieldByLanguage[language];
           return (
             <TrimmedField

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -29,7 +29,7 @@ export function LyricsToolbar(props: LyricsToolbarProps): ReactElement {
 
   return (
     <YStack>
-      <XStack flexWrap="wrap" columnGap="$sm">
+      <ChipRow>
         {firstLocation && (
           <Chip
             role="button"
@@ -54,7 +54,7 @@ export function LyricsToolbar(props: LyricsToolbarProps): ReactElement {
           label={t(isAiRunning ? 'lyricEditor.ai.running' : 'lyricEditor.ai.title')}
           onPress={onDraftWithAi}
         />
-      </XStack>
+      </ChipRow>
       <XStack
         alignItems="center"
         justifyContent="space-between"

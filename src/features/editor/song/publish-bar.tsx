@@ -76,8 +76,8 @@ export function PublishBar({ session, problems, isBusy, onShowProblem }: Publish
         actions={problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map((problem) => ({
           label:
             problem.lineNumber === undefined
-              ? problem.message
-              : t('songEditor.lineProblem', { number: problem.lineNumber, message: problem.message }),
+              ? problem.getMessage()
+              : t('songEditor.lineProblem', { number: problem.lineNumber, message: problem.getMessage() }),
           icon: 'alert-circle-outline',
           onPress: () => onShowProblem(problem),
         }))}

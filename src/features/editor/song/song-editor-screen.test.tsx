@@ -38,7 +38,9 @@ it('refuses a learner', async () => {
 it('shows a problem on its line and disables Publish', async () => {
   await renderEditor({
     lines: [createDraftLine('a', { startMs: 0, endMs: 2400 }), createDraftLine('b', { startMs: 2000 })],
-    problems: [{ code: 'overlap', field: 'startMs', lineId: 'b', lineNumber: 2, params: { otherLineNumber: 1 } }],
+    problems: [
+      { code: 'overlap', field: 'startMs', lineId: 'b', lineNumber: 2, params: { otherLineNumber: 1 } },
+    ],
   });
 
   expect(await screen.findByTestId('draft-line-1')).toHaveTextContent(/Starts 0.4 s before line 1 ends/);
@@ -52,6 +54,24 @@ it('enables Publish only once the server has validated an edit', async () => {
 
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled());
+});
+
+it('marks an empty field of a new draft once its problem is opened', async () => {
+  await renderEditor({ artist: '', problems: [{ code: 'required', field: 'artist', params: {} }] });
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await pressButton('1 problem');
+  await pressButton('Enter the artist');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the artist');
+});
+
+it('marks text that is too long to save', async () => {
+  await renderEditor();
+
+  fireEvent.changeText(screen.getByLabelText('Artist'), '陈'.repeat(101));
+
+  expect(screen.getByText('Use at most 100 characters')).toBeOnTheScreen();
 });
 
 it('saves on leaving', async () => {
@@ -74,18 +94,24 @@ it('polls a conversion and shows why it failed', async () => {
 it('applies a chosen reading to repeated lines', async () => {
   const server = await renderEditor({ lines: [createDraftLine('a'), createDraftLine('b')] });
   const token = createEditorToken('还', 'huán');
-  mockApiRoute('GET /editor/words/alternatives', () => ({ alternatives: [{ ...token, meaningsEn: ['to return'] }] }));
+  mockApiRoute('GET /editor/words/alternatives', () => ({
+    alternatives: [{ ...token, meaningsEn: ['to return'] }],
+  }));
   mockAnnotation([createEditorToken('我', 'wǒ'), token]);
 
   await pressButton('2 readings to check');
   fireEvent.press(await screen.findByRole('radio', { name: /huán/ }));
 
-  await waitFor(() => expect(server.draft.lines.map(({ tokens }) => tokens[1]?.pinyin)).toEqual(['huán', 'huán']));
+  await waitFor(() =>
+    expect(server.draft.lines.map(({ tokens }) => tokens[1]?.pinyin)).toEqual(['huán', 'huán']),
+  );
 });
 
 it('adds a missing word and links its token', async () => {
   const token = createEditorToken('纸鸢', 'zhǐ yuān');
-  const server = await renderEditor({ lines: [createDraftLine('a', { tokens: [{ ...token, wordId: null }] })] });
+  const server = await renderEditor({
+    lines: [createDraftLine('a', { tokens: [{ ...token, wordId: null }] })],
+  });
   const addRoute = mockApiRoute('POST /editor/words', () => createWord(token));
   mockAnnotation([token]);
 
@@ -95,13 +121,27 @@ it('adds a missing word and links its token', async () => {
   await pressButton('Save');
 
   await waitFor(() => expect(server.draft.lines[0]?.tokens[0]?.wordId).toBe('word-纸鸢'));
-  expect(addRoute.mock.calls[0]?.[0].body).toMatchObject({ hanzi: '纸鸢', meaningsEn: ['kite', 'paper kite'] });
+  expect(addRoute.mock.calls[0]?.[0].body).toMatchObject({
+    hanzi: '纸鸢',
+    meaningsEn: ['kite', 'paper kite'],
+  });
 });
 
 it('hides an example', async () => {
   const token = createEditorToken('还', 'hái');
-  const example = { id: 'example-1', hanzi: '还好', pinyin: '', en: 'Fine', es: null, tokens: [token], source: 'ai' as const, credit: null };
-  mockApiRoute(`GET /words/${encodeURIComponent('word-还')}`, () => createWord(token, { examples: [example] }));
+  const example = {
+    id: 'example-1',
+    hanzi: '还好',
+    pinyin: '',
+    en: 'Fine',
+    es: null,
+    tokens: [token],
+    source: 'ai' as const,
+    credit: null,
+  };
+  mockApiRoute(`GET /words/${encodeURIComponent('word-还')}`, () =>
+    createWord(token, { examples: [example] }),
+  );
   const hideRoute = mockApiRoute('PATCH /editor/examples/example-1', () => ({}));
   await renderEditor({ lines: [createDraftLine('a')] });
 
@@ -136,7 +176,9 @@ it('keeps pasted text when its sheet closes', async () => {
 });
 
 it('drafts translations in batches and marks them for checking', async () => {
-  const lines = ['纸', '鸢'].map((text) => createDraftLine(text, { tokens: [createEditorToken(text, 'zhǐ')], translationEs: 'Papel' }));
+  const lines = ['纸', '鸢'].map((text) =>
+    createDraftLine(text, { tokens: [createEditorToken(text, 'zhǐ')], translationEs: 'Papel' }),
+  );
   const server = await renderEditor({ lines });
   mockApiRoute('GET /editor/songs/draft-1/words', () => ({ words: [], unknownTokens: [] }));
   mockApiRoute('POST /editor/songs/draft-1/ai/translations', () => {

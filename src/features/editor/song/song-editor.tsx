@@ -41,13 +41,18 @@ export function SongEditor({ session, initialLineId }: SongEditorProps): ReactEl
   const content = useStore(session.store, (state) => state.content);
   const [tab, setTab] = useState<Tab>(content.lines.length > 0 ? 'lyrics' : 'details');
   const [selectedLineId, setSelectedLineId] = useState(initialLineId);
+  const [hasOpenedProblem, setHasOpenedProblem] = useState(false);
   const uploads = { audio: useMediaUpload(session, 'audio'), artwork: useMediaUpload(session, 'artwork') };
   const aiDrafting = useAiDrafting(session);
   const problems = listProblems(draft, content, t);
+  // A new draft would otherwise open with every field marked red.
+  const marksEmptyFields = hasOpenedProblem || content.lines.length > 0;
+  const detailProblems = problems.filter(({ code }) => marksEmptyFields || code !== 'required');
   useDraftLifecycle(session);
   useDraftAudio(session);
 
   function showProblem(problem: Problem): void {
+    setHasOpenedProblem(true);
     setTab(getProblemTab(problem));
     setSelectedLineId(problem.lineId);
   }
@@ -75,7 +80,7 @@ export function SongEditor({ session, initialLineId }: SongEditorProps): ReactEl
         <SaveBanner session={session} />
         {(tab === 'lyrics' || tab === 'timing') && <AudioCard session={session} />}
       </YStack>
-      {tab === 'details' && <DetailsTab session={session} problems={problems} uploads={uploads} />}
+      {tab === 'details' && <DetailsTab session={session} problems={detailProblems} uploads={uploads} />}
       {tab === 'lyrics' && <LyricsTab {...lineTabProps} aiDrafting={aiDrafting} />}
       {tab === 'preview' && <PreviewTab session={session} />}
       {tab === 'timing' ? <TimingTab {...lineTabProps} footer={publishBar} /> : publishBar}

@@ -27,7 +27,8 @@ const EDGES = ['startMs', 'endMs'] as const;
 const WAVEFORM_MARGIN_MS = 1500;
 
 interface TimingRowProps extends LineRowProps {
-  isExpanded: boolean;
+  /** Undefined during tap-along, when rows do not expand. */
+  isExpanded: boolean | undefined;
   onPress: () => void;
   onTapAlong: () => void;
 }
@@ -43,7 +44,9 @@ export function TimingRow({ isExpanded, onPress, onTapAlong, ...rowProps }: Timi
           <Text variant="bodyLarge">{rowProps.line.hanzi}</Text>
           <LineProblems {...rowProps} />
         </YStack>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+        {isExpanded !== undefined && (
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+        )}
       </ScalePressable>
       {isExpanded && (
         <YStack gap="$sm" paddingHorizontal="$lg" paddingBottom="$xs">

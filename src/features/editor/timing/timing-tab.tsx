@@ -98,7 +98,7 @@ export function TimingTab({
               line={line}
               index={index}
               problems={isTapping ? [] : listLineProblems(problems, line.id).filter(isTimingProblem)}
-              isExpanded={!isTapping && line.id === selectedLineId}
+              isExpanded={isTapping ? undefined : line.id === selectedLineId}
               onTapAlong={() => startTapAlong(index)}
               onPress={() => {
                 if (isTapping) startTapAlong(index);
