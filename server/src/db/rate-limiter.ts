@@ -5,13 +5,13 @@ import { ApiError } from '../http/api-error.js';
 import type { Database } from './database.js';
 import { rateLimits } from './schema/rate-limits.js';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one use of `key`, or throws `rate_limited` with `details.retryAfterSeconds` and counts nothing. */
   consumeUse(key: string): Promise<void>;
   refundUse(key: string): Promise<void>;

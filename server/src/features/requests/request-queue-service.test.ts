@@ -34,7 +34,7 @@ describe('the request queue', () => {
 
     const { songId } = (await acceptRequest().expect(200)).body;
 
-    expect((await editor.client.get(`/editor/songs/${songId}`)).body.details).toMatchObject({
+    expect((await editor.client.get(`/editor/songs/${songId}`)).body).toMatchObject({
       titleHanzi: TRACK.title,
       artist: TRACK.artist,
     });
