@@ -23,6 +23,9 @@ function createProject(platform) {
       '^@test/(.*)$': '<rootDir>/test/$1',
       // Metro bundles this package's `react-native` entry. Its `main` entry holds worklets of Reanimated 2.
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      // Likewise: the worklets plugin does not recognize the gestures in this module's compiled `main` entry.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,

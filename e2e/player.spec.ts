@@ -105,6 +105,10 @@ test('acceptance 5: looking a word up in three song sessions saves it', async ({
   expect((await (await api.get('/vocab')).json()).items).toMatchObject([
     { origin: 'auto', word: { hanzi: '时间' } },
   ]);
+  await closeSheet(page);
+  await page.getByRole('button', { name: 'Close player' }).click();
+  await page.getByRole('tab', { name: 'Vocabulary' }).click();
+  await expect(page.getByTestId('vocab-row')).toHaveText([/时间.*Auto-saved/]);
 });
 
 test('the tapped line stays visible above the Word Sheet', async ({ page }) => {

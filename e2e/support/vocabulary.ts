@@ -4,7 +4,9 @@ import { expect } from './fixtures';
 export async function saveSongWords(accountApi, song, count) {
   const tokens = song.lines
     .flatMap((line) => line.tokens)
-    .filter((token, index, all) => token.wordId && all.findIndex(({ wordId }) => wordId === token.wordId) === index)
+    .filter(
+      (token, index, all) => token.wordId && all.findIndex(({ wordId }) => wordId === token.wordId) === index,
+    )
     .slice(0, count);
   for (const { wordId, lineId } of tokens) {
     const data = { wordId, sourceSongId: song.id, sourceLineId: lineId };

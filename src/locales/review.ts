@@ -24,8 +24,8 @@ export const review = defineStrings({
     gradedCount: { one: 'You reviewed 1 card', other: 'You reviewed %{count} cards' },
     nextReview: 'Next review %{distance}',
     deferredCount: {
-      one: 'That’s today’s new words done. 1 more is waiting.',
-      other: 'That’s today’s new words done. %{value} more are waiting.',
+      one: '1 new word is waiting for tomorrow',
+      other: '%{value} new words are waiting',
     },
     learnMore: 'Learn more now',
   },
@@ -52,8 +52,8 @@ export const review = defineStrings({
     gradedCount: { one: 'Repasaste 1 tarjeta', other: 'Repasaste %{count} tarjetas' },
     nextReview: 'Próximo repaso %{distance}',
     deferredCount: {
-      one: 'Terminaste las palabras nuevas de hoy. Queda 1 en espera.',
-      other: 'Terminaste las palabras nuevas de hoy. Quedan %{value} en espera.',
+      one: 'Queda 1 palabra nueva para mañana',
+      other: 'Quedan %{value} palabras nuevas en espera',
     },
     learnMore: 'Aprender más ahora',
   },

@@ -25,8 +25,8 @@ export const vocabulary = defineStrings({
     },
     export: {
       title: 'Export your words',
-      anki: { label: 'For Anki', description: 'Cards with the lyric line. In Anki, choose Import.' },
-      pleco: { label: 'For Pleco', description: 'In Pleco, choose Import / Export, then Import Cards.' },
+      anki: { label: 'For Anki', description: 'Open it with Import in Anki' },
+      pleco: { label: 'For Pleco', description: 'Open it with Import Cards in Pleco' },
       failed: 'Couldn’t share the file. Check that this phone has free space and try again.',
     },
   },
@@ -54,8 +54,8 @@ export const vocabulary = defineStrings({
     },
     export: {
       title: 'Exportar tus palabras',
-      anki: { label: 'Para Anki', description: 'Tarjetas con el verso. En Anki, elige Importar.' },
-      pleco: { label: 'Para Pleco', description: 'En Pleco, elige Import / Export y luego Import Cards.' },
+      anki: { label: 'Para Anki', description: 'Ábrelo con Importar en Anki' },
+      pleco: { label: 'Para Pleco', description: 'Ábrelo con Import Cards en Pleco' },
       failed: 'No se pudo compartir el archivo. Comprueba que haya espacio libre e inténtalo de nuevo.',
     },
   },

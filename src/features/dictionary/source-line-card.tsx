@@ -8,6 +8,7 @@ import { HearLineButton } from '@/features/playback/hear-line-button';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import type { VocabEntry } from '@/features/sync/engine/sync-types';
 import { useTranslation } from '@/hooks/use-translation';
+import type { TextToken } from '@/lib/api/types';
 
 import { LearnerText } from './learner-text';
 import { getLineTranslation } from './localized-content';
@@ -23,6 +24,7 @@ export function SourceLineCard({ entry, background }: SourceLineCardProps): Reac
   const script = useSettingsStore((settings) => settings.script);
   const { wordId, sourceSongId, sourceSong, sourceLineId, sourceLine } = entry;
   if (!sourceSongId || !sourceSong || !sourceLine) return null;
+  const isSavedWord = (token: TextToken): boolean => token.wordId === wordId;
 
   return (
     <Card gap="$md" padding={14} backgroundColor={`$${background}`}>
@@ -30,7 +32,8 @@ export function SourceLineCard({ entry, background }: SourceLineCardProps): Reac
         <LearnerText
           tokens={sourceLine.tokens}
           size="example"
-          isHighlighted={(token) => token.wordId === wordId}
+          isHighlighted={isSavedWord}
+          isUnderlined={isSavedWord}
         />
         <Text variant="caption" color="textMuted" align="center">
           {getLineTranslation(sourceLine, language)}

@@ -15,7 +15,7 @@ interface ExportCard {
 
 /** Tabs and line breaks are the formats' delimiters, and Pleco reads private-use characters as markup. */
 export function flattenText(text: string): string {
-  return text.replace(/[\s\p{Cc}\uE000-\uF8FF]+/gu, ' ').trim();
+  return text.replace(/[\s\x00-\x1F\x7F-\x9F\uE000-\uF8FF]+/g, ' ').trim();
 }
 
 export function createExportCard(entry: VocabEntry, { script, uiLanguage }: ExportSettings): ExportCard {

@@ -39,7 +39,11 @@ describe('Anki', () => {
   });
 
   it('follows the script, language and tone colour settings', () => {
-    const content = formatAnkiFile([sourcedEntry], { script: 'traditional', uiLanguage: 'es', showToneColors: true });
+    const content = formatAnkiFile([sourcedEntry], {
+      script: 'traditional',
+      uiLanguage: 'es',
+      showToneColors: true,
+    });
 
     expect(content).toMatch(/zh-Hant'>時間<.*color:#1B7A3D'>shí<.*tiempo.*時間快.*El tiempo vuela.*等你回來/);
   });

@@ -23,8 +23,6 @@ const FLIP_DURATION_MS = 260;
 const EDGE_ON_DEGREES = -90;
 /** Longer words would not fit one row of a 320-point screen at the flashcard size. */
 const MAX_LARGE_SYLLABLE_COUNT = 3;
-/** The Word Sheet lists the rest. */
-const MAX_MEANING_COUNT = 4;
 
 function getWordSize({ word }: VocabEntry): 'flashcard' | 'display' {
   return word.tones.length > MAX_LARGE_SYLLABLE_COUNT ? 'display' : 'flashcard';
@@ -86,6 +84,7 @@ function CardFront({ entry, onPress }: { entry: VocabEntry; onPress: () => void 
 function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
   const { t, language } = useTranslation();
   const { word } = entry;
+  const [firstMeaning, ...otherMeanings] = getWordMeanings(word, language);
 
   return (
     <ScrollView contentContainerStyle={styles.back}>
@@ -100,8 +99,13 @@ function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
       <YStack flexGrow={1} justifyContent="center" gap="$sm" paddingBottom="$lg">
         <LearnerText tokens={[createEntryToken(entry)]} size={getWordSize(entry)} />
         <Text variant="bodyLarge" align="center">
-          {getWordMeanings(word, language).slice(0, MAX_MEANING_COUNT).join('; ')}
+          {firstMeaning}
         </Text>
+        {otherMeanings.length > 0 && (
+          <Text color="textMuted" align="center" numberOfLines={2}>
+            {otherMeanings.join('; ')}
+          </Text>
+        )}
       </YStack>
       <SourceLineCard entry={entry} background="background" />
     </ScrollView>

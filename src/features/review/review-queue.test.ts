@@ -20,7 +20,11 @@ function createIndex(entries: Partial<VocabEntry>[]) {
 }
 
 function createSchedule(dueHourOffset: number, firstReviewHourOffset = -100) {
-  return { intervalDays: 1, dueAt: getTimestamp(dueHourOffset), firstReviewedAt: getTimestamp(firstReviewHourOffset) };
+  return {
+    intervalDays: 1,
+    dueAt: getTimestamp(dueHourOffset),
+    firstReviewedAt: getTimestamp(firstReviewHourOffset),
+  };
 }
 
 it('puts the most overdue card before new ones', () => {

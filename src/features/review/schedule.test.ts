@@ -8,7 +8,12 @@ const DAY_MS = 86_400_000;
 const newSchedule = { dueAt: NOW.toISOString(), intervalDays: 0, ease: 2.5, firstReviewedAt: null };
 const reachableSchedule = fc
   .array(fc.constantFrom(...GRADES), { maxLength: 60, size: 'max' })
-  .map((grades) => grades.reduce<Parameters<typeof applyGrade>[0]>((schedule, grade) => applyGrade(schedule, grade, NOW), newSchedule));
+  .map((grades) =>
+    grades.reduce<Parameters<typeof applyGrade>[0]>(
+      (schedule, grade) => applyGrade(schedule, grade, NOW),
+      newSchedule,
+    ),
+  );
 
 it.each<[Grade, number, number, number, number]>([
   ['again', 10, 2.5, 0.007, 2.3],
@@ -19,12 +24,15 @@ it.each<[Grade, number, number, number, number]>([
   ['good', 30_000, 2.5, 36_500, 2.5],
   ['easy', 0, 2.5, 1.3, 2.65],
   ['easy', 10, 2.5, 32.5, 2.65],
-])('%s turns interval %d and ease %d into %d and %d', (grade, intervalDays, ease, expectedDays, expectedEase) => {
-  expect(applyGrade({ ...newSchedule, intervalDays, ease }, grade, NOW)).toMatchObject({
-    intervalDays: expectedDays,
-    ease: expectedEase,
-  });
-});
+])(
+  '%s turns interval %d and ease %d into %d and %d',
+  (grade, intervalDays, ease, expectedDays, expectedEase) => {
+    expect(applyGrade({ ...newSchedule, intervalDays, ease }, grade, NOW)).toMatchObject({
+      intervalDays: expectedDays,
+      ease: expectedEase,
+    });
+  },
+);
 
 it('keeps the time of the first review', () => {
   const firstSchedule = applyGrade(newSchedule, 'again', NOW);

@@ -9,7 +9,9 @@ const entries = [
 ];
 
 function findHanzi(filter: Partial<VocabFilter>, language: 'en' | 'es' = 'en', limit = 10) {
-  return findEntries(entries, { ...EMPTY_FILTER, ...filter }, { language, limit }).map(({ word }) => word.hanzi);
+  return findEntries(entries, { ...EMPTY_FILTER, ...filter }, { language, limit }).map(
+    ({ word }) => word.hanzi,
+  );
 }
 
 it.each(['间', '時間', 'shijian', 'Shi Jian', 'shíjiān', 'shi2jian1', 'jian', ' PERIOD '])(

@@ -19,7 +19,10 @@ it('holds what a Map holds after the same changes, across merges into a new base
   fc.assert(
     fc.property(changeBatches, (batches) => {
       const expected = batches.reduce(applyBatch, new Map());
-      const actual = batches.reduce((map, batch) => map.withChanges(new Map(batch)), new LayeredMap<number>());
+      const actual = batches.reduce(
+        (map, batch) => map.withChanges(new Map(batch)),
+        new LayeredMap<number>(),
+      );
 
       expect(Object.fromEntries(actual)).toEqual(Object.fromEntries(expected));
       expect(actual.size).toBe(expected.size);
