@@ -14,10 +14,10 @@ export const songWords = defineStrings({
     empty: { title: 'No words to list', message: 'This song has no Chinese lyrics to learn from.' },
   },
   es: {
-    title: 'Palabras de la canción',
+    title: 'Lista de palabras',
     subtitle: 'Por nivel, con las que ya conoces',
     wordCount: { one: '1 palabra', other: '%{count} palabras' },
-    knownCount: 'Conoces %{knownCount} de %{wordCount}',
+    knownCount: 'Conocidas: %{knownCount} de %{wordCount}',
     savedCount: { one: '1 guardada', other: '%{count} guardadas' },
     known: 'Conocida',
     saveAll: 'Guardar las nuevas (%{count})',

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { Badge } from '@/components/ui/badge';
 import { Card, Separator } from '@/components/ui/card';
 import { CoverImage } from '@/components/ui/cover-image';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -21,7 +22,7 @@ interface KnownSummaryProps {
   savedCount: number;
 }
 
-/** Like the Library's cards, shows a percentage only once the learner has chosen a level. */
+/** Shows a percentage only once a level is chosen, as the Library does. Its badges explain the rows' icons. */
 export function KnownSummary({ song, wordCount, knownCount, savedCount }: KnownSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { titleHanzi } = useSongNames(song);
@@ -29,10 +30,6 @@ export function KnownSummary({ song, wordCount, knownCount, savedCount }: KnownS
   const [isLevelSheetOpen, setIsLevelSheetOpen] = useState(false);
   const percent = getKnownPercent(knownCount, wordCount);
   const knownLabel = t('library.knownPercent', { percent });
-  const countLabels = [
-    level !== null && t('songWords.knownCount', { knownCount, wordCount }),
-    savedCount > 0 && t('songWords.savedCount', { count: savedCount }),
-  ].filter(Boolean);
 
   return (
     <Card padding={0} overflow="hidden">
@@ -46,11 +43,22 @@ export function KnownSummary({ song, wordCount, knownCount, savedCount }: KnownS
             <Text variant="section">
               {level === null ? t('songWords.wordCount', { count: wordCount }) : knownLabel}
             </Text>
-            {countLabels.length > 0 && (
-              <Text variant="caption" color="textMuted">
-                {countLabels.join(' · ')}
-              </Text>
-            )}
+            <XStack flexWrap="wrap" gap="$xs" paddingTop={2}>
+              {knownCount > 0 && (
+                <Badge
+                  variant="success"
+                  icon="checkmark-circle"
+                  label={t('songWords.knownCount', { knownCount, wordCount })}
+                />
+              )}
+              {savedCount > 0 && (
+                <Badge
+                  variant="accent"
+                  icon="bookmark"
+                  label={t('songWords.savedCount', { count: savedCount })}
+                />
+              )}
+            </XStack>
           </YStack>
         </XStack>
         {level !== null && <ProgressBar progress={percent / 100} label={knownLabel} color="successText" />}

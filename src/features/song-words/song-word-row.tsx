@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { YStack } from 'tamagui';
 
-import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
 import { ScalePressable } from '@/components/ui/scale-pressable';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
@@ -44,18 +44,14 @@ export function SongWordRow({ songWord, isKnown = false, onPress }: SongWordRowP
       style={styles.row}
       testID="song-word"
     >
-      <YStack aria-hidden minWidth={64} maxWidth="50%">
+      <YStack aria-hidden minWidth={84} maxWidth="50%">
         <LearnerText tokens={[headword]} size="small" align="left" />
       </YStack>
-      <Text color="textMuted" numberOfLines={2} style={styles.meaning}>
+      <Text numberOfLines={2} style={styles.meaning}>
         {meanings.join('; ')}
       </Text>
-      {(isKnown || isSaved) && (
-        <YStack alignItems="flex-end" gap={2}>
-          {isKnown && <Badge variant="success" icon="checkmark" label={t('songWords.known')} />}
-          {isSaved && <Badge variant="accent" icon="bookmark" label={t('dictionary.saved')} />}
-        </YStack>
-      )}
+      {isSaved && <Icon name="bookmark" color="accentText" />}
+      {isKnown && <Icon name="checkmark-circle" size={22} color="successText" />}
     </ScalePressable>
   );
 }
