@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/row';
 import { SegmentedRow } from '@/components/ui/segmented-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { WORD_SHEET_HEIGHT_RATIO } from '@/features/dictionary/word-sheet';
 import { playback } from '@/features/playback/playback';
 import { usePlaybackStore } from '@/features/playback/playback-store';
 import { selectPublishedSongId, useSongStore } from '@/features/playback/song-store';
@@ -27,7 +28,12 @@ export function PlayerOptionsSheet({ isOpen, onClose }: PlayerOptionsSheetProps)
   const getCurrentLine = useCurrentLineGetter();
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('player.options')} maxHeightRatio={0.7}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('player.options')}
+      maxHeightRatio={WORD_SHEET_HEIGHT_RATIO}
+    >
       <StudyLinks onNavigate={onClose} />
       <PlaybackOptions />
       <DisplayOptions />
