@@ -166,6 +166,10 @@ describe('scripts', () => {
     expect(withoutText(traditional)).toEqual(withoutText(simplified));
   });
 
+  it('does not flag a word only because it is written in traditional script', () => {
+    expect(annotate('這會說話').filter((token) => token.isLowConfidence)).toEqual([]);
+  });
+
   it('keeps the traditional variant that the editor wrote', () => {
     expect(joinTokens(annotate('夢裏'), 'traditional', '')).toBe('夢裏');
   });

@@ -6,12 +6,14 @@ import { formatPinyin, getTones, isSameSyllable } from '../dictionary/readings.j
 import { selectEntries } from '../dictionary/senses.js';
 import { createWordId } from '../dictionary/word-id.js';
 import type { LanguageData } from './language-data.js';
-import type { ReadingRule } from './reading-rules.js';
+import { SPLIT_OUTCOME, type ReadingRule } from './reading-rules.js';
 import { getWordTagMask } from './word-tags.js';
 import type { TrieNode } from './word-trie.js';
 
 /** Below this corpus frequency, little is known about which reading is usual. */
 const RARE_WORD_FREQUENCY = 2000;
+/** Above this corpus frequency, a word's usual reading far outnumbers the exceptions that rules describe. */
+const BASIC_WORD_FREQUENCY = 15_000;
 
 export interface Pronunciation {
   /** With tone numbers. */
@@ -35,8 +37,9 @@ export interface Candidate {
   traditionalForms: string[];
   /** Whether this reading is possible even when no rule supports it. */
   isPlausible: boolean;
-  /** Whether one of its characters has another common reading, which a different segmentation could give it. */
+  /** Whether another segmentation could give one of its characters another common reading. False for basic words. */
   hasPolyphone: boolean;
+  hasSplitRule: boolean;
   tagMask: number;
   rules: ReadingRule[] | undefined;
 }
@@ -51,6 +54,12 @@ export function createPronunciation(syllables: string[]): Pronunciation {
   };
 }
 
+function isPlausibleReading({ isCommonReading, frequency, entries, reading }: LexiconWord, rules: ReadingRule[] = []): boolean {
+  if (isCommonReading) return true;
+  if (frequency < RARE_WORD_FREQUENCY) return entries.some(hasOrdinaryDefinition);
+  return frequency < BASIC_WORD_FREQUENCY && rules.some((rule) => rule.outcome === reading);
+}
+
 function hasPolyphone({ wordsBySimplified }: Lexicon, { simplified, reading }: LexiconWord): boolean {
   const syllables = reading.split(' ');
   return [...simplified].some((character, index) =>
@@ -62,6 +71,7 @@ function hasPolyphone({ wordsBySimplified }: Lexicon, { simplified, reading }: L
 
 function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
   const { simplified, reading } = word;
+  const rules = data.rulesByWord.get(simplified);
   return {
     simplified,
     reading,
@@ -70,12 +80,11 @@ function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
     estimatedLevel: data.lexicon.hskLevels.estimateLevel(simplified, reading),
     senseForms: uniq(selectEntries(word).map((entry) => entry.traditional)),
     traditionalForms: word.entries.map((entry) => entry.traditional),
-    isPlausible:
-      word.isCommonReading ||
-      (word.frequency < RARE_WORD_FREQUENCY && word.entries.some(hasOrdinaryDefinition)),
-    hasPolyphone: hasPolyphone(data.lexicon, word),
+    isPlausible: isPlausibleReading(word, rules),
+    hasPolyphone: word.frequency < BASIC_WORD_FREQUENCY && hasPolyphone(data.lexicon, word),
     tagMask: getWordTagMask(word, data.partsOfSpeechByWord.get(simplified)),
-    rules: data.rulesByWord.get(simplified),
+    hasSplitRule: rules?.some((rule) => rule.outcome === SPLIT_OUTCOME) ?? false,
+    rules,
   };
 }
 

@@ -12,23 +12,19 @@ import { findNode } from './word-trie.js';
 /** The most frequent reading wins unless the rules give another outcome at least 2 points more. */
 const DEFAULT_READING_SCORE = 1.5;
 /** A traditional form tells the reading (髮 fà, 隻 zhī), but not for certain: lyrics are often converted by software. */
-const WRITTEN_FORM_SCORE = 8;
+const OTHER_FORM_PENALTY = 8;
 /** A reading that leads by less is marked for the editor to check. */
 const CONFIDENT_MARGIN = 12;
 const UNKNOWN_SYLLABLE = `?${NEUTRAL_TONE}`;
 const NO_PRONUNCIATION = createPronunciation([]);
 
-function getScore(
-  candidate: Candidate,
-  { candidates, text, simplified }: Segment,
-  scores: OutcomeScores,
-): number {
-  const matchesWrittenForm = text !== simplified && candidate.traditionalForms.includes(text);
-  return (
-    (scores.get(candidate.reading) ?? 0) +
-    (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0) +
-    (matchesWrittenForm ? WRITTEN_FORM_SCORE : 0)
-  );
+function getRuleScore(candidate: Candidate, { candidates }: Segment, scores: OutcomeScores): number {
+  return (scores.get(candidate.reading) ?? 0) + (candidate === candidates[0] ? DEFAULT_READING_SCORE : 0);
+}
+
+function getScore(candidate: Candidate, segment: Segment, scores: OutcomeScores): number {
+  const hasOtherForm = segment.text !== segment.simplified && !candidate.traditionalForms.includes(segment.text);
+  return getRuleScore(candidate, segment, scores) - (hasOtherForm ? OTHER_FORM_PENALTY : 0);
 }
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
@@ -68,12 +64,14 @@ function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Cand
   for (const candidate of segment.candidates) {
     if (candidate === defaultWord) continue;
     const score = getScore(candidate, segment, scores);
-    if (score === 0 && !candidate.isPlausible) continue;
+    const isContender = candidate.isPlausible || scores.has(candidate.reading) || score > bestScore;
+    if (!isContender) continue;
     rivalScore = Math.max(rivalScore, Math.min(score, bestScore));
     if (score > bestScore) [word, bestScore] = [candidate, score];
   }
-  const isLowConfidence =
-    bestScore - rivalScore < CONFIDENT_MARGIN || (word.hasPolyphone && segment.hasAmbiguousBoundary);
+  const hasConflictingEvidence = rivalScore > DEFAULT_READING_SCORE;
+  const mayBeFalseWord = word.hasPolyphone && (segment.hasAmbiguousBoundary || word.hasSplitRule);
+  const isLowConfidence = bestScore - rivalScore < CONFIDENT_MARGIN || hasConflictingEvidence || mayBeFalseWord;
   return { segment, scores, word, pronunciation: word.pronunciation, isLowConfidence };
 }
 
@@ -81,10 +79,7 @@ function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Cand
 export function shouldSplit({ segment, scores }: ReadSegment): boolean {
   const splitScore = scores.get(SPLIT_OUTCOME);
   if (splitScore === undefined || segment.correction) return false;
-  return segment.candidates.every(
-    (candidate, rank) =>
-      splitScore > (scores.get(candidate.reading) ?? 0) + (rank === 0 ? DEFAULT_READING_SCORE : 0),
-  );
+  return segment.candidates.every((candidate) => splitScore > getRuleScore(candidate, segment, scores));
 }
 
 export function chooseReading(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {
