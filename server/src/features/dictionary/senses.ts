@@ -6,7 +6,8 @@ import type { Lexicon, LexiconWord } from './lexicon.js';
 import { findReferencedWord, getMeanings, hasOrdinaryDefinition, isVariantSpelling } from './meanings.js';
 import type { WordSense } from './word-schemas.js';
 
-const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }));
+// The package's type declarations do not resolve under NodeNext.
+const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }) as (text: string) => string);
 
 export function convertToTraditional(simplifiedText: string): string {
   return getTraditionalConverter()(simplifiedText);

@@ -5,13 +5,14 @@ import { getWordId, insertWords, insertWordsOfLines } from '../../../test/dictio
 import { publishTestSong } from '../../../test/song-fixture.js';
 import { createTestServer } from '../../../test/test-server.js';
 import { examples, exampleWords, words } from '../../db/schema/dictionary.js';
+import { textTokenSchema } from '../annotation/token-schemas.js';
 
 const CAT_ID = getWordId('猫', 'māo');
 
 async function insertCatExample(database, { hanzi, sortOrder, isHidden = false }) {
   const [tokens] = await insertWordsOfLines(database, [hanzi]);
   const id = `example-${sortOrder}`;
-  const textTokens = tokens.map(({ isLowConfidence: _isLowConfidence, ...token }) => token);
+  const textTokens = tokens.map((token) => textTokenSchema.parse(token));
   await database
     .insert(examples)
     .values({ id, hanzi, en: 'Translation', tokens: textTokens, source: 'project', isHidden });

@@ -5,7 +5,10 @@ import { textTokenSchema, toneSchema } from '../annotation/token-schemas.js';
 import { lyricLineSchema, songSchema } from '../songs/song-schemas.js';
 
 /** The meanings that one traditional form has: 面 "face" and 麵 "noodles" are two senses of one word. */
-const wordSenseSchema = z.object({ traditional: z.string(), meanings: z.array(z.string()) });
+export interface WordSense {
+  traditional: string;
+  meanings: string[];
+}
 
 const wordCharacterSchema = z
   .object({
@@ -65,7 +68,6 @@ export const wordAlternativeSchema = z
   })
   .meta({ id: 'WordAlternative' });
 
-export type WordSense = z.infer<typeof wordSenseSchema>;
 export type WordCharacter = z.infer<typeof wordCharacterSchema>;
 export type Example = z.infer<typeof exampleSchema>;
 export type SongLine = z.infer<typeof songLineSchema>;
