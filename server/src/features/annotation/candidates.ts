@@ -54,7 +54,10 @@ export function createPronunciation(syllables: string[]): Pronunciation {
   };
 }
 
-function isPlausibleReading({ isCommonReading, frequency, entries, reading }: LexiconWord, rules: ReadingRule[] = []): boolean {
+function isPlausibleReading(
+  { isCommonReading, frequency, entries, reading }: LexiconWord,
+  rules: ReadingRule[] = [],
+): boolean {
   if (isCommonReading) return true;
   if (frequency < RARE_WORD_FREQUENCY) return entries.some(hasOrdinaryDefinition);
   return frequency < BASIC_WORD_FREQUENCY && rules.some((rule) => rule.outcome === reading);

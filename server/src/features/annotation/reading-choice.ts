@@ -23,7 +23,8 @@ function getRuleScore(candidate: Candidate, { candidates }: Segment, scores: Out
 }
 
 function getScore(candidate: Candidate, segment: Segment, scores: OutcomeScores): number {
-  const hasOtherForm = segment.text !== segment.simplified && !candidate.traditionalForms.includes(segment.text);
+  const hasOtherForm =
+    segment.text !== segment.simplified && !candidate.traditionalForms.includes(segment.text);
   return getRuleScore(candidate, segment, scores) - (hasOtherForm ? OTHER_FORM_PENALTY : 0);
 }
 
@@ -71,7 +72,8 @@ function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Cand
   }
   const hasConflictingEvidence = rivalScore > DEFAULT_READING_SCORE;
   const mayBeFalseWord = word.hasPolyphone && (segment.hasAmbiguousBoundary || word.hasSplitRule);
-  const isLowConfidence = bestScore - rivalScore < CONFIDENT_MARGIN || hasConflictingEvidence || mayBeFalseWord;
+  const isLowConfidence =
+    bestScore - rivalScore < CONFIDENT_MARGIN || hasConflictingEvidence || mayBeFalseWord;
   return { segment, scores, word, pronunciation: word.pronunciation, isLowConfidence };
 }
 

@@ -13,17 +13,15 @@ it(
   { timeout: 240_000 },
   async () => {
     const { database, services } = await createTestServer();
-    await database
-      .insert(words)
-      .values(
-        createAddedWordRow({
-          hanzi: '云雀歌',
-          traditional: '雲雀歌',
-          reading: 'yun2 que4 ge1',
-          meaningsEn: ['lark song'],
-          meaningsEs: [],
-        }),
-      );
+    await database.insert(words).values(
+      createAddedWordRow({
+        hanzi: '云雀歌',
+        traditional: '雲雀歌',
+        reading: 'yun2 que4 ge1',
+        meaningsEn: ['lark song'],
+        meaningsEs: [],
+      }),
+    );
 
     await importDictionary({ database, catalogue: services.catalogue, reportProgress: vi.fn() });
 
