@@ -16,7 +16,7 @@ const LATIN_TAG_MASK = createTagMask(['n', 'latin']);
 const DOUBLED_TAG_MASK = createTagMask(['doubled']);
 
 /** A range of code points in a line. */
-export interface Span {
+interface Span {
   start: number;
   end: number;
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-export interface CorpusStatistic {
+interface CorpusStatistic {
   frequency: number;
   /** A tag of the ICTCLAS set: "n", "v", "a", "nr" and so on. */
   partOfSpeech: string;

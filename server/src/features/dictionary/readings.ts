@@ -10,11 +10,11 @@ const NUMBERED_SYLLABLE = /^[a-z:ê?]+[1-5]$/;
 /** The letter that carries the mark: a or e, the o of ou, the last vowel, or a syllabic nasal. */
 const MARKED_LETTER = /[aeê]|o(?=u)|[iouü](?![aeiouü])|^[mn](?=g?$)/;
 
-export function getTone(syllable: string): number {
+function getTone(syllable: string): number {
   return Number(syllable.at(-1));
 }
 
-export function removeTone(syllable: string): string {
+function removeTone(syllable: string): string {
   return syllable.slice(0, -1);
 }
 
