@@ -76,6 +76,22 @@ it('omits tokens that have not changed', async () => {
   expect(server.saveRoute.mock.calls[0]?.[0].body).not.toHaveProperty('lines.0.tokens');
 });
 
+it('saves the undoing of a correction', async () => {
+  const line = createDraftLine('a');
+  const server = mockDraftServer({ lines: [line] });
+  const session = await openSession();
+  session.editLines(() => [
+    { ...line, tokens: line.tokens.map((token) => ({ ...token, isCorrected: true })) },
+  ]);
+  await session.saveChanges();
+
+  session.undoEdit();
+  await session.saveChanges();
+
+  expect(server.saveRoute).toHaveBeenCalledTimes(2);
+  expect(server.draft.lines[0]?.tokens).toEqual(line.tokens);
+});
+
 it('restores the changes of a failed save in the next session', async () => {
   const server = mockDraftServer({ lines: [createDraftLine('a')] });
   const session = await openSession();

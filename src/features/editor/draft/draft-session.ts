@@ -194,11 +194,13 @@ export class DraftSession {
     });
   }
 
-  /** Omits the tokens that the server has already; those of 500 lines can exceed its body limit. */
+  /** Omits the tokens that the server has or can generate; those of 500 lines can exceed its body limit. */
   private createLineInputs({ content, savedContent }: DraftState): Schemas['DraftLineInput'][] {
     const savedLineById = indexLinesById(savedContent.lines);
     return content.lines.map(({ tokens, ...line }) => {
-      if (!isDeepEqual(tokens, savedLineById.get(line.id)?.tokens)) this.unconfirmedLineIds.add(line.id);
+      const savedTokens = savedLineById.get(line.id)?.tokens ?? [];
+      const hasCorrection = [...tokens, ...savedTokens].some(({ isCorrected }) => isCorrected);
+      if (hasCorrection && !isDeepEqual(tokens, savedTokens)) this.unconfirmedLineIds.add(line.id);
       return this.unconfirmedLineIds.has(line.id) ? { ...line, tokens } : line;
     });
   }

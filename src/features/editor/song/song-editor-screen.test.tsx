@@ -24,7 +24,9 @@ async function pressButton(name: string | RegExp) {
 
 function mockAnnotation(tokens: Schemas['EditorToken'][]) {
   return mockApiRoute('POST /editor/lyrics/annotate', ({ body }) => ({
-    lines: (body as { lines: string[] }).lines.map(() => ({ tokens })),
+    lines: (body as { lines: string[] }).lines.map(() => ({
+      tokens: tokens.map((token) => ({ ...token, isCorrected: true })),
+    })),
   }));
 }
 
