@@ -134,7 +134,7 @@ export const songEditor = defineStrings({
     published: 'Publicada',
     publishedToast: 'Publicada. Ya se puede escuchar.',
     preview: {
-      open: 'Abrir en el reproductor',
+      open: 'Abrir reproductor',
       unavailable: 'Para probarla hacen falta el audio y una línea con tiempo.',
       checklist: 'Antes de publicar',
       untimed: 'Líneas sin tiempo',
