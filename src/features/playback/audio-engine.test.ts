@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { advanceTime, createAudioSource, createPlaybackFixture } from '@test/playback-fixture';
 import { usePlaybackStore } from './playback-store';
 
@@ -11,6 +13,11 @@ it('preserves pitch', async () => {
 it('hands the metadata to the lock screen', async () => {
   const { player } = await createPlaybackFixture();
   expect(player.source?.metadata).toEqual({ title: 'song.m4a' });
+});
+
+it('caches audio on Android only, because the iOS cache rejects audio types', async () => {
+  const { player } = await createPlaybackFixture();
+  expect(player.source?.useCaching).toBe(Platform.OS === 'android');
 });
 
 it('does not start a paused player when the rate changes', async () => {

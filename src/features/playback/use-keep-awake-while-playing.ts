@@ -3,7 +3,7 @@ import { useEffect, useId } from 'react';
 
 import { usePlaybackStore } from './playback-store';
 
-/** The hidden video view does not keep the screen on by itself. */
+/** For screens that are read without being touched. */
 export function useKeepAwakeWhilePlaying(): void {
   const tag = useId();
   const isPlaying = usePlaybackStore((state) => state.isPlaying);
