@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/images/icon.png',
   locales: { en: './assets/locales/en.json', es: './assets/locales/es.json' },
   ios: {
@@ -24,7 +25,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     // Libraries declare these; the app only reads files through the system pickers.
     blockedPermissions: [
       'android.permission.CAMERA',
@@ -35,7 +40,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -4,15 +4,22 @@ import { existsSync } from 'node:fs';
 const apiPort = process.env.PORT ?? '3000';
 
 function startServer(): ChildProcess {
-  return spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], { cwd: 'server', stdio: ['ignore', 'inherit', 'inherit', 'ipc'] });
+  return spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+    cwd: 'server',
+    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
+  });
 }
 
 /** Expo gets the terminal's input, for its keyboard shortcuts. */
 function startExpo(): ChildProcess {
-  return spawn(process.execPath, ['node_modules/expo/bin/cli', 'start', 'dev', ...process.argv.slice(2)], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
-  });
+  return spawn(
+    process.execPath,
+    ['node_modules/expo/bin/cli', 'start', 'dev', '--dev-client', ...process.argv.slice(2)],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
+    },
+  );
 }
 
 if (!existsSync('server/node_modules')) {
