@@ -11,11 +11,19 @@ void SplashScreen.preventAutoHideAsync();
 
 const routeContext = require.context('./app');
 
+/** Android mounts Root again in the same runtime when it recreates the activity, as after a font size change. */
+let startup: Promise<void> | undefined;
+
+function startAppOnce(services: Services): Promise<void> {
+  startup ??= startApp(services);
+  return startup;
+}
+
 export function Root({ services }: { services: Services }): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void startApp(services).then(() => setIsReady(true));
+    void startAppOnce(services).then(() => setIsReady(true));
   }, [services]);
 
   useEffect(() => {

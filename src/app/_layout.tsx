@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
@@ -13,6 +15,17 @@ import { navigateBack } from '@/lib/navigate-back';
 
 /** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+function ScreenLayout({ isModal, children }: { isModal: boolean; children: ReactNode }): ReactElement {
+  // Each screen hosts its own sheets: iOS would draw a root-level sheet behind a modal screen.
+  const screen = (
+    <CrashBoundary onBack={navigateBack}>
+      <SheetHost>{children}</SheetHost>
+    </CrashBoundary>
+  );
+  // Under a modal screen, iOS takes the root view out of the window, so its insets do not follow a rotation.
+  return isModal && Platform.OS === 'ios' ? <SafeAreaProvider>{screen}</SafeAreaProvider> : screen;
+}
 
 export default function RootLayout(): ReactElement {
   const colors = useColors();
@@ -28,15 +41,14 @@ export default function RootLayout(): ReactElement {
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack
-        // Each screen hosts its own sheets: iOS would draw a root-level sheet behind a modal screen.
-        screenLayout={({ children }) => (
-          <CrashBoundary onBack={navigateBack}>
-            <SheetHost>{children}</SheetHost>
-          </CrashBoundary>
+        screenLayout={({ options, children }) => (
+          <ScreenLayout isModal={options.presentation === 'fullScreenModal'}>{children}</ScreenLayout>
         )}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
         <Stack.Screen name="(tabs)" />
+        {/* From iOS 26, a swipe anywhere goes back, which would take over a drag along the waveform. */}
+        <Stack.Screen name="editor/song/[id]" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen
           name="player"
           options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/layout';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { LiveText } from './live-text';
 
 const bannerVariants = {
   neutral: { background: '$surfaceInset', foreground: 'text' },
@@ -35,9 +35,9 @@ export function Banner({ icon, message, variant = 'neutral', action }: BannerPro
     >
       <Icon name={icon} size={18} color={foreground} />
       <YStack flex={1} paddingVertical={10}>
-        <Text role="alert" aria-live="polite" variant="caption" weight="semibold" color={foreground}>
+        <LiveText role="alert" variant="caption" weight="semibold" color={foreground}>
           {message}
-        </Text>
+        </LiveText>
       </YStack>
       {action && <Button {...action} variant="link" size="small" />}
     </XStack>

@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -13,10 +12,7 @@ export function DiscardGuard({ hasUnsavedText }: { hasUnsavedText: boolean }): R
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedText, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmSheet

@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { renderScreen } from '@test/render-screen';
 
@@ -17,6 +17,14 @@ it('renders nothing while closed', () => {
   renderScreen(<ConfirmSheet {...confirmProps} isOpen={false} onClose={jest.fn()} />);
 
   expect(screen.queryByText('Delete?')).toBeNull();
+});
+
+it('dismisses the keyboard of the screen that it covers', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  renderScreen(<ConfirmSheet {...confirmProps} isOpen onClose={jest.fn()} />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('closes on the Android back button', () => {

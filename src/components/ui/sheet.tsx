@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
@@ -47,6 +47,8 @@ function PresentedSheet({
 
   useLayoutEffect(() => {
     isMountedRef.current = true;
+    // A sheet rises only for its own inputs, so the screen's keyboard would cover it.
+    Keyboard.dismiss();
     modalRef.current?.present();
     return () => {
       isMountedRef.current = false;

@@ -5,7 +5,7 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { IconButton } from './icon-button';
 import { Row } from './row';
-import { Text } from './text';
+import { LiveText } from './live-text';
 
 interface StepperRowProps {
   title: string;
@@ -42,9 +42,9 @@ export function StepperRow({
             onPress={() => onChange(Math.max(range.min, value - range.step))}
           />
           <YStack minWidth={52} marginHorizontal={-6} pointerEvents="none">
-            <Text aria-live="polite" variant="label" align="center" maxFontSizeMultiplier={1.4}>
+            <LiveText variant="label" align="center" maxFontSizeMultiplier={1.4}>
               {valueLabel}
-            </Text>
+            </LiveText>
           </YStack>
           <IconButton
             icon="add"

@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { countCharacters } from '@/lib/count-characters';
 
 import { Icon } from './icon';
+import { LiveText } from './live-text';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 
@@ -71,13 +72,21 @@ export function TextField({
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+interface FieldErrorProps {
+  message: string;
+  /** For the rows of a list, which would otherwise be announced as they scroll into view. */
+  isSilent?: boolean;
+}
+
+export function FieldError({ message, isSilent = false }: FieldErrorProps): ReactElement {
+  const MessageText = isSilent ? Text : LiveText;
+
   return (
     <XStack gap={6} paddingHorizontal="$xs">
       <Icon name="alert-circle" size={16} color="accentText" />
-      <Text role="alert" aria-live="polite" variant="caption" color="accentText" style={styles.shrinkable}>
+      <MessageText role="alert" variant="caption" color="accentText" style={styles.shrinkable}>
         {message}
-      </Text>
+      </MessageText>
     </XStack>
   );
 }

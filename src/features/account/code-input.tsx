@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
 import { limits } from '@/lib/api/limits.generated';
 
-// iOS sends no touches to a view with opacity below 0.01, and the paste menu needs them.
+// The paste menu needs touches, which iOS withholds below an opacity of 0.01, and on Android a caret.
 const INPUT_OPACITY = 0.02;
 
 interface CodeInputProps {
@@ -54,7 +54,6 @@ export function CodeInput({ label, code, hasError, onChangeCode }: CodeInputProp
         onBlur={() => setIsFocused(false)}
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, { color: 'transparent', opacity: INPUT_OPACITY }]}
       />

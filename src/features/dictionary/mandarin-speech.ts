@@ -1,4 +1,5 @@
 import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { playback } from '@/features/playback/playback';
 
@@ -28,7 +29,8 @@ export async function speakHanzi(hanzi: string, voice: Voice, onError: () => voi
   await stop();
   speak(hanzi, {
     language: voice.language,
-    voice: voice.identifier,
+    // iOS picks its best voice for a language, whereas its list includes robotic ones. Android needs the voice.
+    voice: Platform.OS === 'ios' ? undefined : voice.identifier,
     rate: SPEECH_RATE,
     onStart: () => playback.setDucking(true),
     onDone: restoreVolume,

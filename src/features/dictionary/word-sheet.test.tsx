@@ -5,6 +5,7 @@ import { createVocabEntry, signInWithRecords } from '@test/sync-fixture';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getAvailableVoicesAsync, speak } from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { updateSettings } from '@/features/settings/settings-store';
 import { useSyncStore } from '@/features/sync/sync-store';
@@ -126,7 +127,10 @@ describe('audio', () => {
     await renderWord();
     fireEvent.press(screen.getByRole('button', { name: 'Say this word' }));
     await waitFor(() =>
-      expect(speak).toHaveBeenCalledWith('时间', expect.objectContaining({ voice: 'zh-CN' })),
+      expect(speak).toHaveBeenCalledWith(
+        '时间',
+        expect.objectContaining({ language: 'zh-CN', voice: Platform.select({ android: 'zh-CN' }) }),
+      ),
     );
   });
 

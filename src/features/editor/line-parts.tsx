@@ -44,7 +44,7 @@ export function LineProblems({ line, problems }: Pick<LineRowProps, 'line' | 'pr
   return (
     <YStack marginLeft={-4} gap={2}>
       {shownProblems.map(({ getMessage }, index) => (
-        <FieldError key={index} message={getMessage()} />
+        <FieldError key={index} message={getMessage()} isSilent />
       ))}
     </YStack>
   );

@@ -87,9 +87,11 @@ export const LyricRow = memo(function LyricRow({
           onTokenLongPress={openGrammar}
         />
         {translation !== '' && (
-          <Text variant="label" weight="regular" align="center" style={styles.translation}>
-            {translation}
-          </Text>
+          <View style={styles.translation}>
+            <Text variant="label" weight="regular" align="center">
+              {translation}
+            </Text>
+          </View>
         )}
       </View>
     </View>
@@ -109,5 +111,6 @@ const styles = StyleSheet.create({
   content: { pointerEvents: 'box-none' },
   dimmed: { opacity: 0.66 },
   hidden: { opacity: 0 },
+  // On a View, because Android ignores pointerEvents on a Text.
   translation: { marginTop: 2, paddingHorizontal: 20, pointerEvents: 'none' },
 });

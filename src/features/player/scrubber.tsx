@@ -20,18 +20,21 @@ export function Scrubber({ durationMs }: { durationMs: number }): ReactElement {
   const playedMs = usePositionStore(({ positionMs }) => positionMs - (positionMs % DISPLAY_STEP_MS));
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = Math.min(draggedMs ?? playedMs, durationMs);
+  const positionText = t('player.positionValue', {
+    position: formatDuration(positionMs),
+    duration: formatDuration(durationMs),
+  });
 
   return (
     <View>
       <Slider
-        aria-label={t('player.position')}
+        // The native slider reads the accessibility* props and ignores the aria-* ones.
+        accessibilityLabel={t('player.position')}
+        accessibilityValue={{ text: positionText }}
         aria-valuemin={0}
         aria-valuemax={durationMs}
         aria-valuenow={positionMs}
-        aria-valuetext={t('player.positionValue', {
-          position: formatDuration(positionMs),
-          duration: formatDuration(durationMs),
-        })}
+        aria-valuetext={positionText}
         value={positionMs}
         maximumValue={durationMs}
         tapToSeek

@@ -45,7 +45,6 @@ export function MessageList({
     <>
       <ScrollView
         ref={scrollViewRef}
-        aria-live="polite"
         contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseAnswer } from './parse-answer';
+import { getPlainText, parseAnswer } from './parse-answer';
 
 describe('parseAnswer', () => {
   it('reads strong and emphasized text between hanzi', () => {
@@ -45,4 +45,8 @@ describe('parseAnswer', () => {
       { seed: 4, numRuns: 300 },
     );
   });
+});
+
+it('gives screen readers the answer without Markdown marks', () => {
+  expect(getPlainText('# Use\n\n- **得** follows a *verb*')).toBe('Use\n得 follows a verb');
 });

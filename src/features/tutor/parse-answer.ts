@@ -42,3 +42,10 @@ export function parseAnswer(answer: string): AnswerBlock[] {
     .filter((row) => row !== '')
     .map(parseBlock);
 }
+
+/** The answer without its Markdown marks, for screen readers. */
+export function getPlainText(answer: string): string {
+  return parseAnswer(answer)
+    .map(({ spans }) => spans.map((span) => span.text).join(''))
+    .join('\n');
+}

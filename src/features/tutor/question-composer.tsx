@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -33,6 +33,7 @@ export function QuestionComposer({
   const limit = limits.tutorQuestionLength;
   const isTooLong = characterCount > limit;
   const isLimitReached = remainingCount === 0;
+  const emptyHeight = INPUT_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
 
   return (
     <>
@@ -64,7 +65,7 @@ export function QuestionComposer({
             onChangeText={onChangeText}
             editable={!isLimitReached}
             multiline
-            style={[styles.input, text === '' && { height: INPUT_HEIGHT }]}
+            style={[styles.input, text === '' && { height: emptyHeight }]}
           />
         </YStack>
         <IconButton

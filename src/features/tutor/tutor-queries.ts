@@ -8,12 +8,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
+import { AccessibilityInfo } from 'react-native';
 
 import { useSessionStore } from '@/features/account/session-store';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import type { Language } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-client';
+
+import { getPlainText } from './parse-answer';
 
 /** Refetching while the limit is reached enables the input again after midnight. */
 const LIMIT_REFETCH_INTERVAL_MS = 60_000;
@@ -89,6 +92,7 @@ export function useSendQuestion(
         api.POST('/tutor', { body: { ...question, lineId, language, timeZone: getTimeZone() } }),
       ),
     onSuccess: ({ answer, remainingCount, resetsAt }, question) => {
+      AccessibilityInfo.announceForAccessibility(getPlainText(answer));
       queryClient.setQueryData(quotaKey, { remainingCount, resetsAt });
       queryClient.setQueryData<InfiniteData<MessagePage>>(
         ['tutor-messages', userId, lineId],

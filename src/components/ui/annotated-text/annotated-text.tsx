@@ -61,13 +61,14 @@ export function AnnotatedText<Token extends AnnotatedToken>({
 
     if (token.pinyin === '') {
       return (
-        <Text
-          key={segmentIndex}
-          maxFontSizeMultiplier={getMaxFontScale(size)}
-          style={[textSizeStyles[size].hanzi, styles.plainText, { color: textColor }]}
-        >
-          {text}
-        </Text>
+        <View key={segmentIndex} style={styles.plainText}>
+          <Text
+            maxFontSizeMultiplier={getMaxFontScale(size)}
+            style={[textSizeStyles[size].hanzi, { color: textColor }]}
+          >
+            {text}
+          </Text>
+        </View>
       );
     }
     return (
@@ -126,6 +127,6 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center' },
   cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%', pointerEvents: 'box-none' },
-  // The margin equals a word's underline, so both share a baseline.
+  // The margin equals a word's underline, so both share a baseline. Android applies pointerEvents only to a View.
   plainText: { flexShrink: 1, marginBottom: 2, pointerEvents: 'none' },
 });

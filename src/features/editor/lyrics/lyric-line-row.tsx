@@ -48,9 +48,9 @@ export function LyricLineRow({ onPress, onTokenPress, ...rowProps }: LyricLineRo
             onTokenPress={onTokenPress}
           />
         ) : (
-          <Text variant="section" style={styles.inert}>
-            {line.hanzi}
-          </Text>
+          <View style={styles.inert}>
+            <Text variant="section">{line.hanzi}</Text>
+          </View>
         )}
         <View style={[styles.details, styles.inert]}>
           {[line.translationEn, line.translationEs].filter(Boolean).map((translation, translationIndex) => (

@@ -4,6 +4,7 @@ import { XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -38,9 +39,7 @@ export function ShiftSheet({
     <Sheet isOpen onClose={onClose} title={t('timingEditor.shiftTitle')}>
       <Card flexDirection="row" alignItems="center" gap="$md">
         <YStack flex={1}>
-          <Text variant="title" aria-live="polite">
-            {formatOffset(totalOffsetMs)}
-          </Text>
+          <LiveText variant="title">{formatOffset(totalOffsetMs)}</LiveText>
           <Text variant="caption" color="textMuted">
             {t('timingEditor.shiftHint')}
           </Text>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScalePressable } from '@/components/ui/scale-pressable';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
@@ -98,9 +99,9 @@ function EdgeControls({ session, line, index }: LineRowProps): ReactElement | nu
             {t(`timingEditor.${edge}.label`)}
           </Text>
           {renderNudgeButton(edge, -1)}
-          <Text variant="headline" align="center" aria-live="polite" style={styles.time}>
+          <LiveText variant="headline" align="center" style={styles.time}>
             {formatTimestamp(range[edge])}
-          </Text>
+          </LiveText>
           {renderNudgeButton(edge, 1)}
         </XStack>
       ))}
