@@ -21,7 +21,7 @@ export function hasCurrentTokens({ tokens, hanzi }: DraftLine): boolean {
   return tokens.map(({ text }) => text).join('') === hanzi;
 }
 
-export function listTokenSpans(line: DraftLine): TokenSpan[] {
+function listTokenSpans(line: DraftLine): TokenSpan[] {
   let end = 0;
   return (hasCurrentTokens(line) ? line.tokens : []).map((token, index) => {
     const start = end;
