@@ -23,20 +23,25 @@ import type { Services } from './services.js';
 export function createRoutes(dependencies: Dependencies, services: Services): ApiRouter {
   const router = createApiRouter((token) => services.sessionService.findUserByToken(token));
   registerHealthRoutes(router, dependencies.database);
+
   registerAuthRoutes(router, services.authService, services.sessionService);
   registerAccountRoutes(router, services.accountService);
   registerPurchaseRoutes(router, services.purchaseService, dependencies.config.PURCHASE_WEBHOOK_SECRET);
+
   registerSongRoutes(router, services.songService);
   registerWordRoutes(router, services.wordService);
   registerMediaRoutes(router, services.mediaService);
+
   registerGrammarRoutes(router, services.grammarService);
   registerTutorRoutes(router, services.tutorService);
   registerReportRoutes(router, services.reportService);
+
   registerVocabRoutes(router, services.vocabService);
   registerLookupRoutes(router, services.lookupService);
   registerPlaylistRoutes(router, services.playlistService);
   registerSettingsRoutes(router, services.settingsService);
   registerSyncRoutes(router, services.syncService);
+
   registerEditorRoutes(router, dependencies, services);
   registerRequestRoutes(router, services.requestService);
   registerRequestQueueRoutes(router, services.requestQueueService);

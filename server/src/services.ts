@@ -26,73 +26,98 @@ import { createLearnedWordLister } from './features/vocab/learned-words.js';
 import { createLookupService, type LookupService } from './features/vocab/lookup-service.js';
 import { createVocabService, type VocabService } from './features/vocab/vocab-service.js';
 
-export interface Services extends EditorServices {
+interface AccountServices {
+  accountService: AccountService;
+  authService: AuthService;
+  purchaseService: PurchaseService;
+  sessionService: SessionService;
+}
+
+interface CatalogueServices {
   catalogue: Catalogue;
-  songService: SongService;
-  songPublisher: SongPublisher;
-  grammarService: GrammarService;
-  tutorService: TutorService;
-  reportService: ReportService;
-  wordService: WordService;
   mediaService: MediaService;
   mediaStore: MediaStore;
-  sessionService: SessionService;
-  authService: AuthService;
-  accountService: AccountService;
-  vocabService: VocabService;
+  songPublisher: SongPublisher;
+  songService: SongService;
+  wordService: WordService;
+}
+
+interface LineServices {
+  grammarService: GrammarService;
+  reportService: ReportService;
+  tutorService: TutorService;
+}
+
+interface SyncedRecordServices {
   lookupService: LookupService;
   playlistService: PlaylistService;
   settingsService: SettingsService;
   syncService: SyncService;
-  purchaseService: PurchaseService;
-  requestService: RequestService;
-  requestQueueService: RequestQueueService;
+  vocabService: VocabService;
 }
 
-export function createServices(dependencies: Dependencies): Services {
-  const sessionService = createSessionService(dependencies);
-  const catalogue = createCatalogue(dependencies);
-  const songService = createSongService({
-    ...dependencies,
-    catalogue,
-    listLearnedWordIds: createLearnedWordLister(dependencies.database),
-  });
-  const songPublisher = createSongPublisher({ ...dependencies, catalogue, onPublish: resolveRequests });
-  const grammarService = createGrammarService({ ...dependencies, songService });
-  const tutorService = createTutorService({ ...dependencies, songService });
-  const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
-  const mediaService = createMediaService({ ...dependencies, catalogue, mediaStore });
-  const wordService = createWordService({ ...dependencies, catalogue });
-  const editorServices = createEditorServices({
-    ...dependencies,
-    catalogue,
-    mediaService,
-    mediaStore,
-    songPublisher,
-    wordService,
-  });
+export interface Services
+  extends AccountServices, CatalogueServices, EditorServices, LineServices, SyncedRecordServices {
+  requestQueueService: RequestQueueService;
+  requestService: RequestService;
+}
 
+function createAccountServices(dependencies: Dependencies): AccountServices {
+  const sessionService = createSessionService(dependencies);
   return {
-    ...editorServices,
-    catalogue,
-    songService,
-    songPublisher,
-    grammarService,
-    tutorService,
-    reportService: createReportService({ ...dependencies, songService, grammarService, tutorService }),
-    wordService,
-    mediaService,
-    mediaStore,
-    sessionService,
-    authService: createAuthService(dependencies, sessionService),
     accountService: createAccountService({ ...dependencies, releaseSharedRecords: releaseRequests }),
-    vocabService: createVocabService(dependencies),
+    authService: createAuthService({ ...dependencies, sessionService }),
+    purchaseService: createPurchaseService(dependencies),
+    sessionService,
+  };
+}
+
+function createCatalogueServices(dependencies: Dependencies): CatalogueServices {
+  const catalogue = createCatalogue(dependencies);
+  const mediaStore = createMediaStore(dependencies.config.MEDIA_DIRECTORY);
+  const listLearnedWordIds = createLearnedWordLister(dependencies.database);
+  return {
+    catalogue,
+    mediaService: createMediaService({ ...dependencies, catalogue, mediaStore }),
+    mediaStore,
+    songPublisher: createSongPublisher({ ...dependencies, catalogue, onPublish: resolveRequests }),
+    songService: createSongService({ ...dependencies, catalogue, listLearnedWordIds }),
+    wordService: createWordService({ ...dependencies, catalogue }),
+  };
+}
+
+function createLineServices(options: Dependencies & Pick<CatalogueServices, 'songService'>): LineServices {
+  const grammarService = createGrammarService(options);
+  const tutorService = createTutorService(options);
+  return {
+    grammarService,
+    reportService: createReportService({ ...options, grammarService, tutorService }),
+    tutorService,
+  };
+}
+
+function createSyncedRecordServices(dependencies: Dependencies): SyncedRecordServices {
+  return {
     lookupService: createLookupService(dependencies),
     playlistService: createPlaylistService(dependencies),
     settingsService: createSettingsService(dependencies),
     syncService: createSyncService(dependencies),
-    requestService: createRequestService(dependencies, catalogue),
-    requestQueueService: createRequestQueueService(dependencies, editorServices.draftService),
-    purchaseService: createPurchaseService(dependencies),
+    vocabService: createVocabService(dependencies),
+  };
+}
+
+/** Each factory picks what it needs from its options. None performs I/O. */
+export function createServices(dependencies: Dependencies): Services {
+  const catalogueServices = createCatalogueServices(dependencies);
+  const options = { ...dependencies, ...catalogueServices };
+  const editorServices = createEditorServices(options);
+  return {
+    ...createAccountServices(dependencies),
+    ...catalogueServices,
+    ...editorServices,
+    ...createLineServices(options),
+    ...createSyncedRecordServices(dependencies),
+    requestQueueService: createRequestQueueService({ ...options, draftService: editorServices.draftService }),
+    requestService: createRequestService(options),
   };
 }

@@ -2,7 +2,7 @@ import { catalogueState, lyricLines, songs } from '../src/db/schema/songs.js';
 import { words } from '../src/db/schema/dictionary.js';
 import { createTestServer } from './test-server.js';
 
-export const START_TIME = Date.parse('2026-03-01T12:00:00Z');
+const START_TIME = Date.parse('2026-03-01T12:00:00Z');
 
 /** The server's clock stays at minute 0, so offline edits have negative minutes. */
 export function getTimeAt(minutes) {

@@ -9,6 +9,8 @@ const CONNECTION_ERROR_CODES = new Set([
   'ER_QUERY_INTERRUPTED',
 ]);
 
+const LOCK_ERROR_CODES = new Set(['ER_LOCK_DEADLOCK', 'ER_LOCK_WAIT_TIMEOUT']);
+
 function getDriverError(error: unknown): { code?: string; fatal?: boolean } {
   if (!(error instanceof Error)) return {};
   return (error.cause instanceof Error ? error.cause : error) as { code?: string; fatal?: boolean };
@@ -22,4 +24,9 @@ export function getDatabaseErrorCode(error: unknown): string | undefined {
 export function isConnectionError(error: unknown): boolean {
   const { code, fatal } = getDriverError(error);
   return fatal === true || CONNECTION_ERROR_CODES.has(code ?? '');
+}
+
+/** Whether the transaction failed only because of a concurrent one, so that a retry can succeed. */
+export function isLockError(error: unknown): boolean {
+  return LOCK_ERROR_CODES.has(getDatabaseErrorCode(error) ?? '');
 }

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 
+import { pickBy } from 'es-toolkit';
 import express, { type Request, type Response, type Router } from 'express';
 import { z } from 'zod';
 
@@ -8,6 +9,7 @@ import { limits } from '../limits.js';
 import { ApiError } from './api-error.js';
 import { CachedJson, sendCachedJson } from './cached-json.js';
 import type { Access, RouteDefinition } from './route-definition.js';
+import { normalizeText } from '../text/normalize-text.js';
 
 const MAX_REPORTED_ISSUES = 10;
 
@@ -19,8 +21,7 @@ export interface ApiRouter {
 
 const parseJsonBody = express.json({
   limit: limits.jsonBytes,
-  // Keys compare as bytes, so text is stored in NFC; MySQL's JSON type rejects lone surrogates.
-  reviver: (_key, value: unknown) => (typeof value === 'string' ? value.toWellFormed().normalize() : value),
+  reviver: (_key, value: unknown) => (typeof value === 'string' ? normalizeText(value) : value),
 });
 
 export function createApiRouter(findUserByToken: ApiRouter['findUserByToken']): ApiRouter {
@@ -46,6 +47,11 @@ async function authorizeRequest(
     throw new ApiError('forbidden', `Role "editor" is required, but the user's role is "${user.role}"`);
   }
   return user;
+}
+
+/** An empty parameter, as in `?genre=&cursor=`, counts as absent. */
+function readQuery(request: Request): object {
+  return pickBy(request.query, (value) => value !== '');
 }
 
 function parseInput<Schema extends z.ZodType>(
@@ -94,7 +100,7 @@ export function registerRoute<
     if (definition.access !== 'public') response.setHeader('Cache-Control', 'no-store');
     const user = await authorizeRequest(router, definition.access, request);
     const params = parseInput('params', definition.params, request.params);
-    const query = parseInput('query', definition.query, definition.query && request.query);
+    const query = parseInput('query', definition.query, definition.query && readQuery(request));
     if (definition.body || definition.bodyParser) await readBody(request, response);
     const body = parseInput('body', definition.body, request.body ?? {});
     const result = await definition.handler({ user, params, query, body, request, response });

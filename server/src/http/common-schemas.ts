@@ -8,6 +8,7 @@ export const idSchema = z
 export const idParamsSchema = z.object({ id: idSchema });
 export const languageSchema = z.enum(['en', 'es']).meta({ id: 'Language' });
 export const hskLevelSchema = z.int().min(1).max(6);
+export const timeMsSchema = z.int().nonnegative();
 
 export type Language = z.infer<typeof languageSchema>;
 
@@ -32,10 +33,9 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** Pages a list by its auto-increment column. */
-export const sequenceCursorQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
-});
+export function createCursorSchema(pattern: RegExp): z.ZodOptional<z.ZodString> {
+  return z.string().regex(pattern, 'Expected the cursor that an earlier page returned').optional();
+}
+
+/** Pages a list by an offset or an auto-increment column. */
+export const numericCursorQuerySchema = z.object({ cursor: createCursorSchema(/^\d{1,15}$/) });

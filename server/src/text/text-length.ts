@@ -7,5 +7,11 @@ const segmenter = new Intl.Segmenter();
 export function isWithinLength(text: string, maxLength: number): boolean {
   if (text.length <= maxLength) return true;
   if (text.length > maxLength * MAX_UNITS_PER_CHARACTER) return false;
-  return [...segmenter.segment(text)].length <= maxLength;
+
+  // Node copies `text` into every segment, so the segments are neither kept nor read past the limit.
+  const segments = segmenter.segment(text)[Symbol.iterator]();
+  for (let count = 0; count <= maxLength; count++) {
+    if (segments.next().done) return true;
+  }
+  return false;
 }

@@ -45,8 +45,22 @@ describe('malformed requests', () => {
   });
 
   it.each([
+    '/songs?query=&genre=&cursor=&hskLevel=',
+    '/vocab?cursor=&limit=',
+    '/requests?cursor=',
+    '/editor/reports?cursor=',
+    '/editor/songs?status=&cursor=',
+    '/sync/changes?cursor=',
+  ])('treats the empty parameters of %s as absent', async (url) => {
+    const { client } = await (await createTestServer()).signIn({ role: 'editor' });
+
+    await client.get(url).expect(200);
+  });
+
+  it.each([
     ['truncated JSON', '{"title": "', 400],
     ['deeply nested JSON', `${'['.repeat(100_000)}${']'.repeat(100_000)}`, 400],
+    ['a run of combining marks', JSON.stringify({ title: 'a' + '\u0301\u0316'.repeat(200_000) }), 400],
     ['JSON past the size limit', JSON.stringify({ title: 'x'.repeat(limits.jsonBytes) }), 413],
   ])('refuses %s', async (_name, body, expectedStatus) => {
     const { client } = await (await createTestServer()).signIn({ role: 'editor' });

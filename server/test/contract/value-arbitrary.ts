@@ -55,7 +55,7 @@ function createValidArbitrary(schema, valueByField, field) {
 }
 
 /** Values that mostly follow a JSON schema, so that they pass validation often enough to reach the services. */
-export function createValueArbitrary(schema, valueByField, field) {
+function createValueArbitrary(schema, valueByField, field) {
   const resolvedSchema = schema.$ref
     ? openApiDocument.components.schemas[schema.$ref.split('/').at(-1)]
     : schema;

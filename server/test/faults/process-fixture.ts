@@ -22,7 +22,7 @@ async function startAiProvider() {
 }
 
 /** Runs the production entry in a process of its own until the current test ends. */
-export async function startProductionProcess(variables) {
+async function startProductionProcess(variables) {
   const serverProcess = await startServerProcess(['--import', 'tsx', 'src/main.ts'], variables);
   onTestFinished(() => serverProcess.stop('SIGKILL'));
   const createClient = (token) => supertest.agent(serverProcess.url).set('Authorization', `Bearer ${token}`);

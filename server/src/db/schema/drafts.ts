@@ -18,7 +18,7 @@ export const songDrafts = mysqlTable(
     credit: freeText().notNull(),
     lines: json().$type<DraftLine[]>().notNull(),
     searchText: freeText().notNull(),
-    /** A hash of the folded hanzi title and artist, by which `import:songs` recognizes a song. */
+    /** The match key of the hanzi title and artist, by which `import:songs` recognizes a song. */
     songKey: identifier().notNull(),
     audioName: identifier(),
     durationMs: int(),

@@ -1,14 +1,4 @@
-import {
-  bigint,
-  index,
-  int,
-  json,
-  mysqlEnum,
-  mysqlTable,
-  primaryKey,
-  tinyint,
-  uniqueIndex,
-} from 'drizzle-orm/mysql-core';
+import { bigint, index, int, json, mysqlEnum, mysqlTable, primaryKey, tinyint } from 'drizzle-orm/mysql-core';
 
 import type { ScriptVariants, TimedToken } from '../../features/songs/song-schemas.js';
 import { freeText, identifier, instant, keyText } from '../columns.js';
@@ -42,7 +32,7 @@ export const songs = mysqlTable(
     /** The estimated level of each distinct word, by word id. */
     wordLevels: json().$type<[wordId: string, estimatedLevel: number | null][]>().notNull(),
   },
-  (table) => [uniqueIndex('songs_version').on(table.version)],
+  (table) => [index('songs_status').on(table.status, table.version)],
 );
 
 export type SongRow = typeof songs.$inferSelect;

@@ -1,4 +1,4 @@
-import { boolean, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-core';
+import { int, boolean, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-core';
 
 import { freeText, identifier, instant, keyText } from '../columns.js';
 
@@ -11,6 +11,8 @@ export const users = mysqlTable('users', {
   theme: mysqlEnum(['system', 'light', 'dark']).notNull().default('system'),
   showPinyin: boolean().notNull().default(true),
   adsRemoved: boolean().notNull().default(false),
+  /** Part of every sync cursor. Changing it makes the user's devices download their records again. */
+  syncGeneration: int({ unsigned: true }).notNull().default(0),
   createdAt: instant().notNull(),
 });
 

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { createRateLimiter } from '../../db/rate-limiter.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -11,6 +11,7 @@ import { getClientNetwork } from './client-network.js';
 import { createCodeEmail } from './code-email.js';
 import { CODE_LIFETIME_SECONDS, redeemCode, saveCode } from './code-store.js';
 import type { SessionService } from './session-service.js';
+import { createSignature } from '../../text/signature.js';
 
 const RESEND_LIMIT = { name: 'sign-in-resend', maxCount: 1, windowSeconds: 60 };
 const EMAIL_LIMIT = { name: 'sign-in-email', maxCount: 5, windowSeconds: 3600 };
@@ -22,21 +23,31 @@ export interface AuthService {
   verifyCode(verification: CodeVerification): Promise<Session>;
 }
 
+interface AuthServiceOptions extends Pick<
+  Dependencies,
+  'config' | 'database' | 'getCurrentTime' | 'logger' | 'mailer'
+> {
+  sessionService: SessionService;
+}
+
 function generateCode(): string {
   return String(randomInt(10 ** limits.signInCodeLength)).padStart(limits.signInCodeLength, '0');
 }
 
-export function createAuthService(
-  dependencies: Pick<Dependencies, 'config' | 'database' | 'getCurrentTime' | 'logger' | 'mailer'>,
-  sessionService: SessionService,
-): AuthService {
-  const { config, database, getCurrentTime, logger, mailer } = dependencies;
+export function createAuthService({
+  config,
+  database,
+  getCurrentTime,
+  logger,
+  mailer,
+  sessionService,
+}: AuthServiceOptions): AuthService {
   const resendLimiter = createRateLimiter(database, RESEND_LIMIT);
   const emailLimiter = createRateLimiter(database, EMAIL_LIMIT);
   const networkLimiter = createRateLimiter(database, NETWORK_LIMIT);
 
   function hashValues(...values: string[]): string {
-    return createHmac('sha256', config.AUTH_SECRET).update(JSON.stringify(values)).digest('hex');
+    return createSignature(config.AUTH_SECRET, JSON.stringify(values));
   }
 
   async function sendMail(message: MailMessage): Promise<void> {
@@ -87,7 +98,7 @@ export function createAuthService(
       const now = getCurrentTime();
       const emailHash = hashValues(email);
       await redeemCode(database, { emailHash, codeHash: hashValues(email, code) }, now);
-      // The code is used up, so the learner's second device needs a new one without waiting.
+      // Only the mailbox's owner gets here, and their second device needs a new code. EMAIL_LIMIT still applies.
       await resendLimiter.resetUses(emailHash);
 
       const user = await findOrCreateUser(database, { email, uiLanguage: language, createdAt: now });

@@ -1,10 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { subHours } from 'date-fns';
 import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { sessions, users, type UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
+import { hashText } from '../../text/hash-text.js';
 
 const TOKEN_BYTES = 32;
 const IDLE_TIMEOUT_HOURS = 180 * 24;
@@ -15,10 +16,6 @@ export interface SessionService {
   createSession(userId: string): Promise<string>;
   findUserByToken(token: string): Promise<UserRow | null>;
   deleteSession(token: string): Promise<void>;
-}
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
 }
 
 export function createSessionService({
@@ -32,13 +29,13 @@ export function createSessionService({
       await database
         .delete(sessions)
         .where(and(eq(sessions.userId, userId), lte(sessions.lastUsedAt, subHours(now, IDLE_TIMEOUT_HOURS))));
-      await database.insert(sessions).values({ tokenHash: hashToken(token), userId, lastUsedAt: now });
+      await database.insert(sessions).values({ tokenHash: hashText(token), userId, lastUsedAt: now });
       return token;
     },
 
     async findUserByToken(token) {
       const now = getCurrentTime();
-      const matchesToken = eq(sessions.tokenHash, hashToken(token));
+      const matchesToken = eq(sessions.tokenHash, hashText(token));
       const [row] = await database
         .select({ user: users, lastUsedAt: sessions.lastUsedAt })
         .from(sessions)
@@ -53,7 +50,7 @@ export function createSessionService({
     },
 
     async deleteSession(token) {
-      await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+      await database.delete(sessions).where(eq(sessions.tokenHash, hashText(token)));
     },
   };
 }

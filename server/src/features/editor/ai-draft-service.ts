@@ -67,14 +67,14 @@ export function createAiDraftService(options: AiDraftServiceOptions): AiDraftSer
 
   /** Keeps only the sentences that use their word as a token, with its reading. */
   async function listUsableExamples(draftedWords: DraftedWord[]): Promise<AnnotatedExample[]> {
-    const wordsInNeed = draftedWords.filter(([{ missing }]) => missing.includes('example'));
+    const wordsWithoutExample = draftedWords.filter(([{ missing }]) => missing.includes('example'));
     const examples = await annotateExamples(
       annotator,
-      wordsInNeed.map(([, { example }]) => ({ ...example, source: 'ai', credit: null })),
+      wordsWithoutExample.map(([, { example }]) => ({ ...example, source: 'ai', credit: null })),
       { addedWords: await listAddedWords(database) },
     );
     return examples.filter(({ tokens }, index) =>
-      tokens.some(({ wordId }) => wordId === wordsInNeed[index]?.[0].word.id),
+      tokens.some(({ wordId }) => wordId === wordsWithoutExample[index]?.[0].word.id),
     );
   }
 

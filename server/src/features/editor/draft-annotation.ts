@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { tokenCorrectionSchema, type TokenCorrection } from '../annotation/annotation-request.js';
 import { listAddedWords } from '../dictionary/word-editing.js';
 import type { EditorToken } from './draft-schemas.js';
+import { joinTokenText } from '../annotation/token-text.js';
 
 export type AnnotationDependencies = Pick<Dependencies, 'database' | 'annotator'>;
 
@@ -11,10 +12,6 @@ interface LineToAnnotate {
   previousTokens?: EditorToken[];
   /** New corrections, which replace the earlier ones that they overlap. */
   corrections?: TokenCorrection[];
-}
-
-export function joinTokenText(tokens: EditorToken[]): string {
-  return tokens.map(({ text }) => text).join('');
 }
 
 /** Pairs each token with its offset in the line, in code points. */

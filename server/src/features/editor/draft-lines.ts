@@ -4,8 +4,9 @@ import { uniq } from 'es-toolkit';
 
 import type { Word } from '../dictionary/word-schemas.js';
 import type { WordService } from '../dictionary/word-service.js';
-import { annotateWithCorrections, joinTokenText, type AnnotationDependencies } from './draft-annotation.js';
+import { annotateWithCorrections, type AnnotationDependencies } from './draft-annotation.js';
 import type { DraftLine, DraftLineInput } from './draft-schemas.js';
+import { joinTokenText } from '../annotation/token-text.js';
 
 type LineMatcher = (input: DraftLineInput, saved: DraftLine) => boolean;
 
@@ -19,11 +20,11 @@ const LINE_MATCHERS: LineMatcher[] = [
 /** Saved words, tutor chats and reports point at line ids, so replacing the lyrics keeps as many as it can. */
 function assignLineIds(inputs: DraftLineInput[], savedLines: DraftLine[]): string[] {
   const ids = inputs.map(({ id }) => id);
-  const takenIds = new Set(ids);
+  const assignedIds = new Set(ids);
   for (const isMatch of LINE_MATCHERS) {
     inputs.forEach((input, index) => {
-      ids[index] ??= savedLines.find((saved) => !takenIds.has(saved.id) && isMatch(input, saved))?.id;
-      takenIds.add(ids[index]);
+      ids[index] ??= savedLines.find((saved) => !assignedIds.has(saved.id) && isMatch(input, saved))?.id;
+      assignedIds.add(ids[index]);
     });
   }
   return ids.map((id) => id ?? randomUUID());

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/database.js';
 import { songDrafts } from '../../db/schema/drafts.js';
@@ -7,6 +7,8 @@ import type { Page } from '../../http/common-schemas.js';
 import { foldText } from '../../text/fold-text.js';
 import { getMediaUrl } from '../media/media-store.js';
 import type { Draft, DraftListQuery, DraftSummary } from './draft-schemas.js';
+import { containsText } from '../../db/conditions.js';
+import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 30;
 
@@ -34,37 +36,41 @@ export async function listDrafts(
     draft: or(isNull(songs.status), ne(songs.status, 'published')),
     published: eq(songs.status, 'published'),
   };
-  const rows = await database
-    .select({
-      id,
-      title,
-      titleHanzi,
-      artist,
-      artworkName,
-      hasUnpublishedChanges,
-      updatedAt,
-      songStatus: songs.status,
-    })
-    .from(songDrafts)
-    .leftJoin(songs, eq(songs.id, id))
-    .where(
-      and(
-        query ? sql`instr(${songDrafts.searchText}, ${foldText(query)}) > 0` : undefined,
-        status && conditionByStatus[status],
-        cursor ? createCursorCondition(cursor) : undefined,
-      ),
-    )
-    .orderBy(desc(updatedAt), desc(id))
-    .limit(PAGE_SIZE + 1);
+  const { items, nextCursor } = await loadPage(
+    PAGE_SIZE,
+    (limit) =>
+      database
+        .select({
+          id,
+          title,
+          titleHanzi,
+          artist,
+          artworkName,
+          hasUnpublishedChanges,
+          updatedAt,
+          songStatus: songs.status,
+        })
+        .from(songDrafts)
+        .leftJoin(songs, eq(songs.id, id))
+        .where(
+          and(
+            query ? containsText(songDrafts.searchText, foldText(query)) : undefined,
+            status && conditionByStatus[status],
+            cursor ? createCursorCondition(cursor) : undefined,
+          ),
+        )
+        .orderBy(desc(updatedAt), desc(id))
+        .limit(limit),
+    (lastRow) => `${lastRow.updatedAt.getTime()}_${lastRow.id}`,
+  );
 
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE).map(({ songStatus, artworkName, updatedAt, ...row }) => ({
+    items: items.map(({ songStatus, artworkName, updatedAt, ...row }) => ({
       ...row,
       status: toDraftStatus(songStatus),
       artworkUrl: artworkName && getMediaUrl(artworkName),
       updatedAt: updatedAt.toISOString(),
     })),
-    nextCursor: lastRow ? `${lastRow.updatedAt.getTime()}_${lastRow.id}` : null,
+    nextCursor,
   };
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 
 import { parseBuffer } from 'music-metadata';
 import sharp from 'sharp';
@@ -48,6 +48,27 @@ describe('uploading audio', () => {
     expect(body.error?.code ?? draft.conversionErrorCode).toBe('audio_corrupt');
     expect(draft.audioUrl).toBeNull();
     await waitForMediaFiles(server, []);
+  });
+
+  it('refuses a truncated MP3 that declares no duration', async () => {
+    const { uploadFile } = await createEditorFixture();
+    const bytes = renderMedia('mp3', ['-f', 'lavfi', '-i', 'sine=duration=5', '-write_xing', '0']);
+
+    const { body } = await uploadFile('audio', bytes.subarray(0, 20_011)).expect(422);
+
+    expect(body.error.code).toBe('audio_corrupt');
+  });
+
+  it('removes the previous audio, and keeps the previous artwork, when the song is published again', async () => {
+    const { server, uploadFile, completeDraft, publishDraft } = await createEditorFixture();
+    await completeDraft();
+    await publishDraft();
+    await uploadFile('audio', renderMedia('m4a', ['-f', 'lavfi', '-i', 'sine=duration=8']));
+    await uploadFile('artwork', await createImage({ background: '#2838c8' }));
+
+    await publishDraft();
+
+    expect(listMediaFiles(server).map(extname).sort()).toEqual(['.jpg', '.jpg', '.m4a']);
   });
 
   it.each([

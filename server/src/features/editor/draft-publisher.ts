@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error.js';
 import type { Word } from '../dictionary/word-schemas.js';
 import type { WordService } from '../dictionary/word-service.js';
 import type { MediaService } from '../media/media-service.js';
-import { getMediaUrl } from '../media/media-store.js';
+import { type MediaStore, getMediaUrl } from '../media/media-store.js';
 import type { SongContent, SongPublisher } from '../songs/song-publisher.js';
 import { toLyricLine } from '../songs/song-rows.js';
 import { timedTokenSchema, type LyricLine, type Song } from '../songs/song-schemas.js';
@@ -21,6 +21,10 @@ import {
 import type { DraftProblem } from './draft-schemas.js';
 import { describeProblem, findDraftProblems, resolveLineTimes } from './draft-validation.js';
 import { applyWordTimes } from './token-times.js';
+import { basename } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { songs } from '../../db/schema/songs.js';
+import { removeUnusedMedia } from './unused-media.js';
 
 const DESCRIBED_PROBLEM_COUNT = 5;
 const PREVIEW_AMBIENT_COLOR = '#808080';
@@ -34,6 +38,7 @@ export interface DraftPublisher {
 
 interface DraftPublisherOptions extends Pick<Dependencies, 'database' | 'getCurrentTime'> {
   mediaService: MediaService;
+  mediaStore: MediaStore;
   songPublisher: SongPublisher;
   wordService: WordService;
 }
@@ -89,9 +94,17 @@ export function createDraftPublisher({
   database,
   getCurrentTime,
   mediaService,
+  mediaStore,
   songPublisher,
   wordService,
 }: DraftPublisherOptions): DraftPublisher {
+  /** A file that is missing from the media directory counts as never uploaded. */
+  async function omitMissingMedia(row: DraftRow): Promise<DraftRow> {
+    const findFile = async (name: string | null): Promise<string | null> =>
+      name && (await mediaStore.hasFile(name)) ? name : null;
+    return { ...row, audioName: await findFile(row.audioName), artworkName: await findFile(row.artworkName) };
+  }
+
   return {
     async previewDraft(draftId) {
       const row = await getDraftRow(database, draftId);
@@ -113,7 +126,12 @@ export function createDraftPublisher({
     async publishDraft(draftId, revision) {
       const row = await getDraftRow(database, draftId);
       assertRevision(row, revision);
-      await publishDraftRow(songPublisher, row, async (transaction) => {
+      const [previousSong] = await database
+        .select({ audioUrl: songs.audioUrl })
+        .from(songs)
+        .where(eq(songs.id, draftId));
+
+      await publishDraftRow(songPublisher, await omitMissingMedia(row), async (transaction) => {
         const lockedRow = await lockDraftRow(transaction, draftId);
         assertRevision(lockedRow, revision);
         if (lockedRow.audioName !== row.audioName || lockedRow.artworkName !== row.artworkName) {
@@ -124,6 +142,8 @@ export function createDraftPublisher({
           updatedAt: getCurrentTime(),
         });
       });
+      // The previous artwork stays, because saved words show it.
+      if (previousSong) await removeUnusedMedia(database, mediaStore, [basename(previousSong.audioUrl)]);
     },
 
     async unpublishDraft(draftId) {

@@ -1,12 +1,13 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../db/database.js';
 import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
 import { ApiError } from '../../http/api-error.js';
-import { foldText } from '../../text/fold-text.js';
 import type { DraftDetails } from './draft-schemas.js';
+import { createSearchText } from '../../text/search-text.js';
+import { createMatchKey } from '../songs/match-key.js';
 
 type DetailColumns = DraftDetails & Pick<DraftRow, 'searchText' | 'songKey'>;
 
@@ -17,8 +18,8 @@ export function createDetailColumns({
   genre = null,
   credit = '',
 }: Partial<DraftDetails>): DetailColumns {
-  const searchText = [title, titleHanzi, artist].map(foldText).join('\n');
-  const songKey = createHash('sha256').update([titleHanzi, artist].map(foldText).join('\n')).digest('hex');
+  const searchText = createSearchText([title, titleHanzi, artist]);
+  const songKey = createMatchKey({ title: titleHanzi, artist });
   return { title, titleHanzi, artist, genre, credit, searchText, songKey };
 }
 

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
-import { createPageSchema, createTextSchema, idSchema, languageSchema } from '../../http/common-schemas.js';
+import {
+  createCursorSchema,
+  timeMsSchema,
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  languageSchema,
+} from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { draftTokenSchema } from '../annotation/token-schemas.js';
 import { lyricSegmentSchema } from '../lyric-files/lyric-file-schemas.js';
 import { genreSchema } from '../songs/song-schemas.js';
 
-const timeMsSchema = z.int().nonnegative();
 const statusSchema = z.enum(['draft', 'published', 'unpublished']).meta({ id: 'DraftStatus' });
 
 export const lineTextSchema = createTextSchema(0, limits.lineLength);
@@ -142,10 +148,7 @@ export const draftPageSchema = createPageSchema(draftSummarySchema);
 export const draftListQuerySchema = z.object({
   query: createTextSchema(0, limits.searchQueryLength).optional(),
   status: z.enum(['draft', 'published']).optional().describe('`draft` includes unpublished songs.'),
-  cursor: z
-    .string()
-    .regex(/^(\d{1,13}_[\w.:-]{1,64})?$/, 'Expected the nextCursor of an earlier page')
-    .optional(),
+  cursor: createCursorSchema(/^\d{1,13}_[\w.:-]{1,64}$/),
 });
 
 export type EditorToken = z.infer<typeof editorTokenSchema>;

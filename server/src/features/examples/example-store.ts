@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { inArray, sql } from 'drizzle-orm';
 import { chunk, omit, uniqBy } from 'es-toolkit';
 
@@ -8,6 +6,8 @@ import { examples, exampleWords } from '../../db/schema/dictionary.js';
 import type { AnnotationOptions } from '../annotation/annotation-request.js';
 import type { Annotator } from '../annotation/annotator.js';
 import { getSortOrders, type AnnotatedExample } from './example-order.js';
+import { hashText } from '../../text/hash-text.js';
+import { joinTokenText } from '../annotation/token-text.js';
 
 const EXAMPLE_ID_LENGTH = 16;
 const BATCH_SIZE = 500;
@@ -19,7 +19,7 @@ type IdentifiedExample = AnnotatedExample & { id: string };
 /** Sentences that differ only in punctuation are one example, whatever their source. */
 export function createExampleId(simplifiedHanzi: string): string {
   const text = simplifiedHanzi.replace(/[\p{P}\s]/gu, '');
-  return createHash('sha256').update(text).digest('hex').slice(0, EXAMPLE_ID_LENGTH);
+  return hashText(text).slice(0, EXAMPLE_ID_LENGTH);
 }
 
 /** Adds tokens to each sentence and converts it to simplified script. */
@@ -34,7 +34,7 @@ export async function annotateExamples(
   );
   return sentences.map((sentence, index) => {
     const tokens = (tokensByLine[index] ?? []).map((token) => ({ ...token, text: token.simplified }));
-    return { ...sentence, hanzi: tokens.map((token) => token.text).join(''), tokens };
+    return { ...sentence, hanzi: joinTokenText(tokens), tokens };
   });
 }
 

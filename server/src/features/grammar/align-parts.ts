@@ -2,8 +2,8 @@ import { ApiError } from '../../http/api-error.js';
 import type { GrammarDraft } from '../../integrations/ai/ai-client.js';
 import { foldText } from '../../text/fold-text.js';
 import type { TextToken } from '../annotation/token-schemas.js';
-import { joinPinyin } from '../songs/line-context.js';
 import type { GrammarPart } from './grammar-schemas.js';
+import { joinPinyin, joinTokenText } from '../annotation/token-text.js';
 
 /** One letter, digit or hanzi of the line, with the token that it belongs to. */
 interface Character {
@@ -12,7 +12,7 @@ interface Character {
   indexInToken: number;
 }
 
-function isSpelled(character: string): boolean {
+function isLetterOrDigit(character: string): boolean {
   return /[\p{L}\p{N}]/u.test(character);
 }
 
@@ -52,11 +52,11 @@ function toTokens(characters: Character[]): TextToken[] {
  */
 export function alignParts(draftParts: GrammarDraft['parts'], lineTokens: TextToken[]): GrammarPart[] {
   const characters = listCharacters(lineTokens);
-  const remainingIndexes = characters.flatMap(({ text }, index) => (isSpelled(text) ? [index] : []));
+  const remainingIndexes = characters.flatMap(({ text }, index) => (isLetterOrDigit(text) ? [index] : []));
   const mismatchError = new ApiError('ai_failed', "The breakdown's parts do not spell the line");
 
   const parts = draftParts.flatMap(({ segment, role, gloss }) => {
-    const draftCharacters = [...segment].filter(isSpelled);
+    const draftCharacters = [...segment].filter(isLetterOrDigit);
     if (draftCharacters.length === 0) return [];
 
     const indexes = remainingIndexes.splice(0, draftCharacters.length);
@@ -64,9 +64,7 @@ export function alignParts(draftParts: GrammarDraft['parts'], lineTokens: TextTo
     if (foldText(spelling) !== foldText(draftCharacters.join(''))) throw mismatchError;
 
     const tokens = toTokens(characters.slice(indexes[0], indexes.at(-1)! + 1));
-    return [
-      { segment: tokens.map(({ text }) => text).join(''), pinyin: joinPinyin(tokens), role, gloss, tokens },
-    ];
+    return [{ segment: joinTokenText(tokens), pinyin: joinPinyin(tokens), role, gloss, tokens }];
   });
   if (remainingIndexes.length > 0) throw mismatchError;
   return parts;

@@ -1,6 +1,4 @@
-import { createHash } from 'node:crypto';
-
-import { and, eq } from 'drizzle-orm';
+import { type SQL, and, eq } from 'drizzle-orm';
 
 import { createRateLimiter } from '../../db/rate-limiter.js';
 import { grammarBreakdowns } from '../../db/schema/tutor.js';
@@ -8,10 +6,12 @@ import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { requireAiClient, type AiClient } from '../../integrations/ai/ai-client.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
-import { joinPinyin, toLineContext } from '../songs/line-context.js';
+import { toLineContext } from '../songs/line-context.js';
 import type { LineInSong, SongService } from '../songs/song-service.js';
 import { alignParts } from './align-parts.js';
 import type { GrammarBreakdown, GrammarRequestBody } from './grammar-schemas.js';
+import { hashText } from '../../text/hash-text.js';
+import { joinPinyin } from '../annotation/token-text.js';
 
 const MISS_LIMIT = { name: 'grammar-misses', maxCount: 60, windowSeconds: 3600 };
 
@@ -25,9 +25,13 @@ interface GrammarServiceOptions extends Pick<Dependencies, 'database' | 'aiClien
   songService: SongService;
 }
 
+function matchBreakdown({ lineId, language }: GrammarRequestBody): SQL | undefined {
+  return and(eq(grammarBreakdowns.lineId, lineId), eq(grammarBreakdowns.language, language));
+}
+
 function hashSource(aiClient: AiClient, { line }: LineInSong): string {
   const source = [aiClient.cacheScope, line.tokens.map(({ text, pinyin, wordId }) => [text, pinyin, wordId])];
-  return createHash('sha256').update(JSON.stringify(source)).digest('hex');
+  return hashText(JSON.stringify(source));
 }
 
 export function createGrammarService({
@@ -38,9 +42,6 @@ export function createGrammarService({
 }: GrammarServiceOptions): GrammarService {
   const missLimiter = createRateLimiter(database, MISS_LIMIT);
   const pendingBreakdowns = new Map<string, Promise<GrammarBreakdown>>();
-
-  const matchRow = ({ lineId, language }: GrammarRequestBody): ReturnType<typeof and> =>
-    and(eq(grammarBreakdowns.lineId, lineId), eq(grammarBreakdowns.language, language));
 
   async function generateBreakdown(
     client: AiClient,
@@ -57,17 +58,23 @@ export function createGrammarService({
     return { lineId, language, pattern: draft.pattern, summary: draft.summary, parts, reuse };
   }
 
+  async function findRow(
+    request: GrammarRequestBody,
+  ): Promise<typeof grammarBreakdowns.$inferSelect | undefined> {
+    const [row] = await database.select().from(grammarBreakdowns).where(matchBreakdown(request));
+    return row;
+  }
+
   async function loadBreakdown(
-    user: UserRow,
     client: AiClient,
     lineInSong: LineInSong,
     request: GrammarRequestBody,
   ): Promise<GrammarBreakdown> {
     const sourceHash = hashSource(client, lineInSong);
-    const [row] = await database.select().from(grammarBreakdowns).where(matchRow(request));
+    // Another request may have stored the breakdown while this one's miss was being counted.
+    const row = await findRow(request);
     if (row?.sourceHash === sourceHash) return row.breakdown;
 
-    await missLimiter.consumeUse(user.id);
     const values = { sourceHash, breakdown: await generateBreakdown(client, lineInSong, request) };
     await database
       .insert(grammarBreakdowns)
@@ -80,21 +87,26 @@ export function createGrammarService({
     async getBreakdown(user, request) {
       const client = requireAiClient(aiClient);
       const lineInSong = await songService.getLineInSong(request.lineId);
-      const key = `${request.lineId}:${request.language}:${hashSource(client, lineInSong)}`;
+      const sourceHash = hashSource(client, lineInSong);
+      const row = await findRow(request);
+      if (row?.sourceHash === sourceHash) return row.breakdown;
+
+      // The miss is counted outside the shared promise, so that one user's limit never fails another's request.
+      await missLimiter.consumeUse(user.id);
+      const key = `${request.lineId}:${request.language}:${sourceHash}`;
       const breakdown =
         pendingBreakdowns.get(key) ??
-        loadBreakdown(user, client, lineInSong, request).finally(() => pendingBreakdowns.delete(key));
+        loadBreakdown(client, lineInSong, request).finally(() => pendingBreakdowns.delete(key));
       pendingBreakdowns.set(key, breakdown);
       return breakdown;
     },
 
     async findCachedBreakdown(request) {
-      const [row] = await database.select().from(grammarBreakdowns).where(matchRow(request));
-      return row?.breakdown ?? null;
+      return (await findRow(request))?.breakdown ?? null;
     },
 
     async discardBreakdown(request) {
-      await database.delete(grammarBreakdowns).where(matchRow(request));
+      await database.delete(grammarBreakdowns).where(matchBreakdown(request));
     },
   };
 }

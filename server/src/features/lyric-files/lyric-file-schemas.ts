@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-const timeMsSchema = z.int().nonnegative();
+import { timeMsSchema } from '../../http/common-schemas.js';
 
 export const lyricSegmentSchema = z
   .object({

@@ -1,4 +1,4 @@
-import { decodeText } from '../../text/decode-text.js';
+import { TextEncodingError, decodeText } from '../../text/decode-text.js';
 import { LyricFileError, type LyricFileErrorCode } from './lyric-file-error.js';
 import type { ImportedLyrics } from './lyric-file-schemas.js';
 import { parseLyrics, parseTimedLyrics } from './parse-lyrics.js';
@@ -13,14 +13,13 @@ export interface LyricTask {
 export type LyricTaskResult =
   { lyrics: ImportedLyrics } | { refusal: { code: LyricFileErrorCode; message: string; line?: number } };
 
-export default async function runLyricTask({
-  source,
-  isUntimedAllowed,
-}: LyricTask): Promise<LyricTaskResult> {
-  const text = typeof source === 'string' ? source : decodeText(source);
+export default function runLyricTask({ source, isUntimedAllowed }: LyricTask): LyricTaskResult {
   try {
-    return { lyrics: await (isUntimedAllowed ? parseLyrics(text) : parseTimedLyrics(text)) };
+    const text = typeof source === 'string' ? source : decodeText(source);
+    return { lyrics: isUntimedAllowed ? parseLyrics(text) : parseTimedLyrics(text) };
   } catch (error) {
+    if (error instanceof TextEncodingError)
+      return { refusal: { code: 'invalid_lyric_file', message: error.message } };
     if (!(error instanceof LyricFileError)) throw error;
     return { refusal: { code: error.code, message: error.message, line: error.line } };
   }

@@ -3,8 +3,4 @@ import 'media-captions';
 // The package re-exports its types through extensionless paths, which NodeNext resolution cannot follow.
 declare module 'media-captions' {
   export function parseVTTTimestamp(timestamp: string): number | null;
-  export function parseText(
-    text: string,
-    options: { type: 'srt'; errors: boolean },
-  ): Promise<{ cues: { startTime: number; endTime: number }[] }>;
 }

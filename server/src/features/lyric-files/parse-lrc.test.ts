@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LyricFileError } from './lyric-file-error.js';
@@ -32,82 +33,69 @@ function sortByStart(lines: GeneratedLine[]): GeneratedLine[] {
 }
 
 describe('LRC properties', () => {
-  it('returns every line, sorted and ending at the next, for any row order and line ending', async () => {
-    const property = fc.asyncProperty(
-      linesArbitrary,
-      fc.constantFrom('\n', '\r\n', '\r'),
-      async (lines, eol) => {
-        const expected = sortByStart(lines).map(({ startMs, words }, index, sorted) => ({
-          startMs,
-          endMs: sorted[index + 1]?.startMs ?? null,
-          hanzi: words.join(''),
-        }));
+  it('returns every line, sorted and ending at the next, for any row order and line ending', () => {
+    const property = fc.property(linesArbitrary, fc.constantFrom('\n', '\r\n', '\r'), (lines, eol) => {
+      const expected = sortByStart(lines).map(({ startMs, words }, index, sorted) => ({
+        startMs,
+        endMs: sorted[index + 1]?.startMs ?? null,
+        hanzi: words.join(''),
+      }));
 
-        expect((await parseTimedLyrics(formatRows(lines).join(eol))).lines).toEqual(expected);
-      },
-    );
-    await fc.assert(property, runParameters);
+      expect(parseTimedLyrics(formatRows(lines).join(eol)).lines).toEqual(expected);
+    });
+    fc.assert(property, runParameters);
   });
 
-  it('subtracts the offset wherever it stands and never goes below 0', async () => {
+  it('subtracts the offset wherever it stands and never goes below 0', () => {
     const offsetArbitrary = fc.integer({ min: -600_000, max: 600_000 });
-    const property = fc.asyncProperty(
-      linesArbitrary,
-      offsetArbitrary,
-      fc.nat(10),
-      async (lines, offsetMs, index) => {
-        const text = formatRows(lines).toSpliced(index, 0, `[offset:${offsetMs}]`).join('\n');
+    const property = fc.property(linesArbitrary, offsetArbitrary, fc.nat(10), (lines, offsetMs, index) => {
+      const text = formatRows(lines).toSpliced(index, 0, `[offset:${offsetMs}]`).join('\n');
 
-        expect((await parseTimedLyrics(text)).lines.map(({ startMs }) => startMs)).toEqual(
-          sortByStart(lines).map(({ startMs }) => Math.max(startMs - offsetMs, 0)),
-        );
-      },
-    );
-    await fc.assert(property, runParameters);
-  });
-
-  it('reads several leading tags as the same row written once per tag', async () => {
-    const property = fc.asyncProperty(linesArbitrary, async (lines) => {
-      const tags = lines.map(({ startMs }) => `[${formatTime(startMs)}]`);
-
-      expect(await parseTimedLyrics(`${tags.join('')}副歌来了`)).toEqual(
-        await parseTimedLyrics(tags.map((tag) => `${tag}副歌来了`).join('\n')),
+      expect(parseTimedLyrics(text).lines.map(({ startMs }) => startMs)).toEqual(
+        sortByStart(lines).map(({ startMs }) => Math.max(startMs - offsetMs, 0)),
       );
     });
-    await fc.assert(property, runParameters);
+    fc.assert(property, runParameters);
   });
 
-  it('turns word tags of either bracket into segments', async () => {
-    const property = fc.asyncProperty(
-      lineArbitrary,
-      fc.constantFrom('<>', '[]'),
-      async (line, [open, close]) => {
-        const segments = line.words.map((text, index) => ({
-          text,
-          startMs: line.startMs + index * 300,
-          endMs: line.startMs + (index + 1) * 300,
-        }));
-        const body = segments.map(({ text, endMs }) => `${text}${open}${formatTime(endMs)}${close}`).join('');
+  it('reads several leading tags as the same row written once per tag', () => {
+    const property = fc.property(linesArbitrary, (lines) => {
+      const tags = lines.map(({ startMs }) => `[${formatTime(startMs)}]`);
 
-        expect((await parseTimedLyrics(`[${formatTime(line.startMs)}]${body}`)).lines).toEqual([
-          { startMs: line.startMs, endMs: segments.at(-1)?.endMs, hanzi: line.words.join(''), segments },
-        ]);
-      },
-    );
-    await fc.assert(property, runParameters);
+      expect(parseTimedLyrics(`${tags.join('')}副歌来了`)).toEqual(
+        parseTimedLyrics(tags.map((tag) => `${tag}副歌来了`).join('\n')),
+      );
+    });
+    fc.assert(property, runParameters);
   });
 
-  it('refuses the file or keeps every line when one character of a tag is replaced', async () => {
+  it('turns word tags of either bracket into segments', () => {
+    const property = fc.property(lineArbitrary, fc.constantFrom('<>', '[]'), (line, [open, close]) => {
+      const segments = line.words.map((text, index) => ({
+        text,
+        startMs: line.startMs + index * 300,
+        endMs: line.startMs + (index + 1) * 300,
+      }));
+      const body = segments.map(({ text, endMs }) => `${text}${open}${formatTime(endMs)}${close}`).join('');
+
+      expect(parseTimedLyrics(`[${formatTime(line.startMs)}]${body}`).lines).toEqual([
+        { startMs: line.startMs, endMs: segments.at(-1)?.endMs, hanzi: line.words.join(''), segments },
+      ]);
+    });
+    fc.assert(property, runParameters);
+  });
+
+  it('refuses the file or keeps every line when one character of a tag is replaced', () => {
     const typoArbitrary = fc.constantFrom('O', 'l', 'x', ' ', ':', '.', ',', '：', '[', ']', '');
-    const property = fc.asyncProperty(lineArbitrary, fc.nat(9), typoArbitrary, async (line, index, typo) => {
+    const property = fc.property(lineArbitrary, fc.nat(9), typoArbitrary, (line, index, typo) => {
       const [row = ''] = formatRows([line]);
       const text = `[100:00.00]最后一句\n${row.slice(0, index)}${typo}${row.slice(index + 1)}`;
 
-      const result = await parseTimedLyrics(text).catch((error: unknown) => error);
+      const [error, lyrics] = attempt(() => parseTimedLyrics(text));
 
-      if (result instanceof LyricFileError) expect(result.line).toBe(2);
-      else expect(result).toHaveProperty('lines.length', 2);
+      if (error instanceof LyricFileError) expect(error.line).toBe(2);
+      else expect(lyrics?.lines).toHaveLength(2);
     });
-    await fc.assert(property, runParameters);
+    fc.assert(property, runParameters);
   });
 });

@@ -9,10 +9,10 @@ const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?:[.:](\d{1,3}))?$/;
 const TIME_TAG = String.raw`\s?(?:-?\w?\d\w{0,3}[:：.;][\w:：.,;]{1,12}|\w{1,3}[:：]\d\w?[.:]\w{1,3})\s?`;
 const LEADING_TIME_TAG_PATTERN = new RegExp(String.raw`^\[(${TIME_TAG})\]\s*`);
 const WORD_TAG_PATTERN = /[[<](\d\w{0,2}:\w{1,3}(?:[.:,]\w{1,4})?)[\]>]/;
-const ID_TAG_PATTERN = /^\[\s?([a-z_#]{1,20})\s?[:：]((?:[^[\]]|\[[^[\]]*\])*)\]\s*/i;
+const ID_TAG_PATTERN = /^\[\s?([a-z_#][\w-]{0,19})\s?[:：]((?:[^[\]]|\[[^[\]]*\])*)\]\s*/i;
 const BROKEN_TIME_TAG_PATTERN = /^[[［【(]?\s?\w{0,3}\d[:：]\d\S{0,8}|^\[\d\S{0,10}/;
 const COMMENT_PATTERN = /^(?:#|\/\/|\{".*\}$)/;
-const TEXT_ID_TAG_KEYS = new Set(['ti', 'ar', 'al', 'au', 'by', 're', 've']);
+const STANDARD_ID_TAG_KEYS = new Set(['ti', 'ar', 'al', 'au', 'by', 're', 've', 'length', 'offset']);
 /** Room for a word tag on each side of every character of the longest line. */
 const MAX_ROW_LENGTH = 8000;
 
@@ -64,15 +64,16 @@ function readLine(document: LrcDocument, line: string, fileLine: number): void {
   assertTextLength(remainder, MAX_ROW_LENGTH, fileLine);
   for (;;) {
     const timeTag = LEADING_TIME_TAG_PATTERN.exec(remainder);
-    const idTag = startTimes.length === 0 ? ID_TAG_PATTERN.exec(remainder) : null;
-    const [, key = '', value = ''] = idTag ?? [];
-    // [ti:1.2] has the shape of a mistyped time tag.
-    if (timeTag && !TEXT_ID_TAG_KEYS.has(key.toLowerCase())) {
+    const idTag = ID_TAG_PATTERN.exec(remainder);
+    const [tag = '', key = '', value = ''] = idTag ?? [];
+    // [ver:1.2] has the shape of a mistyped time tag, so a key that is not standard needs a row with no lyric.
+    const isAmbiguous = startTimes.length > 0 || (timeTag !== null && tag !== remainder);
+    if (idTag && (STANDARD_ID_TAG_KEYS.has(key.toLowerCase()) || !isAmbiguous)) {
+      document.idTags.set(key.toLowerCase(), { value: value.trim(), fileLine });
+      remainder = remainder.slice(tag.length);
+    } else if (timeTag) {
       startTimes.push(parseTime(timeTag[1] ?? '', fileLine));
       remainder = remainder.slice(timeTag[0].length);
-    } else if (idTag) {
-      document.idTags.set(key.toLowerCase(), { value: value.trim(), fileLine });
-      remainder = remainder.slice(idTag[0].length);
     } else break;
   }
   const brokenTag = BROKEN_TIME_TAG_PATTERN.exec(remainder)?.[0];

@@ -6,6 +6,7 @@ import { parseLrc } from './parse-lrc.js';
 import { parsePlainText } from './parse-plain-text.js';
 import { parseSubtitles } from './parse-subtitles.js';
 import { parseTtml } from './parse-ttml.js';
+import { hasExcessCombiningMarks } from '../../text/normalize-text.js';
 
 type TimedFormat = Exclude<LyricFormat, 'text'>;
 
@@ -16,16 +17,16 @@ function detectFormat(text: string): TimedFormat {
   return /^[ \t]{0,8}\d[\w:.,]{3,14}[ \t]{0,8}-->/m.test(content) ? 'srt' : 'lrc';
 }
 
-async function parseTimedText(text: string, format: TimedFormat): Promise<AssembledLines> {
+function parseTimedText(text: string, format: TimedFormat): AssembledLines {
   if (format === 'ttml') return assembleLines(parseTtml(text));
-  if (format !== 'lrc') return assembleLines(await parseSubtitles(text));
+  if (format !== 'lrc') return assembleLines(parseSubtitles(text, format));
   const { rows, omittedRows, offsetMs } = parseLrc(text);
   const assembled = assembleLines(rows, offsetMs);
   return { lines: assembled.lines, omittedRows: [...omittedRows, ...assembled.omittedRows] };
 }
 
 function assertIsText(text: string): void {
-  if (!text.includes('\0') && !text.includes('\ufffd')) return;
+  if (!text.includes('\0') && !text.includes('\ufffd') && !hasExcessCombiningMarks(text)) return;
   const message = 'The file is not text in UTF-8, UTF-16, GBK or Big5. Save it as UTF-8.';
   throw new LyricFileError('invalid_lyric_file', message);
 }
@@ -55,16 +56,16 @@ function createResult(format: LyricFormat, { lines, omittedRows }: AssembledLine
 }
 
 /** Parses LRC, SRT, WebVTT or TTML, told apart by content. Throws `LyricFileError` for untimed text. */
-export async function parseTimedLyrics(text: string): Promise<ImportedLyrics> {
+export function parseTimedLyrics(text: string): ImportedLyrics {
   assertIsText(text);
   const format = detectFormat(text);
-  return createResult(format, await parseTimedText(text.normalize(), format));
+  return createResult(format, parseTimedText(text.normalize(), format));
 }
 
 /** Like `parseTimedLyrics`, but text with no times gives untimed lines. */
-export async function parseLyrics(text: string): Promise<ImportedLyrics> {
+export function parseLyrics(text: string): ImportedLyrics {
   try {
-    return await parseTimedLyrics(text);
+    return parseTimedLyrics(text);
   } catch (error) {
     const isPlainText =
       error instanceof LyricFileError && error.code === 'no_timed_lines' && detectFormat(text) === 'lrc';

@@ -36,7 +36,8 @@ export function extractMarks(
   source.split(tagPattern).forEach((part, index) => {
     const isTag = index % 2 === 1;
     if (isTag) result.marks.push({ offset: result.text.length, timeMs: parseTag(part) });
-    else result.text += decodeText(part);
+    // Enhanced LRC has a space on each side of a tag, which together separate two words once.
+    else result.text += decodeText(result.text.endsWith(' ') ? part.trimStart() : part);
   });
   return result;
 }

@@ -1,5 +1,8 @@
 import { open, type FileHandle } from 'node:fs/promises';
+import { hasPartialLastFrame } from './mp3-frames.js';
 
+/** Holds at least five frames of the highest bitrate. */
+const MP3_TAIL_BYTES = 8192;
 const MAX_MP4_BOX_COUNT = 10_000;
 const OGG_HEADER_BYTES = 27;
 const OGG_MAX_PAGE_BYTES = 65_307;
@@ -11,6 +14,15 @@ type IntegrityCheck = (file: FileHandle, fileBytes: number) => Promise<boolean>;
 
 async function readBytes(file: FileHandle, position: number, length: number): Promise<Buffer> {
   return (await file.read(Buffer.alloc(length), 0, length, position)).buffer;
+}
+
+function readTail(file: FileHandle, fileBytes: number, maxLength: number): Promise<Buffer> {
+  const length = Math.min(fileBytes, maxLength);
+  return readBytes(file, fileBytes - length, length);
+}
+
+async function isCompleteMp3(file: FileHandle, fileBytes: number): Promise<boolean> {
+  return !hasPartialLastFrame(await readTail(file, fileBytes, MP3_TAIL_BYTES));
 }
 
 async function isCompleteMp4(file: FileHandle, fileBytes: number): Promise<boolean> {
@@ -32,8 +44,7 @@ async function isCompleteWav(file: FileHandle, fileBytes: number): Promise<boole
 }
 
 async function isCompleteOgg(file: FileHandle, fileBytes: number): Promise<boolean> {
-  const tailBytes = Math.min(fileBytes, OGG_MAX_PAGE_BYTES);
-  const tail = await readBytes(file, fileBytes - tailBytes, tailBytes);
+  const tail = await readTail(file, fileBytes, OGG_MAX_PAGE_BYTES);
   const lastPage = tail.subarray(Math.max(tail.lastIndexOf('OggS'), 0));
   const segmentSizes = lastPage.subarray(OGG_HEADER_BYTES, OGG_HEADER_BYTES + (lastPage[26] ?? 0));
   const pageBytes = segmentSizes.reduce((sum, size) => sum + size + 1, OGG_HEADER_BYTES);
@@ -41,6 +52,7 @@ async function isCompleteOgg(file: FileHandle, fileBytes: number): Promise<boole
 }
 
 const checkByContainer: Record<string, IntegrityCheck> = {
+  mp3: isCompleteMp3,
   mp4: isCompleteMp4,
   wav: isCompleteWav,
   ogg: isCompleteOgg,
@@ -48,7 +60,7 @@ const checkByContainer: Record<string, IntegrityCheck> = {
 
 /**
  * Decoders and metadata readers accept these containers when cut short, and report the shorter duration.
- * MP3 and FLAC declare their full duration instead, which is compared after conversion.
+ * FLAC, and MP3 with a Xing header, declare their full duration, which is compared after conversion.
  */
 export async function isContainerComplete(path: string, container: string): Promise<boolean> {
   const check = checkByContainer[container];

@@ -1,4 +1,3 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import { join } from 'node:path';
 
 import { LRUCache } from 'lru-cache';
@@ -7,6 +6,8 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { getMediaUrl, type MediaStore } from './media-store.js';
 import { computeWaveform, type Waveform } from './waveform.js';
+import { createSignature, isSameSignature } from '../../text/signature.js';
+import { ApiError } from '../../http/api-error.js';
 
 /** A URL stays the same within one window, so a saved draft does not reload the player, and lasts one more. */
 const SIGNATURE_WINDOW_SECONDS = 6 * 60 * 60;
@@ -39,17 +40,16 @@ export function createMediaService({
   let publishedAudio = { version: 0, urls: new Set<string>() };
   const waveformCache = new LRUCache<string, Waveform>({
     max: CACHED_WAVEFORM_COUNT,
+    ignoreFetchAbort: true,
     fetchMethod: (audioName) => computeWaveform(join(mediaStore.directory, audioName)),
   });
 
   function signName(name: string, expires: number): string {
-    return createHmac('sha256', config.AUTH_SECRET).update(`media ${name} ${expires}`).digest('hex');
+    return createSignature(config.AUTH_SECRET, `media ${name} ${expires}`);
   }
 
   function isSignatureValid(name: string, { expires = 0, signature = '' }: MediaSignature): boolean {
-    const [actual, expected] = [Buffer.from(signature), Buffer.from(signName(name, expires))];
-    const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
-    return isAuthentic && getCurrentTime().getTime() < expires * 1000;
+    return isSameSignature(signature, signName(name, expires)) && getCurrentTime().getTime() < expires * 1000;
   }
 
   async function isPublishedAudio(name: string): Promise<boolean> {
@@ -75,6 +75,10 @@ export function createMediaService({
       return isSignatureValid(name, signature) ? 'signed' : 'denied';
     },
 
-    getWaveform: (audioName) => waveformCache.forceFetch(audioName),
+    async getWaveform(audioName) {
+      if (!(await mediaStore.hasFile(audioName)))
+        throw new ApiError('not_found', `Audio file "${audioName}" is missing from MEDIA_DIRECTORY`);
+      return waveformCache.forceFetch(audioName);
+    },
   };
 }

@@ -25,7 +25,7 @@ export async function computeWaveform(audioPath: string): Promise<Waveform> {
   for (let offset = 0; offset < samples.length; offset += SAMPLES_PER_PEAK) {
     const window = samples.subarray(offset, offset + SAMPLES_PER_PEAK);
     amplitudes.push(window.reduce((peak, sample) => Math.max(peak, Math.abs(sample - SILENCE_LEVEL)), 0));
-    // Twenty minutes are ten million samples, so other requests get a turn in between.
+    // Twenty minutes are ten million samples, so the loop yields to the event loop.
     if (amplitudes.length % PEAKS_PER_TICK === 0) await setImmediate();
   }
   const loudest = amplitudes.reduce((left, right) => Math.max(left, right), 1);

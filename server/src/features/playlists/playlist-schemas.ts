@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { mutationSchema } from '../sync/mutation-schemas.js';
+import { mutationSchema } from '../mutations/mutation-schemas.js';
 
 const nameSchema = createTextSchema(1, limits.playlistNameLength);
 const songIdsSchema = z

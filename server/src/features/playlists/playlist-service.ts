@@ -9,9 +9,9 @@ import { playlists, type PlaylistRow } from '../../db/schema/sync.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { isNewestEdit, resolveEditTime } from '../sync/edit-time.js';
-import type { Mutation } from '../sync/mutation-schemas.js';
-import { runMutation, type MutationContext, type SyncDependencies } from '../sync/run-mutation.js';
+import { isNewestEdit, resolveEditTime } from '../mutations/edit-time.js';
+import type { Mutation } from '../mutations/mutation-schemas.js';
+import { runMutation, type MutationContext, type SyncDependencies } from '../mutations/run-mutation.js';
 import type { Playlist, PlaylistCreation, PlaylistUpdate } from './playlist-schemas.js';
 
 export interface PlaylistService {
@@ -24,14 +24,7 @@ export interface PlaylistService {
 
 type PlaylistContent = Pick<PlaylistRow, 'id' | 'name' | 'songIds' | 'isDeleted'>;
 
-export function serializePlaylist({
-  id,
-  userId,
-  name,
-  songIds,
-  createdAt,
-  updatedAt,
-}: PlaylistRow): Playlist {
+export function toPlaylist({ id, userId, name, songIds, createdAt, updatedAt }: PlaylistRow): Playlist {
   return {
     id,
     userId,
@@ -98,20 +91,20 @@ export function createPlaylistService(dependencies: SyncDependencies): PlaylistS
     const row = await findRow(database, userId, id);
     if (!row) throw createNotFoundError(id);
     if (row.isDeleted) throw new ApiError('record_deleted', `A newer edit deleted playlist "${id}"`);
-    return serializePlaylist(row);
+    return toPlaylist(row);
   }
 
   return {
     async listPlaylists(userId) {
       const rows = await database.select().from(playlists).where(matchLivePlaylists(userId));
       rows.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime());
-      return { items: rows.map(serializePlaylist), nextCursor: null };
+      return { items: rows.map(toPlaylist), nextCursor: null };
     },
 
     async getPlaylist(userId, id) {
       const row = await findRow(database, userId, id);
       if (!row || row.isDeleted) throw createNotFoundError(id);
-      return serializePlaylist(row);
+      return toPlaylist(row);
     },
 
     async createPlaylist(userId, { name, songIds = [], mutationId, updatedAt, ...creation }) {

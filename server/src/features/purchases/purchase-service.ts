@@ -7,6 +7,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { PurchaseClaim, PurchaseVerifier } from '../../integrations/purchase-verifier.js';
 import type { Entitlement, PurchaseEvent } from './purchase-schemas.js';
+import { lockUser } from '../account/user-records.js';
 
 // The app aborts a request after 15 s.
 const VERIFICATION_TIMEOUT_MS = 10_000;
@@ -72,7 +73,7 @@ export function createPurchaseService({
   /** Derives `adsRemoved` from the purchase records. The row lock orders a purchase and a concurrent refund. */
   function updateEntitlement(userId: string): Promise<Entitlement> {
     return database.transaction(async (transaction) => {
-      await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+      await lockUser(transaction, userId);
       const rows = await transaction.select().from(purchases).where(eq(purchases.userId, userId));
       const adsRemoved = rows.some(({ status }) => status === 'completed');
       await transaction.update(users).set({ adsRemoved }).where(eq(users.id, userId));

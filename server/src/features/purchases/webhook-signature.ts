@@ -1,16 +1,13 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import express, { type RequestHandler } from 'express';
 
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
+import { createSignature, isSameSignature } from '../../text/signature.js';
 
 const SIGNATURE_HEADER = 'x-tonelark-signature';
 
 function assertSignature(secret: string, body: Buffer, header: string): void {
-  const expected = Buffer.from(`sha256=${createHmac('sha256', secret).update(body).digest('hex')}`);
-  const received = Buffer.from(header);
-  if (received.length !== expected.length || !timingSafeEqual(received, expected)) {
+  if (!isSameSignature(header, `sha256=${createSignature(secret, body)}`)) {
     throw new ApiError('unauthorized', `Header ${SIGNATURE_HEADER} is missing or does not match the body`);
   }
 }

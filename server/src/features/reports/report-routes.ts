@@ -1,5 +1,5 @@
 import { registerRoute, type ApiRouter } from '../../http/api-router.js';
-import { idParamsSchema, sequenceCursorQuerySchema } from '../../http/common-schemas.js';
+import { idParamsSchema, numericCursorQuerySchema } from '../../http/common-schemas.js';
 import { newReportSchema, reportPageSchema } from './report-schemas.js';
 import type { ReportService } from './report-service.js';
 
@@ -19,7 +19,7 @@ export function registerReportRoutes(router: ApiRouter, reportService: ReportSer
     operationId: 'listReports',
     summary: 'Open reports, newest first',
     access: 'editor',
-    query: sequenceCursorQuerySchema,
+    query: numericCursorQuerySchema,
     response: reportPageSchema,
     handler: ({ query }) => reportService.listReports(query.cursor),
   });

@@ -15,6 +15,7 @@ import type { LyricLine } from '../songs/song-schemas.js';
 import type { SongService } from '../songs/song-service.js';
 import type { TutorService } from '../tutor/tutor-service.js';
 import type { NewReport, Report } from './report-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 50;
 const REPORT_LIMIT = { name: 'reports', maxCount: 30, windowSeconds: 3600 };
@@ -86,20 +87,25 @@ export function createReportService({
     },
 
     async listReports(cursor) {
-      const rows = await database
-        .select({ report: reports, songTitle: songs.titleHanzi })
-        .from(reports)
-        .innerJoin(songs, eq(songs.id, reports.songId))
-        .where(cursor ? lt(reports.sequence, Number(cursor)) : undefined)
-        .orderBy(desc(reports.sequence))
-        .limit(PAGE_SIZE);
+      const { items, nextCursor } = await loadPage(
+        PAGE_SIZE,
+        (limit) =>
+          database
+            .select({ report: reports, songTitle: songs.titleHanzi })
+            .from(reports)
+            .innerJoin(songs, eq(songs.id, reports.songId))
+            .where(cursor ? lt(reports.sequence, Number(cursor)) : undefined)
+            .orderBy(desc(reports.sequence))
+            .limit(limit),
+        ({ report }) => report.sequence,
+      );
       return {
-        items: rows.map(({ report, songTitle }) => ({
+        items: items.map(({ report, songTitle }) => ({
           ...omit(report, ['sequence', 'userId']),
           songTitle,
           createdAt: report.createdAt.toISOString(),
         })),
-        nextCursor: rows[PAGE_SIZE - 1]?.report.sequence.toString() ?? null,
+        nextCursor,
       };
     },
 

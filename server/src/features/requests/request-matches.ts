@@ -5,20 +5,16 @@ import type { Database } from '../../db/database.js';
 import { catalogueTracks, songRequests } from '../../db/schema/requests.js';
 import { foldText } from '../../text/fold-text.js';
 import type { CatalogueEntry } from '../songs/catalogue-index.js';
-import { createMatchKey, listSongMatchKeys } from './match-key.js';
+import { createMatchKey, listSongMatchKeys } from '../songs/match-key.js';
 import { countVoters, isOpenRequest } from './request-records.js';
 import type { MatchQuery, RequestMatch } from './request-schemas.js';
+import { containsText } from '../../db/conditions.js';
 
 const MAX_SONG_MATCHES = 3;
 const MAX_MATCHES = 6;
 
 type FoldedQuery = Required<MatchQuery>;
 type SearchColumns = Record<'titleSearchText' | 'artistSearchText', AnyColumn>;
-
-/** Unlike LIKE, INSTR gives no character of `text` a special meaning. */
-export function containsText(column: AnyColumn, text: string): SQL {
-  return sql`INSTR(${column}, ${text}) > 0`;
-}
 
 /**
  * With a title, the artist only ranks, because learners often know an artist by another name. A title alone also

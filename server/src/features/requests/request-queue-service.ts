@@ -23,14 +23,18 @@ export interface RequestQueueService {
   rejectRequest(requestId: string, reason: string): Promise<QueuedRequest>;
 }
 
+interface RequestQueueServiceOptions extends Pick<Dependencies, 'database'> {
+  draftService: DraftService;
+}
+
 function toQueuedRequest({ fields, votes }: RequestWithVotes): QueuedRequest {
   return { ...fields, notes: votes.map(({ note }) => note).filter(Boolean) };
 }
 
-export function createRequestQueueService(
-  { database }: Pick<Dependencies, 'database'>,
-  draftService: DraftService,
-): RequestQueueService {
+export function createRequestQueueService({
+  database,
+  draftService,
+}: RequestQueueServiceOptions): RequestQueueService {
   function changeOpenRequest(
     requestId: string,
     createChange: (row: SongRequestRow, transaction: Transaction) => Promise<Partial<SongRequestRow>>,

@@ -9,8 +9,9 @@ import {
   type SongRequestRow,
 } from '../../db/schema/requests.js';
 import type { Page } from '../../http/common-schemas.js';
-import { listSongMatchKeys, type SongNames } from './match-key.js';
+import { listSongMatchKeys, type SongNames } from '../songs/match-key.js';
 import type { RequestFields } from './request-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 50;
 
@@ -66,11 +67,12 @@ export async function loadRequestPage(
   selectRows: (limit: number, offset: number) => Promise<SongRequestRow[]>,
 ): Promise<Page<RequestWithVotes>> {
   const offset = Number(cursor ?? 0);
-  const rows = await selectRows(PAGE_SIZE + 1, offset);
-  return {
-    items: await loadVotes(queryable, rows.slice(0, PAGE_SIZE)),
-    nextCursor: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
-  };
+  const { items, nextCursor } = await loadPage(
+    PAGE_SIZE,
+    (limit) => selectRows(limit, offset),
+    () => offset + PAGE_SIZE,
+  );
+  return { items: await loadVotes(queryable, items), nextCursor };
 }
 
 /** Passes the request to its earliest remaining voter, or deletes it if none remains. Needs `lockRequests`. */

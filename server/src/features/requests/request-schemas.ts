@@ -32,13 +32,6 @@ export const newRequestSchema = trackSchema.extend({
 export const noteChangeSchema = z.object({ note: noteSchema });
 export const rejectionSchema = z.object({ reason: createTextSchema(1, limits.rejectReasonLength) });
 
-export const pageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{0,9}$/, 'Expected the nextCursor of an earlier page')
-    .optional(),
-});
-
 const requestFieldsSchema = z.object({
   id: z.string(),
   userId: z.string(),

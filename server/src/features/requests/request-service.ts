@@ -35,6 +35,10 @@ export interface RequestService {
   withdrawRequest(userId: string, requestId: string): Promise<void>;
 }
 
+interface RequestServiceOptions extends Pick<Dependencies, 'database' | 'getCurrentTime'> {
+  catalogue: Catalogue;
+}
+
 function matchVote(userId: string, requestId: string): SQL | undefined {
   return and(eq(requestVotes.userId, userId), eq(requestVotes.requestId, requestId));
 }
@@ -67,10 +71,11 @@ async function loadOwnRequest(
   return request;
 }
 
-export function createRequestService(
-  { database, getCurrentTime }: Pick<Dependencies, 'database' | 'getCurrentTime'>,
-  catalogue: Catalogue,
-): RequestService {
+export function createRequestService({
+  database,
+  getCurrentTime,
+  catalogue,
+}: RequestServiceOptions): RequestService {
   async function getRequest(userId: string, requestId: string): Promise<SongRequest> {
     return toSongRequest(
       await loadOwnRequest(database, userId, requestId),

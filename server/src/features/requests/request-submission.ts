@@ -9,10 +9,10 @@ import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
 import { foldText } from '../../text/fold-text.js';
 import { lockUser } from '../account/user-records.js';
-import { createMatchKey, listSongMatchKeys } from './match-key.js';
-import { containsText } from './request-matches.js';
+import { createMatchKey, listSongMatchKeys } from '../songs/match-key.js';
 import { isOpenRequest, lockRequests } from './request-records.js';
 import type { NewRequest, RequestResult, Track } from './request-schemas.js';
+import { containsText } from '../../db/conditions.js';
 
 type ResolvedTrack = Track & { catalogueTrackId: string | null };
 

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
 import { sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
 import { pinyin } from 'pinyin-pro';
 
 import { insertInBatches, type Database } from '../../db/database.js';
@@ -9,19 +8,19 @@ import { catalogueTracks } from '../../db/schema/requests.js';
 import { OperatorError } from '../../operator-error.js';
 import { decodeText } from '../../text/decode-text.js';
 import { foldText } from '../../text/fold-text.js';
-import { createMatchKey } from './match-key.js';
+import { createMatchKey } from '../songs/match-key.js';
 import { parseTrackFile, type TrackFile } from './track-file.js';
+import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
 
 interface TrackImportResult extends Pick<TrackFile, 'skippedRows'> {
   addedCount: number;
   duplicateCount: number;
 }
 
-/** Includes pinyin, with ü as both `u` and `v`, because many learners cannot type hanzi. */
-function createSearchText(name: string): string {
-  const foldedName = foldText(name);
-  const reading = pinyin(foldedName, { toneType: 'none', separator: '' });
-  return uniq([foldedName, foldText(reading), foldText(reading.replaceAll('ü', 'v'))]).join('\n');
+/** Includes pinyin, because many learners cannot type hanzi. */
+function createNameSearchText(name: string): string {
+  const reading = pinyin(foldText(name), { toneType: 'none', separator: '' });
+  return createSearchText([name, ...listPinyinSpellings(reading)]);
 }
 
 /** Adds the tracks of a CSV or TSV file. Importing the same file again changes nothing. */
@@ -33,8 +32,8 @@ export async function importTracks(database: Database, path: string | URL): Prom
   const rows = tracks.map((track) => ({
     ...track,
     id: createMatchKey(track),
-    titleSearchText: createSearchText(track.title),
-    artistSearchText: createSearchText(track.artist),
+    titleSearchText: createNameSearchText(track.title),
+    artistSearchText: createNameSearchText(track.artist),
   }));
 
   const addedCount = await database.transaction(async (transaction) => {

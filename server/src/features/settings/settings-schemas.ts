@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { hskLevelSchema, languageSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { mutationSchema } from '../sync/mutation-schemas.js';
+import { mutationSchema } from '../mutations/mutation-schemas.js';
 
 export const settingsSchema = z
   .object({

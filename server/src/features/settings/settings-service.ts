@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { userSettings, type UserSettingRow } from '../../db/schema/sync.js';
 import { users } from '../../db/schema/users.js';
-import { isNewestEdit, resolveEditTime } from '../sync/edit-time.js';
-import { runMutation, type SyncDependencies } from '../sync/run-mutation.js';
+import { isNewestEdit, resolveEditTime } from '../mutations/edit-time.js';
+import { runMutation, type SyncDependencies } from '../mutations/run-mutation.js';
 import type { Settings, SettingsUpdate } from './settings-schemas.js';
 
 /** These are also fields of the User record. */

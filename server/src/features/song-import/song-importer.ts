@@ -135,6 +135,7 @@ export async function importSong(options: SongImportOptions, source: SongSource)
     await removeUnusedMedia(database, mediaStore, [row.audioName, row.artworkName]);
     throw error;
   }
-  await removeUnusedMedia(database, mediaStore, [savedRow?.audioName, savedRow?.artworkName]);
+  // The previous artwork stays, because saved words show it.
+  await removeUnusedMedia(database, mediaStore, [savedRow?.audioName]);
   return savedRow?.importContentHash ? 'updated' : 'added';
 }

@@ -6,11 +6,13 @@ import { z } from 'zod';
 import { ApiError } from '../../http/api-error.js';
 import { createTextSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { decodeText } from '../../text/decode-text.js';
+import { TextEncodingError, decodeText } from '../../text/decode-text.js';
 import { translationSchema } from '../editor/draft-schemas.js';
 import { LyricFileError } from '../lyric-files/lyric-file-error.js';
 import { assertFileSize } from '../media/file-size.js';
 import { genreSchema } from '../songs/song-schemas.js';
+
+const REFUSAL_ERROR_TYPES = [ApiError, LyricFileError, SyntaxError, TextEncodingError];
 
 const fileRules = {
   metadata: { pattern: /^song\.json$/i, name: 'song.json', maxBytes: limits.jsonBytes },
@@ -54,7 +56,7 @@ export class SongFileError extends Error {
   }
 }
 
-/** Runs `action` and blames `path` if it refuses its input or cannot read it. */
+/** Runs `action`, and rethrows a validation or file system error as a `SongFileError` of `path`. */
 export async function attributeErrors<Result>(path: string, action: () => Promise<Result>): Promise<Result> {
   try {
     return await action();
@@ -66,9 +68,8 @@ export async function attributeErrors<Result>(path: string, action: () => Promis
       throw new SongFileError(path, issues.join('; '));
     }
     const isFileSystemError = error instanceof Error && 'syscall' in error;
-    const isRefusal =
-      error instanceof ApiError || error instanceof LyricFileError || error instanceof SyntaxError;
-    throw isRefusal || isFileSystemError ? new SongFileError(path, error.message) : error;
+    const isRefusal = REFUSAL_ERROR_TYPES.some((errorType) => error instanceof errorType);
+    throw isRefusal || isFileSystemError ? new SongFileError(path, (error as Error).message) : error;
   }
 }
 

@@ -52,6 +52,14 @@ export class CatalogueIndex {
     });
   }
 
+  retainSongs(songIds: Set<string>): void {
+    for (const songId of this.entryById.keys()) {
+      if (songIds.has(songId)) continue;
+      this.entryById.delete(songId);
+      this.sortedEntries = null;
+    }
+  }
+
   private registerWord(wordId: string, level: number | null): number {
     const wordIndex = this.wordIndexById.get(wordId) ?? this.wordIndexById.size;
     this.wordIndexById.set(wordId, wordIndex);

@@ -1,4 +1,4 @@
-import { asc, gt, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import type { Transaction } from '../../db/database.js';
@@ -6,6 +6,7 @@ import { catalogueState, songs } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { CatalogueIndex, type CatalogueEntry } from './catalogue-index.js';
+import { chunk } from 'es-toolkit';
 
 /** The longest that another instance's change goes unnoticed. */
 const VERSION_CHECK_INTERVAL_MS = 1000;
@@ -31,20 +32,19 @@ export function createCatalogue({ database }: Pick<Dependencies, 'database'>): C
     const [state] = await database.select().from(catalogueState);
     if (!state || state.version === index.version) return;
 
-    let loadedVersion = index.version;
-    for (;;) {
-      const rows = await database
-        .select()
-        .from(songs)
-        .where(gt(songs.version, loadedVersion))
-        .orderBy(asc(songs.version))
-        .limit(LOAD_BATCH_SIZE);
-      for (const row of rows) {
+    // Comparing every song's version also holds when a restored database has lost recent changes.
+    const publishedSongs = await database
+      .select({ id: songs.id, version: songs.version })
+      .from(songs)
+      .where(eq(songs.status, 'published'));
+    const changedIds = publishedSongs
+      .filter(({ id, version }) => index.findEntry(id)?.version !== version)
+      .map(({ id }) => id);
+    for (const ids of chunk(changedIds, LOAD_BATCH_SIZE)) {
+      for (const row of await database.select().from(songs).where(inArray(songs.id, ids)))
         index.applyRow(row);
-        loadedVersion = row.version;
-      }
-      if (rows.length < LOAD_BATCH_SIZE) break;
     }
+    index.retainSongs(new Set(publishedSongs.map(({ id }) => id)));
     index.version = state.version;
   }
 
@@ -68,11 +68,15 @@ export function createCatalogue({ database }: Pick<Dependencies, 'database'>): C
 
     async applyChange(change) {
       const result = await database.transaction(async (transaction) => {
-        // The row stays locked until commit, so versions become visible in order and `loadChanges` skips none.
+        // Versions follow the clock, so a restored database reuses none that is a cache key.
+        // The row stays locked until commit, which serializes changes.
+        const clockVersion = Date.now();
         await transaction
           .insert(catalogueState)
-          .values({ id: 1, version: 1 })
-          .onDuplicateKeyUpdate({ set: { version: sql`${catalogueState.version} + 1` } });
+          .values({ id: 1, version: clockVersion })
+          .onDuplicateKeyUpdate({
+            set: { version: sql`GREATEST(${catalogueState.version} + 1, ${clockVersion})` },
+          });
         const [state] = await transaction.select().from(catalogueState);
         return change(transaction, state!.version);
       });

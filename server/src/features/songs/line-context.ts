@@ -1,11 +1,7 @@
 import type { Language } from '../../http/common-schemas.js';
 import type { LineContext } from '../../integrations/ai/ai-client.js';
-import type { TextToken } from '../annotation/token-schemas.js';
 import type { LineInSong } from './song-service.js';
-
-export function joinPinyin(tokens: TextToken[]): string {
-  return tokens.flatMap((token) => token.pinyin || []).join(' ');
-}
+import { joinPinyin } from '../annotation/token-text.js';
 
 /** Describes a line for the AI client. */
 export function toLineContext(

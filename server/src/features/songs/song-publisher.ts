@@ -1,15 +1,16 @@
 import { eq, inArray } from 'drizzle-orm';
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { insertInBatches, type Transaction } from '../../db/database.js';
 import { words } from '../../db/schema/dictionary.js';
 import { lyricLines, songs, songWords, type LyricLineRow, type SongRow } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
-import { foldText } from '../../text/fold-text.js';
 import type { TextToken } from '../annotation/token-schemas.js';
 import type { Catalogue } from './catalogue.js';
 import { toSong } from './song-rows.js';
 import { timedTokenSchema, type ScriptVariants, type Song } from './song-schemas.js';
+import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
+import { joinTokenText } from '../annotation/token-text.js';
 
 /** A song that has passed the editor's validation. */
 export interface SongContent extends Pick<
@@ -47,19 +48,13 @@ interface SongPublisherOptions extends Pick<Dependencies, 'database' | 'annotato
 
 function joinScripts(tokens: TextToken[]): ScriptVariants {
   return {
-    simplified: tokens.map((token) => token.simplified).join(''),
-    traditional: tokens.map((token) => token.traditional).join(''),
+    simplified: joinTokenText(tokens, 'simplified'),
+    traditional: joinTokenText(tokens, 'traditional'),
   };
 }
 
-/** Keyboards type ü as `v` or `u`, so both spellings are searchable. */
-function listPinyinSpellings(tokens: TextToken[]): string[] {
-  const pinyin = tokens.map((token) => token.pinyin || token.text).join('');
-  return [pinyin, pinyin.replace(/[üǖǘǚǜ]/g, 'v')];
-}
-
-function createSearchText(texts: string[]): string {
-  return uniq(texts.map(foldText)).join('\n');
+function listTokenSpellings(tokens: TextToken[]): string[] {
+  return listPinyinSpellings(tokens.map((token) => token.pinyin || token.text).join(''));
 }
 
 function listWordUses(
@@ -108,7 +103,7 @@ export function createSongPublisher({
         details.title,
         details.titleHanzi,
         details.artist,
-        ...[titleTokens, artistTokens].flatMap(listPinyinSpellings),
+        ...[titleTokens, artistTokens].flatMap(listTokenSpellings),
       ]),
       lyricsSearchText: createSearchText(lines.map((line) => line.hanzi)),
       wordLevels: wordUses.map(({ wordId, estimatedLevel }) => [wordId, estimatedLevel]),

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createPageSchema, createTextSchema, hskLevelSchema, idSchema } from '../../http/common-schemas.js';
+import {
+  createCursorSchema,
+  createPageSchema,
+  createTextSchema,
+  hskLevelSchema,
+  idSchema,
+} from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
 
@@ -64,11 +70,8 @@ export const songPageSchema = createPageSchema(songSchema);
 
 export const songListQuerySchema = z.object({
   query: createTextSchema(0, limits.searchQueryLength).optional(),
-  genre: z.enum([...genreSchema.options, '']).optional(),
-  cursor: z
-    .string()
-    .regex(/^(-?\d{1,3}_\d{1,15}_\d{1,15})?$/, 'Expected the nextCursor of an earlier page')
-    .optional(),
+  genre: genreSchema.optional(),
+  cursor: createCursorSchema(/^-?\d{1,3}_\d{1,15}_\d{1,15}$/),
   hskLevel: z.coerce.number().int().min(1).max(6).optional().describe('Adds `knownPercent` to each song'),
   sort: z.enum(['newest', 'known']).optional().describe('`known` takes effect with `hskLevel`'),
   ids: z
@@ -80,7 +83,6 @@ export const songListQuerySchema = z.object({
     .describe('Comma-separated. Returns those of the songs that are published, in one page.'),
 });
 
-export type Genre = z.infer<typeof genreSchema>;
 export type ScriptVariants = z.infer<typeof scriptVariantsSchema>;
 export type Song = z.infer<typeof songSchema>;
 export type TimedToken = z.infer<typeof timedTokenSchema>;

@@ -79,7 +79,7 @@ it('starts again when the cursor is ahead of a restored database', async () => {
   const { client } = await createVocabFixture();
   await client.post('/vocab').send({ wordId: 'word-0' });
 
-  const pages = await readPages(client, { cursor: '9000000000000000' });
+  const pages = await readPages(client, { cursor: '0_9000000000000000' });
 
   expect(pages).toMatchObject([{ isReset: true, vocabEntries: [{ wordId: 'word-0' }] }]);
 });

@@ -3,14 +3,12 @@ import { z } from 'zod';
 import { playlistSchema } from '../playlists/playlist-schemas.js';
 import { settingsSchema } from '../settings/settings-schemas.js';
 import { vocabEntrySchema } from '../vocab/vocab-schemas.js';
+import { createCursorSchema } from '../../http/common-schemas.js';
 
 const MAX_PAGE_SIZE = 500;
 
 export const changeQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,16}$/, 'Expected the cursor of an earlier response')
-    .optional(),
+  cursor: createCursorSchema(/^\d{1,10}_\d{1,16}$/),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
 });
 

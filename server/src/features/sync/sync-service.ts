@@ -10,14 +10,16 @@ import {
   type UserSettingRow,
   type VocabEntryRow,
 } from '../../db/schema/sync.js';
-import { serializePlaylist } from '../playlists/playlist-service.js';
+import { toPlaylist } from '../playlists/playlist-service.js';
 import { decodeSettings } from '../settings/settings-service.js';
-import { serializeVocabEntry } from '../vocab/vocab-repository.js';
-import { readSyncState, type SyncDependencies } from './run-mutation.js';
+import { toVocabEntry } from '../vocab/vocab-records.js';
+import { readSyncState, type SyncDependencies } from '../mutations/run-mutation.js';
 import type { ChangePage, ChangeQuery } from './sync-schemas.js';
+import { type UserRow, users } from '../../db/schema/users.js';
+import { getUnixTime } from 'date-fns';
 
 export interface SyncService {
-  listChanges(userId: string, query: ChangeQuery): Promise<ChangePage>;
+  listChanges(user: UserRow, query: ChangeQuery): Promise<ChangePage>;
 }
 
 interface ChangedRows {
@@ -44,9 +46,9 @@ async function readChangedRows(
   database: Database,
   range: SequenceRange,
   limit: number,
-): Promise<ChangedRows & { cursor: number }> {
+): Promise<ChangedRows & { endSequence: number }> {
   if (range.afterSequence === range.lastSequence) {
-    return { entryRows: [], playlistRows: [], settingRows: [], cursor: range.lastSequence };
+    return { entryRows: [], playlistRows: [], settingRows: [], endSequence: range.lastSequence };
   }
   const entryRows = await database
     .select()
@@ -54,35 +56,41 @@ async function readChangedRows(
     .where(matchRange(vocabEntries, range))
     .orderBy(vocabEntries.sequence)
     .limit(limit);
-  const cursor = entryRows[limit - 1]?.sequence ?? range.lastSequence;
-  const pageRange = { ...range, lastSequence: cursor };
+  const endSequence = entryRows[limit - 1]?.sequence ?? range.lastSequence;
+  const pageRange = { ...range, lastSequence: endSequence };
   const [playlistRows, settingRows] = await Promise.all([
     database.select().from(playlists).where(matchRange(playlists, pageRange)),
     database.select().from(userSettings).where(matchRange(userSettings, pageRange)),
   ]);
-  return { entryRows, playlistRows, settingRows, cursor };
+  return { entryRows, playlistRows, settingRows, endSequence };
+}
+
+/** Invalidates every cursor. A restored database may lack records that devices hold, and no feed reports those. */
+export async function resetSyncCursors(database: Database, now: Date): Promise<void> {
+  await database.update(users).set({ syncGeneration: getUnixTime(now) });
 }
 
 export function createSyncService({ database, getCurrentTime }: SyncDependencies): SyncService {
   return {
-    async listChanges(userId, query) {
+    async listChanges({ id: userId, syncGeneration }, query) {
       // Every sequence up to lastSequence is committed. A row that changes during this read moves past it.
       const { lastSequence } = await readSyncState(database, userId);
+      const [generation, sequence = 0] = query.cursor?.split('_').map(Number) ?? [];
       // A cursor is ahead of the feed only after the database was restored from a backup.
-      const isReset = query.cursor === undefined || Number(query.cursor) > lastSequence;
-      const afterSequence = isReset ? 0 : Number(query.cursor);
+      const isReset = generation !== syncGeneration || sequence > lastSequence;
+      const afterSequence = isReset ? 0 : sequence;
       const rows = await readChangedRows(database, { userId, afterSequence, lastSequence }, query.limit);
 
       const [deletedEntries, liveEntries] = partition(rows.entryRows, (row) => row.isDeleted);
       const [deletedPlaylists, livePlaylists] = partition(rows.playlistRows, (row) => row.isDeleted);
       return {
-        vocabEntries: liveEntries.map(serializeVocabEntry),
+        vocabEntries: liveEntries.map(toVocabEntry),
         deletedWordIds: deletedEntries.map((row) => row.wordId),
-        playlists: livePlaylists.map(serializePlaylist),
+        playlists: livePlaylists.map(toPlaylist),
         deletedPlaylistIds: deletedPlaylists.map((row) => row.id),
         settings: decodeSettings(rows.settingRows),
-        cursor: String(rows.cursor),
-        hasMore: rows.cursor < lastSequence,
+        cursor: `${syncGeneration}_${rows.endSequence}`,
+        hasMore: rows.endSequence < lastSequence,
         isReset,
         serverTime: getCurrentTime().toISOString(),
       };

@@ -3,10 +3,10 @@ import { and, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
 
 import type { Database, Queryable } from '../../db/database.js';
 import { tutorExchanges, tutorQuotaDays, type TutorExchangeRow } from '../../db/schema/tutor.js';
-import { users } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
 import { getQuotaDay, type QuotaDay } from './quota-day.js';
+import { lockUser } from '../account/user-records.js';
 
 /** A question still unanswered after this long was lost in a crash, and is no longer charged. */
 const RESERVATION_TIMEOUT_SECONDS = 30;
@@ -52,8 +52,7 @@ export function reserveQuestion(
 ): Promise<boolean> {
   const { userId, messageId, createdAt: now } = exchange;
   return database.transaction(async (transaction) => {
-    // The user's row lock serializes their questions across all instances.
-    await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+    await lockUser(transaction, userId);
     await transaction
       .delete(tutorExchanges)
       .where(and(eq(tutorExchanges.userId, userId), matchExpiredReservations(now)));

@@ -5,7 +5,7 @@ import {
   createTextSchema,
   idSchema,
   languageSchema,
-  sequenceCursorQuerySchema,
+  numericCursorQuerySchema,
 } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 
@@ -43,11 +43,12 @@ export const tutorAnswerSchema = z.object({
   messageId: z.string(),
 });
 
-export const tutorMessageQuerySchema = sequenceCursorQuerySchema.extend({ lineId: idSchema });
+export const tutorMessageQuerySchema = numericCursorQuerySchema.extend({ lineId: idSchema });
 
 const tutorMessageSchema = z
   .object({
     id: z.string(),
+    userId: z.string(),
     messageId: z.string().describe('Shared by a question and its answer'),
     lineId: z.string(),
     role: z.enum(['user', 'assistant']),

@@ -19,6 +19,7 @@ import type {
   TutorQuestion,
   TutorQuota,
 } from './tutor-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 
 /** Five exchanges are the last 10 messages. */
 const CONTEXT_EXCHANGE_COUNT = 5;
@@ -39,13 +40,14 @@ interface TutorServiceOptions extends Pick<Dependencies, 'database' | 'aiClient'
 }
 
 function toMessagesNewestFirst({
+  userId,
   messageId,
   lineId,
   question,
   answer,
   createdAt,
 }: TutorExchangeRow): TutorMessage[] {
-  const sharedFields = { messageId, lineId, createdAt: createdAt.toISOString() };
+  const sharedFields = { userId, messageId, lineId, createdAt: createdAt.toISOString() };
   return [
     { ...sharedFields, id: `${messageId}:assistant`, role: 'assistant', text: answer ?? '' },
     { ...sharedFields, id: `${messageId}:user`, role: 'user', text: question },
@@ -137,12 +139,12 @@ export function createTutorService({
     },
 
     async listMessages(user, query) {
-      const exchanges = await listAnsweredExchanges(user, query, PAGE_EXCHANGE_COUNT);
-      const lastOfFullPage = exchanges[PAGE_EXCHANGE_COUNT - 1];
-      return {
-        items: exchanges.flatMap(toMessagesNewestFirst),
-        nextCursor: lastOfFullPage ? String(lastOfFullPage.sequence) : null,
-      };
+      const { items, nextCursor } = await loadPage(
+        PAGE_EXCHANGE_COUNT,
+        (limit) => listAnsweredExchanges(user, query, limit),
+        ({ sequence }) => sequence,
+      );
+      return { items: items.flatMap(toMessagesNewestFirst), nextCursor };
     },
   };
 }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database.js';
 import { vocabEntries } from '../../db/schema/sync.js';
 import { limits } from '../../limits.js';
-import { readSyncState } from '../sync/run-mutation.js';
+import { readSyncState } from '../mutations/run-mutation.js';
 
 const MAX_CACHED_WORD_IDS = 500_000;
 

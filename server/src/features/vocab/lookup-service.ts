@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { lookups } from '../../db/schema/sync.js';
 import { limits } from '../../limits.js';
-import { resolveEditTime } from '../sync/edit-time.js';
-import { runMutation, type MutationContext, type SyncDependencies } from '../sync/run-mutation.js';
+import { resolveEditTime } from '../mutations/edit-time.js';
+import { runMutation, type MutationContext, type SyncDependencies } from '../mutations/run-mutation.js';
 import { createEntrySnapshots } from './entry-snapshots.js';
 import { applySave, type EntrySnapshot } from './vocab-conflict-rules.js';
-import { countLookups, findEntryRows, isSaved, writeEntries } from './vocab-repository.js';
+import { countLookups, findEntryRows, isSaved, writeEntries } from './vocab-records.js';
 import type { Lookup, LookupCreation } from './vocab-schemas.js';
 
 const AUTO_SAVE_LOOKUP_COUNT = 3;

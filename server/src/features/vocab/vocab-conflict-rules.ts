@@ -1,7 +1,7 @@
 import { max } from 'date-fns';
 
 import type { VocabEntryRow } from '../../db/schema/sync.js';
-import { isNewestEdit } from '../sync/edit-time.js';
+import { isNewestEdit } from '../mutations/edit-time.js';
 
 // An entry holds two last-writer-wins registers, so the result does not depend on the order in which edits arrive.
 // Every edit writes `isDeleted`, at `updatedAt`. Reviews and deletes also write the schedule, at `scheduleUpdatedAt`.

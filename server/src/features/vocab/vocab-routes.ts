@@ -1,6 +1,6 @@
 import { registerRoute, type ApiRouter } from '../../http/api-router.js';
 import { createPageSchema, idParamsSchema } from '../../http/common-schemas.js';
-import { mutationSchema } from '../sync/mutation-schemas.js';
+import { mutationSchema } from '../mutations/mutation-schemas.js';
 import {
   scheduleUpdateSchema,
   vocabEntrySchema,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { hskLevelSchema, idSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { textTokenSchema, toneSchema } from '../annotation/token-schemas.js';
-import { mutationSchema, timestampSchema } from '../sync/mutation-schemas.js';
+import { mutationSchema, timestampSchema } from '../mutations/mutation-schemas.js';
 
 const MIN_EASE = 1.3;
 const MAX_INTERVAL_DAYS = 36_500;

@@ -4,13 +4,14 @@ import { uniqBy } from 'es-toolkit';
 import { vocabEntries } from '../../db/schema/sync.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
-import { resolveEditTime } from '../sync/edit-time.js';
-import type { Mutation } from '../sync/mutation-schemas.js';
-import { runMutation, type SyncDependencies } from '../sync/run-mutation.js';
+import { resolveEditTime } from '../mutations/edit-time.js';
+import type { Mutation } from '../mutations/mutation-schemas.js';
+import { runMutation, type SyncDependencies } from '../mutations/run-mutation.js';
 import { createEntrySnapshots } from './entry-snapshots.js';
 import { applyDelete, applySave, applySchedule, type Schedule } from './vocab-conflict-rules.js';
-import { countLookups, findEntryRows, serializeVocabEntry, writeEntries } from './vocab-repository.js';
+import { countLookups, findEntryRows, toVocabEntry, writeEntries } from './vocab-records.js';
 import type { ScheduleUpdate, VocabEntry, VocabQuery, WordBatchSave, WordSave } from './vocab-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 
 export interface VocabService {
   listEntries(userId: string, query: VocabQuery): Promise<Page<VocabEntry>>;
@@ -43,7 +44,7 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
     const [row] = await findEntryRows(database, userId, [wordId]);
     if (!row) throw createNotFoundError(wordId);
     if (row.isDeleted) throw new ApiError('record_deleted', `A newer edit deleted entry "${wordId}"`);
-    return serializeVocabEntry(row);
+    return toVocabEntry(row);
   }
 
   function saveWords(userId: string, { words, mutationId, updatedAt }: WordBatchSave): Promise<void> {
@@ -71,27 +72,31 @@ export function createVocabService(dependencies: SyncDependencies): VocabService
   return {
     saveWords,
 
-    async listEntries(userId, { cursor = '', limit }) {
-      const rows = await database
-        .select()
-        .from(vocabEntries)
-        .where(
-          and(
-            eq(vocabEntries.userId, userId),
-            gt(vocabEntries.wordId, cursor),
-            eq(vocabEntries.isDeleted, false),
-          ),
-        )
-        .orderBy(vocabEntries.wordId)
-        .limit(limit + 1);
-      const items = rows.slice(0, limit).map(serializeVocabEntry);
-      return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+    async listEntries(userId, { cursor = '', limit: pageSize }) {
+      const { items, nextCursor } = await loadPage(
+        pageSize,
+        (limit) =>
+          database
+            .select()
+            .from(vocabEntries)
+            .where(
+              and(
+                eq(vocabEntries.userId, userId),
+                gt(vocabEntries.wordId, cursor),
+                eq(vocabEntries.isDeleted, false),
+              ),
+            )
+            .orderBy(vocabEntries.wordId)
+            .limit(limit),
+        ({ wordId }) => wordId,
+      );
+      return { items: items.map(toVocabEntry), nextCursor };
     },
 
     async getEntry(userId, wordId) {
       const [row] = await findEntryRows(database, userId, [wordId]);
       if (!row || row.isDeleted) throw createNotFoundError(wordId);
-      return serializeVocabEntry(row);
+      return toVocabEntry(row);
     },
 
     async saveWord(userId, { mutationId, updatedAt, ...reference }) {

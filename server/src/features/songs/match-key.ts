@@ -1,15 +1,12 @@
-import { createHash } from 'node:crypto';
-
 import { foldText } from '../../text/fold-text.js';
-import type { Song } from '../songs/song-schemas.js';
+import type { Song } from './song-schemas.js';
+import { hashText } from '../../text/hash-text.js';
 
 export type SongNames = Pick<Song, 'title' | 'titleHanzi' | 'artist'>;
 
 /** Equal for titles and artists that differ only in width, case, spacing, punctuation or script. */
 export function createMatchKey({ title, artist }: { title: string; artist: string }): string {
-  return createHash('sha256')
-    .update(`${foldText(title)}\n${foldText(artist)}`)
-    .digest('hex');
+  return hashText(`${foldText(title)}\n${foldText(artist)}`);
 }
 
 /** A request may name a song by either of its titles. */

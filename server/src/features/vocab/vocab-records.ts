@@ -6,7 +6,7 @@ import type { Queryable } from '../../db/database.js';
 import { lookups, vocabEntries, type VocabEntryRow } from '../../db/schema/sync.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
-import type { MutationContext } from '../sync/run-mutation.js';
+import type { MutationContext } from '../mutations/run-mutation.js';
 import type { EntryState } from './vocab-conflict-rules.js';
 import type { VocabEntry } from './vocab-schemas.js';
 
@@ -20,7 +20,7 @@ export interface EntryChange {
   next: EntryState;
 }
 
-export function serializeVocabEntry(row: VocabEntryRow): VocabEntry {
+export function toVocabEntry(row: VocabEntryRow): VocabEntry {
   return {
     id: row.wordId,
     userId: row.userId,
