@@ -199,8 +199,7 @@ CREATE TABLE `songs` (
 	`heading_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
 	`lyrics_search_text` mediumtext CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_bin NOT NULL,
 	`word_levels` json NOT NULL,
-	CONSTRAINT `songs_id` PRIMARY KEY(`id`),
-	CONSTRAINT `songs_version` UNIQUE(`version`)
+	CONSTRAINT `songs_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `applied_mutations` (
@@ -314,6 +313,7 @@ CREATE TABLE `users` (
 	`theme` enum('system','light','dark') NOT NULL DEFAULT 'system',
 	`show_pinyin` boolean NOT NULL DEFAULT true,
 	`ads_removed` boolean NOT NULL DEFAULT false,
+	`sync_generation` int unsigned NOT NULL DEFAULT 0,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `users_id` PRIMARY KEY(`id`),
 	CONSTRAINT `users_email_unique` UNIQUE(`email`)
@@ -344,6 +344,7 @@ CREATE INDEX `song_drafts_import_audio` ON `song_drafts` (`import_audio_hash`);-
 CREATE INDEX `reports_user` ON `reports` (`user_id`);--> statement-breakpoint
 CREATE INDEX `song_requests_song` ON `song_requests` (`song_id`);--> statement-breakpoint
 CREATE INDEX `song_words_word` ON `song_words` (`word_id`,`song_id`,`line_id`);--> statement-breakpoint
+CREATE INDEX `songs_status` ON `songs` (`status`,`version`);--> statement-breakpoint
 CREATE INDEX `applied_mutations_age` ON `applied_mutations` (`user_id`,`applied_at`);--> statement-breakpoint
 CREATE INDEX `playlists_feed` ON `playlists` (`user_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `vocab_entries_feed` ON `vocab_entries` (`user_id`,`sequence`);--> statement-breakpoint
