@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@sentry/react-native',
   '@shopify/flash-list',
-  'tamagui',
   '@tamagui',
   'make-plural',
 ];

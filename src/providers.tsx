@@ -1,9 +1,9 @@
+import { TamaguiProvider } from '@tamagui/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { TamaguiProvider } from 'tamagui';
 
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { queryClient } from '@/lib/query-client';

@@ -1,4 +1,4 @@
-import { useThemeName } from 'tamagui';
+import { useThemeName } from '@tamagui/core';
 
 import { type Colors, colorsByScheme, type ColorScheme } from '@/constants/colors';
 

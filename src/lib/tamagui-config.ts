@@ -1,4 +1,4 @@
-import { createTamagui, createTokens } from 'tamagui';
+import { createTamagui, createTokens } from '@tamagui/core';
 
 import { colorsByScheme } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
@@ -17,7 +17,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }

@@ -1,5 +1,6 @@
+import { styled } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { styled, YStack } from 'tamagui';
 
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { radii } from '@/constants/layout';
 import { resolveMediaUrl } from '@/lib/api/client';

@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

@@ -3,9 +3,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { radii } from '@/constants/layout';
 import { useActiveColorScheme, useColors } from '@/hooks/use-colors';

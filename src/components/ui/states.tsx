@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { radii, SPRING_CONFIG } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { radii, spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';

@@ -1,3 +1,4 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import FlashMessage, {
@@ -8,7 +9,6 @@ import FlashMessage, {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { XStack, YStack } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 import { getErrorMessage } from '@/lib/api/api-error';

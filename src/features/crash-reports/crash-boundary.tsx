@@ -1,6 +1,6 @@
 import { ErrorBoundary } from '@sentry/react-native';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';

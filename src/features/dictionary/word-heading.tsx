@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { useSettingsStore } from '@/features/settings/settings-store';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack } from 'tamagui';
 
 import { CardGroup } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { BlurSurface } from '@/components/ui/blur-surface';
 import { IconButton } from '@/components/ui/icon-button';

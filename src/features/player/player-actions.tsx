@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { selectPublishedSongId, useSongStore } from '@/features/playback/song-store';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { CardGroup } from '@/components/ui/card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { ScalePressable } from '@/components/ui/scale-pressable';
 import { Text } from '@/components/ui/text';

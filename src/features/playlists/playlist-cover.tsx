@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { CoverImage } from '@/components/ui/cover-image';
 import type { Song } from '@/lib/api/types';

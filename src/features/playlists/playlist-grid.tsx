@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { spacing } from '@/constants/layout';
 import { CARD_MARGIN } from '@/features/library/song-card';

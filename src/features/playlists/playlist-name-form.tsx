@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { CoverImage } from '@/components/ui/cover-image';
 import { Icon } from '@/components/ui/icon';

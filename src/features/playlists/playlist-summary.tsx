@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

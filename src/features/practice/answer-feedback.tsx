@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';

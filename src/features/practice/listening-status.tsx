@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { radii } from '@/constants/layout';

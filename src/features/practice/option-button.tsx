@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { ScalePressable } from '@/components/ui/scale-pressable';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { ScreenFooter } from '@/components/ui/screen';
 import { spacing } from '@/constants/layout';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';

@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { XStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';

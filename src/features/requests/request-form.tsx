@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ScalePressable } from '@/components/ui/scale-pressable';

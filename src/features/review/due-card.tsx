@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useLayoutEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';

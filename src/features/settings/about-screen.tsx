@@ -1,9 +1,9 @@
+import { YStack } from '@tamagui/stacks';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Card, CardGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

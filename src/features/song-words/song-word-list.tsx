@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { SectionLabel, Separator } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

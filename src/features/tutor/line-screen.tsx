@@ -1,8 +1,8 @@
+import { YStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { YStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';

@@ -1,6 +1,7 @@
+import { styled } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { styled, XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';

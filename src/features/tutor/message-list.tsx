@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ErrorState, LoadingState } from '@/components/ui/states';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';

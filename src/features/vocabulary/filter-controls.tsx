@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Chip, ChipRow } from '@/components/ui/chip';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/states';
 import { spacing } from '@/constants/layout';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { CardGroup, SectionLabel } from '@/components/ui/card';

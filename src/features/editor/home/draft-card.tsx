@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';

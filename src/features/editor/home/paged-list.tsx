@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Skeleton } from '@/components/ui/skeleton';

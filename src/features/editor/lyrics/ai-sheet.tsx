@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Card, CardGroup, SectionLabel } from '@/components/ui/card';

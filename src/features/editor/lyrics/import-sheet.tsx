@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/card';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';

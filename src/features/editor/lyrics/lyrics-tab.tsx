@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ScreenScrollView } from '@/components/ui/screen';

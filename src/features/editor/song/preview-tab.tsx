@@ -1,7 +1,7 @@
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { XStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { ActionSheet } from '@/components/ui/action-sheet';

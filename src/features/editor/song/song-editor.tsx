@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Screen } from '@/components/ui/screen';

@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { SectionLabel } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';

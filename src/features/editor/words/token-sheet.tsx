@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { AnnotatedText } from '@/components/ui/annotated-text';
 import { Button } from '@/components/ui/button';

@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FieldError, TextField } from '@/components/ui/text-field';
