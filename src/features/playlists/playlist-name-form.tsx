@@ -42,7 +42,6 @@ export function PlaylistNameForm({
         characterLimit={limits.playlistNameLength}
         returnKeyType="done"
         autoFocus
-        selectTextOnFocus
       />
       <Button label={submitLabel} isLoading={isSubmitting} onPress={() => void submitForm()} />
     </YStack>

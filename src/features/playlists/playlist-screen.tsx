@@ -8,6 +8,7 @@ import { SyncBanner } from '@/features/sync/sync-banner';
 import { syncEngine, useSyncStore } from '@/features/sync/sync-store';
 import { useTranslation } from '@/hooks/use-translation';
 
+import { PlaylistBackdrop } from './playlist-backdrop';
 import { PlaylistMenu } from './playlist-menu';
 import { PlaylistSongList } from './playlist-song-list';
 import { PlaylistsPlaceholder } from './playlists-placeholder';
@@ -25,6 +26,7 @@ export function PlaylistScreen(): ReactElement {
 
   return (
     <Screen>
+      {playlist && <PlaylistBackdrop playlist={playlist} />}
       <ScreenHeader
         title={t('playlists.title')}
         trailing={playlist && <PlaylistMenu playlist={playlist} />}

@@ -45,9 +45,8 @@ export function PlaylistSongRow({
   const isCurrent = useSongStore((state) => state.song?.id === songId);
   const playableSong = isPlayable(song) ? song : undefined;
   const title = song?.titleScripts[script] ?? t('playlists.song.unknown');
-  const subtitle = playableSong
-    ? `${playableSong.title} · ${playableSong.artistScripts[script]}`
-    : t('playlists.song.unavailable');
+  const subtitles = playableSong
+ ? [playableSong.title, playableSong.artistScripts[script]] : [t('playlists.song.unavailable')];
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: t('playlists.song.moveUp') }] : []),
     ...(index < songCount - 1 ? [{ name: 'moveDown', label: t('playlists.song.moveDown') }] : []),
@@ -63,7 +62,7 @@ export function PlaylistSongRow({
       boxShadow={isDragged ? `0 8px 28px ${colors.shadow}` : undefined}
     >
       <ScalePressable
-        aria-label={`${title}, ${subtitle}`}
+        aria-label={[title, ...subtitles].join(', ')}
         accessibilityActions={moveActions}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
@@ -72,8 +71,8 @@ export function PlaylistSongRow({
         pressedScale={0.99}
         style={styles.song}
       >
-        <CoverImage url={playableSong?.artworkUrl} size={52} />
-        <YStack flex={1} gap={2}>
+        <CoverImage url={playableSong?.artworkUrl} size={58} />
+        <YStack flex={1}>
           <XStack alignItems="center" gap={6}>
             {isCurrent && <Icon name="volume-medium" size={16} color="accentText" />}
             <Text
@@ -85,9 +84,11 @@ export function PlaylistSongRow({
               {title}
             </Text>
           </XStack>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          {subtitles.map((subtitle, lineIndex) => (
+            <Text key={lineIndex} variant={lineIndex === 0 ? 'caption' : 'footnote'} color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ))}
         </YStack>
       </ScalePressable>
       <IconButton

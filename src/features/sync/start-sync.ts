@@ -9,7 +9,7 @@ import { syncEngine, useSyncStore } from './sync-store';
 import { selectVocabIndex } from './vocab-index';
 
 /** Retries failed requests and picks up other devices' edits. */
-export const SYNC_INTERVAL_MS = 30_000;
+const SYNC_INTERVAL_MS = 30_000;
 
 // callApi reads the session's token at the moment of the call, and this runs synchronously when the session changes.
 // So no request of one account's queue can carry another account's token.

@@ -185,6 +185,16 @@ it('keeps the identity of every collection in a sync without changes', async () 
   }
 });
 
+it('keeps the identity of the vocabulary when sending an edit fails', async () => {
+  const { engine } = await restartOffline(new MemoryStorage());
+  await engine.edit((state) => createSaveEdits(state, [wordToSave]));
+  const previous = engine.getState();
+
+  await engine.synchronize();
+
+  expect(engine.getState().entriesByWordId).toBe(previous.entriesByWordId);
+});
+
 it('stops sending a queue when the account changes during a sync', async () => {
   const { engine, api } = startEngine();
   await engine.edit(() => ['first', 'second'].map((wordId) => ({ type: 'deleteWord', wordId })));
