@@ -13,6 +13,8 @@ import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { listWordsToSave, SyncDevice, synchronizeAll } from './support/sync-device';
 
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 30);
+const RUN_TIMEOUT_MS = 20_000;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DUE_AT = '2030-01-01T00:00:00.000Z';
 const EDITED_WORD_COUNT = 3;
@@ -122,7 +124,7 @@ function getActualRecords({ entriesByWordId, playlistsById, settings, pendingEdi
 }
 
 test('two devices converge on the newest edit of every record', async ({ api }) => {
-  test.slow();
+  test.setTimeout(RUN_COUNT * RUN_TIMEOUT_MS);
   const { items: songs } = await (await api.get('/songs', { params: { query: 'Tonelark' } })).json();
   const editBuilders = createEditBuilders(await listWordsToSave(api), songs.slice(0, 3));
   const stepArbitrary = fc.record({
@@ -167,6 +169,6 @@ test('two devices converge on the newest edit of every record', async ({ api }) 
         }
       },
     ),
-    { seed: 20_260_301, numRuns: Number(process.env.SYNC_RUN_COUNT ?? 30) },
+    { seed: 20_260_301, numRuns: RUN_COUNT },
   );
 });

@@ -5,6 +5,7 @@ import { listWordsToSave, SyncDevice, synchronizeAll } from './support/sync-devi
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const MINUTE_MS = 60_000;
 
+/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern as a fixture's first parameter. */
 const test = baseTest.extend({
   account: async ({}, provideFixture) => provideFixture(await createAccount()),
   words: async ({ api }, provideFixture) => provideFixture(await listWordsToSave(api)),
