@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { closeSong } from "@/features/playback/song-actions";
 import { useSongStore } from '@/features/playback/song-store';
 import { syncEngine, useSyncStore } from '@/features/sync/sync-store';
 import { mockApiRoute } from '@test/fake-api';
@@ -32,6 +33,8 @@ async function pressButtons(...names: (string | RegExp)[]) {
 function listShownTitles() {
   return screen.getAllByRole('button', { name: /^., / }).map((row) => row.props.accessibilityLabel[0]);
 }
+
+afterEach(() => act(closeSong));
 
 it('plays from the tapped song through the playlist', async () => {
   await renderPlaylist();

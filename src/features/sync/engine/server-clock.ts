@@ -22,7 +22,9 @@ export function stampEdit(
   deviceTimeMs: number,
   previous: Mutation | undefined,
 ): Pick<Mutation, 'editedAtMs' | 'isClockCorrected'> {
-  const previousTimeMs = previous ? getEditTime(previous, clock) : 0;
+  // Without a measurement, a corrected time cannot be compared with the device's.
+  const isComparable = previous && (clock !== null || !previous.isClockCorrected);
+  const previousTimeMs = isComparable ? getEditTime(previous, clock) : 0;
   return {
     editedAtMs: Math.max(estimateServerTime(clock, deviceTimeMs), previousTimeMs + 1),
     isClockCorrected: clock !== null,

@@ -31,7 +31,10 @@ export class Synchronizer {
   async run(): Promise<void> {
     const { queue, replica, onChange } = this.options;
     // Edits cannot be timed before the clock is measured.
-    if (!replica.checkpoint.clock) await this.pullChanges();
+    if (!replica.checkpoint.clock) {
+      await this.pullChanges();
+      await this.persist();
+    }
     const previousRecords = replica.records;
     await this.pushMutations();
     await this.pullChanges();
@@ -76,7 +79,7 @@ export class Synchronizer {
       replica.applyChanges(page, measureClock(page.serverTime, sentAtMs, getDeviceTime()));
       if (!page.hasMore) return;
       onChange();
-      await replica.flush().catch(() => undefined);
+      await this.persist();
     }
   }
 
