@@ -85,6 +85,7 @@ test('unusual playlists', async ({ page, api, t }) => {
   );
   await page.goto(`/playlist/${playlists[1].id}`);
   await page.getByRole('button', { name: t('playlists.play'), exact: true }).click();
+  await page.waitForURL('/player');
   await page.goBack();
   await expect(page.getByText(t('playlists.song.unavailable'))).toBeVisible();
   await captureScreen(page, 'playlist-unavailable-song');

@@ -14,7 +14,12 @@ export function PlaylistBackdrop({ playlist }: { playlist: Playlist }): ReactEle
   const { width } = useWindowDimensions();
   if (!color) return null;
 
-  return <LinearGradient colors={[`${color}4D`, `${color}00`]} style={[styles.gradient, { top: -insets.top, width }]} />;
+  return (
+    <LinearGradient
+      colors={[`${color}4D`, `${color}00`]}
+      style={[styles.gradient, { top: -insets.top, width }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { closeSong } from "@/features/playback/song-actions";
+import { closeSong } from '@/features/playback/song-actions';
 import { useSongStore } from '@/features/playback/song-store';
 import { syncEngine, useSyncStore } from '@/features/sync/sync-store';
 import { mockApiRoute } from '@test/fake-api';

@@ -46,7 +46,8 @@ export function PlaylistSongRow({
   const playableSong = isPlayable(song) ? song : undefined;
   const title = song?.titleScripts[script] ?? t('playlists.song.unknown');
   const subtitles = playableSong
- ? [playableSong.title, playableSong.artistScripts[script]] : [t('playlists.song.unavailable')];
+    ? [playableSong.title, playableSong.artistScripts[script]]
+    : [t('playlists.song.unavailable')];
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: t('playlists.song.moveUp') }] : []),
     ...(index < songCount - 1 ? [{ name: 'moveDown', label: t('playlists.song.moveDown') }] : []),
@@ -85,7 +86,12 @@ export function PlaylistSongRow({
             </Text>
           </XStack>
           {subtitles.map((subtitle, lineIndex) => (
-            <Text key={lineIndex} variant={lineIndex === 0 ? 'caption' : 'footnote'} color="textMuted" numberOfLines={1}>
+            <Text
+              key={lineIndex}
+              variant={lineIndex === 0 ? 'caption' : 'footnote'}
+              color="textMuted"
+              numberOfLines={1}
+            >
               {subtitle}
             </Text>
           ))}
