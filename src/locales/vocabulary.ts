@@ -33,7 +33,7 @@ export const vocabulary = defineStrings({
   es: {
     searchLabel: 'Buscar en tus palabras',
     searchPlaceholder: 'Hanzi, pinyin o significado',
-    origins: { all: 'Todas', auto: 'Automáticas', manual: 'Manuales' },
+    origins: { all: 'Todas', auto: 'Auto', manual: 'Manuales' },
     autoSaved: 'Automática',
     levelChip: 'HSK',
     levelTitle: 'Nivel HSK',

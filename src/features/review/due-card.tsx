@@ -37,7 +37,7 @@ export function DueCard(): ReactElement {
       style={styles.card}
     >
       <YStack flex={1}>
-        <Text role="heading" variant="section" color={isDue ? 'onFill' : 'text'} style={styles.title}>
+        <Text role="heading" variant="section" color={isDue ? 'onFill' : 'text'} maxFontSizeMultiplier={1.3}>
           {isDue
             ? t('review.dueCount', { count: dueCount, value: dueCount.toLocaleString(language) })
             : t('review.caughtUp')}
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.lg,
   },
-  title: { fontSize: 24, lineHeight: 31 },
 });
