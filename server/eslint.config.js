@@ -1,6 +1,21 @@
+import { readdirSync } from 'node:fs';
+import { URL } from 'node:url';
+
 import javascript from '@eslint/js';
 import { defineConfig } from 'eslint/config';
+import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
+
+/** From the bottom up. A feature imports only from lower layers, so features form no cycle. */
+const FEATURE_LAYERS = [
+  ['account', 'health', 'lexicon', 'lyric-files'],
+  ['annotation', 'auth', 'mutations', 'purchases'],
+  ['playlists', 'settings', 'songs', 'vocab'],
+  ['dictionary', 'grammar', 'media', 'sync', 'tutor'],
+  ['examples', 'reports'],
+  ['editor'],
+  ['requests', 'song-import'],
+];
 
 const developmentImports = {
   regex: '(^|/)(dev|test|benchmark)/',
@@ -12,10 +27,38 @@ const featureImports = {
   allowTypeImports: true,
 };
 
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: ['**/*.test.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [developmentImports, ...patterns] }],
+    },
+  };
+}
+
+function restrictFeatureImports(feature) {
+  const layerIndex = FEATURE_LAYERS.findIndex((layer) => layer.includes(feature));
+  if (layerIndex < 0) throw new Error(`Add feature "${feature}" to FEATURE_LAYERS in eslint.config.js`);
+  const higherImports = {
+    regex: `^\\.\\./(${FEATURE_LAYERS.slice(layerIndex).flat().join('|')})/`,
+    message: 'A feature imports only from the layers below it in FEATURE_LAYERS.',
+  };
+  return restrictImports([`src/features/${feature}/*.ts`], [higherImports]);
+}
+
 export default defineConfig(
   { ignores: ['dist', '.local'] },
   javascript.configs.recommended,
   typescript.configs.recommended,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      'simple-import-sort/imports': ['error', { groups: [['^node:'], ['^@?\\w'], ['^\\.']] }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      'no-duplicate-imports': 'error',
+    },
+  },
   {
     files: ['{src,dev,benchmark,scripts}/**/*.ts'],
     ignores: ['**/*.test.ts'],
@@ -28,9 +71,7 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.ts'],
-    ignores: ['**/*.test.ts'],
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [developmentImports] }],
       'no-restricted-syntax': [
         'error',
         {
@@ -40,14 +81,7 @@ export default defineConfig(
       ],
     },
   },
-  {
-    files: ['src/{db,http,text,integrations}/**/*.ts'],
-    ignores: ['**/*.test.ts'],
-    rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { patterns: [developmentImports, featureImports] },
-      ],
-    },
-  },
+  restrictImports(['src/**/*.ts'], []),
+  restrictImports(['src/{db,http,integrations,text,workers}/**/*.ts'], [featureImports]),
+  readdirSync(new URL('src/features', import.meta.url)).map(restrictFeatureImports),
 );

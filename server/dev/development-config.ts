@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { readConfig, type Config } from '../src/config.js';
+import { type Config, readConfig } from '../src/config.js';
 
 export const inboxPorts = {
   smtp: Number(process.env.INBOX_SMTP_PORT ?? 1025),

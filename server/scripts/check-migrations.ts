@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 
+import drizzleConfig from '../drizzle.config.js';
 import { runCommand } from '../src/cli/run-command.js';
 import { OperatorError } from '../src/operator-error.js';
-import drizzleConfig from '../drizzle.config.js';
 
 // drizzle-kit has no dry run, and accepts only a relative output directory.
 const COPY_DIRECTORY = '.local/migration-check';

@@ -1,5 +1,6 @@
 // Renders the app's icons from assets/images/lark.svg.
 import { fileURLToPath } from 'node:url';
+
 import sharp from 'sharp';
 
 const IMAGE_DIRECTORY = new URL('../../assets/images/', import.meta.url);

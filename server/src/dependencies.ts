@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
-import { createAnnotator, type Annotator } from './features/annotation/annotator.js';
+import { type Annotator, createAnnotator } from './features/annotation/annotator.js';
 import { createLyricParser, type LyricParser } from './features/lyric-files/lyric-parser.js';
 import type { AiClient } from './integrations/ai/ai-client.js';
 import { createProviderAiClient } from './integrations/ai/provider-ai-client.js';

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { type DestinationStream, type Logger, pino } from 'pino';
 
 const EMAIL_PATTERN = /[^\s<>'"@]+@[^\s<>'"@]+/g;
 

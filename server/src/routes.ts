@@ -3,21 +3,21 @@ import { registerAccountRoutes } from './features/account/account-routes.js';
 import { registerAuthRoutes } from './features/auth/auth-routes.js';
 import { registerWordRoutes } from './features/dictionary/word-routes.js';
 import { registerEditorRoutes } from './features/editor/editor-routes.js';
+import { registerGrammarRoutes } from './features/grammar/grammar-routes.js';
 import { registerHealthRoutes } from './features/health/health-routes.js';
 import { registerMediaRoutes } from './features/media/media-routes.js';
+import { registerPlaylistRoutes } from './features/playlists/playlist-routes.js';
 import { registerPurchaseRoutes } from './features/purchases/purchase-routes.js';
+import { registerReportRoutes } from './features/reports/report-routes.js';
 import { registerRequestQueueRoutes } from './features/requests/request-queue-routes.js';
 import { registerRequestRoutes } from './features/requests/request-routes.js';
-import { registerSongRoutes } from './features/songs/song-routes.js';
-import { registerGrammarRoutes } from './features/grammar/grammar-routes.js';
-import { registerPlaylistRoutes } from './features/playlists/playlist-routes.js';
-import { registerReportRoutes } from './features/reports/report-routes.js';
 import { registerSettingsRoutes } from './features/settings/settings-routes.js';
+import { registerSongRoutes } from './features/songs/song-routes.js';
 import { registerSyncRoutes } from './features/sync/sync-routes.js';
 import { registerTutorRoutes } from './features/tutor/tutor-routes.js';
 import { registerLookupRoutes } from './features/vocab/lookup-routes.js';
 import { registerVocabRoutes } from './features/vocab/vocab-routes.js';
-import { createApiRouter, type ApiRouter } from './http/api-router.js';
+import { type ApiRouter, createApiRouter } from './http/api-router.js';
 import type { Services } from './services.js';
 
 export function createRoutes(dependencies: Dependencies, services: Services): ApiRouter {

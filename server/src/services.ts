@@ -1,14 +1,14 @@
 import type { Dependencies } from './dependencies.js';
-import { createAccountService, type AccountService } from './features/account/account-service.js';
-import { createAuthService, type AuthService } from './features/auth/auth-service.js';
+import { type AccountService, createAccountService } from './features/account/account-service.js';
+import { type AuthService, createAuthService } from './features/auth/auth-service.js';
 import { createSessionService, type SessionService } from './features/auth/session-service.js';
 import { createWordService, type WordService } from './features/dictionary/word-service.js';
 import { createEditorServices, type EditorServices } from './features/editor/editor-services.js';
+import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
 import { createMediaService, type MediaService } from './features/media/media-service.js';
 import { createMediaStore, type MediaStore } from './features/media/media-store.js';
-import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
-import { createGrammarService, type GrammarService } from './features/grammar/grammar-service.js';
 import { createPlaylistService, type PlaylistService } from './features/playlists/playlist-service.js';
+import { createPurchaseService, type PurchaseService } from './features/purchases/purchase-service.js';
 import { createReportService, type ReportService } from './features/reports/report-service.js';
 import {
   createRequestQueueService,
@@ -17,11 +17,11 @@ import {
 import { releaseRequests, resolveRequests } from './features/requests/request-records.js';
 import { createRequestService, type RequestService } from './features/requests/request-service.js';
 import { createSettingsService, type SettingsService } from './features/settings/settings-service.js';
+import { type Catalogue, createCatalogue } from './features/songs/catalogue.js';
 import { createSongPublisher, type SongPublisher } from './features/songs/song-publisher.js';
-import { createTutorService, type TutorService } from './features/tutor/tutor-service.js';
-import { createCatalogue, type Catalogue } from './features/songs/catalogue.js';
 import { createSongService, type SongService } from './features/songs/song-service.js';
 import { createSyncService, type SyncService } from './features/sync/sync-service.js';
+import { createTutorService, type TutorService } from './features/tutor/tutor-service.js';
 import { createLearnedWordLister } from './features/vocab/learned-words.js';
 import { createLookupService, type LookupService } from './features/vocab/lookup-service.js';
 import { createVocabService, type VocabService } from './features/vocab/vocab-service.js';

@@ -2,10 +2,10 @@ import { once, uniq } from 'es-toolkit';
 
 import { createAnnotator } from '../src/features/annotation/annotator.js';
 import { upsertWordRows } from '../src/features/dictionary/dictionary-import.js';
-import { loadLexicon } from '../src/features/dictionary/lexicon.js';
-import { parsePinyin } from '../src/features/dictionary/readings.js';
-import { createWordId } from '../src/features/dictionary/word-id.js';
 import { createWordRows } from '../src/features/dictionary/word-rows.js';
+import { loadLexicon } from '../src/features/lexicon/lexicon.js';
+import { parsePinyin } from '../src/features/lexicon/readings.js';
+import { createWordId } from '../src/features/lexicon/word-id.js';
 
 export const getTestLexicon = once(loadLexicon);
 

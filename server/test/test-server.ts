@@ -14,8 +14,8 @@ import { createDependencies } from '../src/dependencies.js';
 import { startHttpServer } from '../src/http/http-server.js';
 import { createLogger } from '../src/logger.js';
 import { createServices } from '../src/services.js';
-import { createFakeAiClient } from './fake-ai-client.js';
 import { testAnnotator } from './dictionary-fixture.js';
+import { createFakeAiClient } from './fake-ai-client.js';
 import { responseValidator } from './response-validator.js';
 import { resetTestDatabase } from './test-database.js';
 

@@ -1,5 +1,5 @@
-import { catalogueState, lyricLines, songs } from '../src/db/schema/songs.js';
 import { words } from '../src/db/schema/dictionary.js';
+import { catalogueState, lyricLines, songs } from '../src/db/schema/songs.js';
 import { createTestServer } from './test-server.js';
 
 const START_TIME = Date.parse('2026-03-01T12:00:00Z');

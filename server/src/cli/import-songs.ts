@@ -1,13 +1,13 @@
 import { countBy } from 'es-toolkit';
 
 import { readVariable } from '../config.js';
+import { words } from '../db/schema/dictionary.js';
 import { createAnnotator } from '../features/annotation/annotator.js';
 import { createMediaStore } from '../features/media/media-store.js';
 import { resolveRequests } from '../features/requests/request-records.js';
 import { formatProgress, importSongs } from '../features/song-import/import-songs.js';
 import { createCatalogue } from '../features/songs/catalogue.js';
 import { createSongPublisher } from '../features/songs/song-publisher.js';
-import { words } from '../db/schema/dictionary.js';
 import { OperatorError } from '../operator-error.js';
 import { getPathArgument, runDatabaseCommand } from './run-command.js';
 

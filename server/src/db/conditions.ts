@@ -1,4 +1,4 @@
-import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 
 /** Unlike LIKE, INSTR gives no character of `text` a special meaning. */
 export function containsText(column: AnyColumn, text: string): SQL {

@@ -1,4 +1,4 @@
-import { createConnection, escapeId, type Connection, type RowDataPacket } from 'mysql2/promise';
+import { type Connection, createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
 
 import { OperatorError } from '../operator-error.js';
 import { getDatabaseErrorCode } from './database-errors.js';

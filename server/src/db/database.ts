@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
+import { chunk } from 'es-toolkit';
 import { createPool, type Pool } from 'mysql2/promise';
 
 export type Database = MySql2Database & { $client: Pool };

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { createConnection, type Connection, type RowDataPacket } from 'mysql2/promise';
+import { type Connection, createConnection, type RowDataPacket } from 'mysql2/promise';
 
 import { OperatorError } from '../operator-error.js';
 import { ensureDatabaseExists } from './database-server.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { statusByErrorCode, type ErrorCode } from './error-codes.js';
+import { type ErrorCode, statusByErrorCode } from './error-codes.js';
 
 export const errorResponseSchema = z
   .object({

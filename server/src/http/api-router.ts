@@ -6,10 +6,10 @@ import { z } from 'zod';
 
 import type { UserRow } from '../db/schema/users.js';
 import { limits } from '../limits.js';
+import { normalizeText } from '../text/normalize-text.js';
 import { ApiError } from './api-error.js';
 import { CachedJson, sendCachedJson } from './cached-json.js';
 import type { Access, RouteDefinition } from './route-definition.js';
-import { normalizeText } from '../text/normalize-text.js';
 
 const MAX_REPORTED_ISSUES = 10;
 

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { isLockError, isConnectionError } from '../db/database-errors.js';
+import { isConnectionError, isLockError } from '../db/database-errors.js';
 import { limits } from '../limits.js';
 import { ApiError } from './api-error.js';
 import { statusByErrorCode } from './error-codes.js';

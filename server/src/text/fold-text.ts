@@ -1,7 +1,8 @@
 import { memoize } from 'es-toolkit';
 import { Converter } from 'opencc-js/t2cn';
 
-const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
+// The package's type declarations do not resolve under NodeNext.
+const convertToSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
 
 // Converting by character, not by phrase, keeps a substring of a text a substring of its folded form.
 const foldCharacter = memoize((character: string) =>

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import type { Score } from '../scores/score.js';
 import { drawNoodleBowl, drawPavilionAtSunset, drawRainyCity } from './ballad-scenes.js';
 import { drawMirrorBall, drawSeasideBicycle, drawSingingCats } from './chart-scenes.js';

@@ -1,5 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import path from 'node:path';
+
 import type { Score } from '../scores/score.js';
 import { renderBacking } from './backing.js';
 import { SAMPLE_RATE } from './envelope.js';

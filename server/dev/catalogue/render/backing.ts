@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
+
 import { type MidiEvent, writeMidi } from 'midi-file';
+
 import type { Score } from '../scores/score.js';
 import { arrangeBacking, type Part } from './arrangement.js';
 import { SAMPLE_RATE } from './envelope.js';

@@ -1,4 +1,5 @@
 import { clamp, maxBy, range } from 'es-toolkit';
+
 import { CONSONANT_SECONDS } from './timeline.js';
 
 export const SAMPLE_RATE = 44_100;

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+
 import { renderCover } from '../covers/render-cover.js';
 import { scores } from '../scores/index.js';
 import type { Score } from '../scores/score.js';

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { parseChords, parseMelody } from './notation.js';
 
 describe('parseMelody', () => {

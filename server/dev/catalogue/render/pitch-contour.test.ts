@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { buildPitchContour } from './pitch-contour.js';
 
 describe('buildPitchContour', () => {

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+
 import { parseBuffer } from 'music-metadata';
 import { describe, expect, it } from 'vitest';
+
 import { scores } from '../scores/index.js';
 import { buildSongMetadata, formatLrc, formatTimestamp } from './song-files.js';
 import { getDurationSeconds } from './timeline.js';

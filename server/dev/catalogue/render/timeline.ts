@@ -1,4 +1,5 @@
 import { sumBy, zip } from 'es-toolkit';
+
 import type { Phrase, Score, ScoreLine } from '../scores/score.js';
 import { parseMelody } from './notation.js';
 

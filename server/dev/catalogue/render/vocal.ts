@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+
 import type { Score } from '../scores/score.js';
 import { blendCoda, levelSyllable, SAMPLE_RATE } from './envelope.js';
 import { buildPitchContour, CONTOUR_STEP_SECONDS } from './pitch-contour.js';

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { convertToZhuyin } from './zhuyin.js';
 
 describe('convertToZhuyin', () => {

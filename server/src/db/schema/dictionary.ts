@@ -10,7 +10,7 @@ import {
 } from 'drizzle-orm/mysql-core';
 
 import type { TextToken } from '../../features/annotation/token-schemas.js';
-import type { WordSense } from '../../features/dictionary/word-schemas.js';
+import type { WordSense } from '../../features/lexicon/senses.js';
 import { freeText, identifier, keyText } from '../columns.js';
 
 /** One row per simplified form and reading. Rows are never deleted, because tokens and vocabulary refer to them. */

@@ -1,4 +1,4 @@
-import { int, boolean, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-core';
+import { boolean, int, mysqlEnum, mysqlTable } from 'drizzle-orm/mysql-core';
 
 import { freeText, identifier, instant, keyText } from '../columns.js';
 

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { userChangeSchema, userSchema } from './account-schemas.js';
 import type { AccountService } from './account-service.js';
 import { toUser } from './user-records.js';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import { type UserRow, users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { User, UserChange } from './account-schemas.js';
 import { toUser } from './user-records.js';

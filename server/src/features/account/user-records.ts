@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database.js';
-import { users, type UserRow } from '../../db/schema/users.js';
+import { type UserRow, users } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
-import { userSchema, type User } from './account-schemas.js';
+import { type User, userSchema } from './account-schemas.js';
 
 type NewUser = Pick<typeof users.$inferInsert, 'email' | 'uiLanguage' | 'createdAt'>;
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { annotate, getPinyinAt, joinTokens } from '../../../test/annotation-fixture.js';
 import { getTestLexicon, getWordId } from '../../../test/dictionary-fixture.js';
-import { formatPinyin } from '../dictionary/readings.js';
+import { formatPinyin } from '../lexicon/readings.js';
 
 const HANZI = /\p{sc=Han}/u;
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };

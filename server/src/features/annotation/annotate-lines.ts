@@ -4,7 +4,7 @@ import type { LanguageData } from './language-data.js';
 import { chooseReading, shouldSplit } from './reading-choice.js';
 import { createRuleContext, scoreSegment } from './reading-rules.js';
 import type { ReadSegment } from './segment.js';
-import { segmentLine, type SegmentationConstraints } from './segmentation.js';
+import { type SegmentationConstraints, segmentLine } from './segmentation.js';
 import type { DraftToken } from './token-schemas.js';
 import { applySandhi } from './tone-sandhi.js';
 import { getTraditionalForm, isTraditionalLine } from './traditional-forms.js';

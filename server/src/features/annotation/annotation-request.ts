@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { parsePinyin } from '../dictionary/readings.js';
-import { isHanziText } from './hanzi.js';
+import { isHanziText } from '../../text/hanzi.js';
+import { parsePinyin } from '../lexicon/readings.js';
 
 function hasSyllablePerCharacter({ text, pinyin }: { text: string; pinyin?: string }): boolean {
   return pinyin === undefined || parsePinyin(pinyin)?.split(' ').length === [...text].length;

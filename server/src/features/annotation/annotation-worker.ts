@@ -1,4 +1,4 @@
-import { loadLexicon } from '../dictionary/lexicon.js';
+import { loadLexicon } from '../lexicon/lexicon.js';
 import { annotateLines } from './annotate-lines.js';
 import type { AnnotationRequest } from './annotation-request.js';
 import { loadLanguageData } from './language-data.js';

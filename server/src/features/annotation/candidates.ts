@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit';
 
-import type { Lexicon, LexiconWord } from '../dictionary/lexicon.js';
-import { hasOrdinaryDefinition } from '../dictionary/meanings.js';
-import { formatPinyin, getTones, isSameSyllable } from '../dictionary/readings.js';
-import { selectEntries } from '../dictionary/senses.js';
-import { createWordId } from '../dictionary/word-id.js';
+import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
+import { hasOrdinaryDefinition } from '../lexicon/meanings.js';
+import { formatPinyin, getTones, isSameSyllable } from '../lexicon/readings.js';
+import { selectEntries } from '../lexicon/senses.js';
+import { createWordId } from '../lexicon/word-id.js';
 import type { LanguageData } from './language-data.js';
-import { SPLIT_OUTCOME, type ReadingRule } from './reading-rules.js';
+import { type ReadingRule, SPLIT_OUTCOME } from './reading-rules.js';
 import { getWordTagMask } from './word-tags.js';
 import type { TrieNode } from './word-trie.js';
 

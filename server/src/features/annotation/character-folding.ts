@@ -1,5 +1,5 @@
-import { readDataRows } from '../dictionary/data-files.js';
-import type { Lexicon } from '../dictionary/lexicon.js';
+import { readDataRows } from '../lexicon/data-files.js';
+import type { Lexicon } from '../lexicon/lexicon.js';
 
 /** Maps the code point of a traditional or variant character to that of its simplified form. */
 export type FoldingTable = Map<number, number>;

@@ -1,5 +1,5 @@
-import { readValuesByWord } from '../dictionary/data-files.js';
-import type { Lexicon } from '../dictionary/lexicon.js';
+import { readValuesByWord } from '../lexicon/data-files.js';
+import type { Lexicon } from '../lexicon/lexicon.js';
 import { createFoldingTable, type FoldingTable } from './character-folding.js';
 import { loadReadingRules, type ReadingRule } from './reading-rules.js';
 import { createWordTrie, type TrieNode } from './word-trie.js';

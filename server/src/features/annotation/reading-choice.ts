@@ -1,7 +1,7 @@
 import { pinyin } from 'pinyin-pro';
 
-import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../dictionary/readings.js';
-import { createPronunciation, listCandidates, type Candidate } from './candidates.js';
+import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../lexicon/readings.js';
+import { type Candidate, createPronunciation, listCandidates } from './candidates.js';
 import { foldHanzi } from './character-folding.js';
 import type { LanguageData } from './language-data.js';
 import { SPLIT_OUTCOME } from './reading-rules.js';

@@ -1,4 +1,4 @@
-import { listDataFiles, parseReadingField, readDataRows } from '../dictionary/data-files.js';
+import { listDataFiles, parseReadingField, readDataRows } from '../lexicon/data-files.js';
 import { matchesPattern } from './pattern-matching.js';
 import { parsePattern, type Pattern, type WordClasses } from './pattern-parser.js';
 import type { OutcomeScores, Segment } from './segment.js';

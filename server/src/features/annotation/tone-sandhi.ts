@@ -1,4 +1,4 @@
-import { NEUTRAL_TONE } from '../dictionary/readings.js';
+import { NEUTRAL_TONE } from '../lexicon/readings.js';
 import { createPronunciation, type Pronunciation } from './candidates.js';
 import type { ReadSegment } from './segment.js';
 

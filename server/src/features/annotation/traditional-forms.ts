@@ -1,4 +1,4 @@
-import { convertToTraditional } from '../dictionary/senses.js';
+import { convertToTraditional } from '../lexicon/senses.js';
 import type { ReadSegment } from './segment.js';
 
 function isOnlySimplified({ segment, word }: ReadSegment): boolean {

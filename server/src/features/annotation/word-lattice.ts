@@ -1,4 +1,4 @@
-import { UNKNOWN_CHARACTER_COST, type TrieNode } from './word-trie.js';
+import { type TrieNode, UNKNOWN_CHARACTER_COST } from './word-trie.js';
 
 /** The first word of the cheapest path from one offset to the end of the text. */
 export interface LatticeEdge {

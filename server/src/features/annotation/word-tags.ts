@@ -1,4 +1,4 @@
-import type { LexiconWord } from '../dictionary/lexicon.js';
+import type { LexiconWord } from '../lexicon/lexicon.js';
 
 /**
  * The tags that rules can test, each stored as one bit. Single letters and "vn" are ICTCLAS parts of speech.

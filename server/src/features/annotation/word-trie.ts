@@ -1,10 +1,10 @@
-import { readValuesByWord } from '../dictionary/data-files.js';
-import type { Lexicon, LexiconWord } from '../dictionary/lexicon.js';
-import { parsePinyin } from '../dictionary/readings.js';
+import { isHanziText } from '../../text/hanzi.js';
+import { readValuesByWord } from '../lexicon/data-files.js';
+import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
+import { parsePinyin } from '../lexicon/readings.js';
 import type { AddedWord } from './annotation-request.js';
 import type { Candidate } from './candidates.js';
 import { foldHanzi, type FoldingTable } from './character-folding.js';
-import { isHanziText } from './hanzi.js';
 
 /** The number of words in the corpus behind jieba's frequencies. */
 const CORPUS_SIZE = 60_000_000;

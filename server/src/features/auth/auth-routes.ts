@@ -1,4 +1,4 @@
-import { getBearerToken, registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, getBearerToken, registerRoute } from '../../http/api-router.js';
 import { codeRequestSchema, codeSentSchema, codeVerificationSchema, sessionSchema } from './auth-schemas.js';
 import type { AuthService } from './auth-service.js';
 import type { SessionService } from './session-service.js';

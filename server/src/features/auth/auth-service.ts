@@ -5,13 +5,13 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { isRecipientRejection, type MailMessage } from '../../integrations/mailer.js';
 import { limits } from '../../limits.js';
+import { createSignature } from '../../text/signature.js';
 import { findOrCreateUser, toUser } from '../account/user-records.js';
 import type { CodeRequest, CodeSent, CodeVerification, Session } from './auth-schemas.js';
 import { getClientNetwork } from './client-network.js';
 import { createCodeEmail } from './code-email.js';
 import { CODE_LIFETIME_SECONDS, redeemCode, saveCode } from './code-store.js';
 import type { SessionService } from './session-service.js';
-import { createSignature } from '../../text/signature.js';
 
 const RESEND_LIMIT = { name: 'sign-in-resend', maxCount: 1, windowSeconds: 60 };
 const EMAIL_LIMIT = { name: 'sign-in-email', maxCount: 5, windowSeconds: 3600 };

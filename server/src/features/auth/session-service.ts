@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { subHours } from 'date-fns';
 import { and, eq, gt, lte } from 'drizzle-orm';
 
-import { sessions, users, type UserRow } from '../../db/schema/users.js';
+import { sessions, type UserRow, users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { hashText } from '../../text/hash-text.js';
 

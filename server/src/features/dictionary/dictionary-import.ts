@@ -2,12 +2,12 @@ import { sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { Database } from '../../db/database.js';
-import { words, type NewWordRow } from '../../db/schema/dictionary.js';
+import { type NewWordRow, words } from '../../db/schema/dictionary.js';
+import { readCedictText } from '../lexicon/cedict.js';
+import { listDataFiles, readDataText } from '../lexicon/data-files.js';
+import { loadLexicon } from '../lexicon/lexicon.js';
 import type { Catalogue } from '../songs/catalogue.js';
-import { readCedictText } from './cedict.js';
-import { listDataFiles, readDataText } from './data-files.js';
 import { importIfChanged } from './import-if-changed.js';
-import { loadLexicon } from './lexicon.js';
 import { createWordRows } from './word-rows.js';
 
 /** Increment it when `createWordRows` changes its output, so that the next import rewrites the rows. */

@@ -2,8 +2,8 @@ import { inArray } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 
 import type { Database } from '../../db/database.js';
-import { words, type WordRow } from '../../db/schema/dictionary.js';
-import { isSameSyllable, parsePinyin, NEUTRAL_TONE } from './readings.js';
+import { type WordRow, words } from '../../db/schema/dictionary.js';
+import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../lexicon/readings.js';
 import type { WordCharacter } from './word-schemas.js';
 
 const MEANINGS_PER_CHARACTER = 2;

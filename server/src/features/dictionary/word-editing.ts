@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
-import { words, type NewWordRow } from '../../db/schema/dictionary.js';
+import { type NewWordRow, words } from '../../db/schema/dictionary.js';
 import type { AddedWord } from '../annotation/annotation-request.js';
-import { formatPinyin, getTones } from './readings.js';
-import { createWordId } from './word-id.js';
+import { formatPinyin, getTones } from '../lexicon/readings.js';
+import { createWordId } from '../lexicon/word-id.js';
 import type { WordAlternative } from './word-schemas.js';
 
 /** Ranks an added reading after those of CC-CEDICT. */

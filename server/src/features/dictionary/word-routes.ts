@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema } from '../../http/common-schemas.js';
 import { songWordsSchema, wordSchema } from './word-schemas.js';
 import type { WordService } from './word-service.js';

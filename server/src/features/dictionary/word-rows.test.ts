@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getTestLexicon } from '../../../test/dictionary-fixture.js';
-import { parseReadingField, readDataRows } from './data-files.js';
+import { parseReadingField, readDataRows } from '../lexicon/data-files.js';
 import { createWordRows } from './word-rows.js';
 
 function getRow(hanzi, pinyin) {

@@ -1,10 +1,10 @@
 import { pinyin } from 'pinyin-pro';
 
 import type { NewWordRow } from '../../db/schema/dictionary.js';
-import type { Lexicon, LexiconWord } from './lexicon.js';
-import { formatPinyin, getTones } from './readings.js';
-import { getSenses, moveEverydayMeaningFirst } from './senses.js';
-import { createWordId } from './word-id.js';
+import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
+import { formatPinyin, getTones } from '../lexicon/readings.js';
+import { getSenses, moveEverydayMeaningFirst } from '../lexicon/senses.js';
+import { createWordId } from '../lexicon/word-id.js';
 
 /**
  * Predicts what a speech engine says without context. For a single character, pinyin-pro must agree with our

@@ -4,12 +4,6 @@ import { hskLevelSchema } from '../../http/common-schemas.js';
 import { textTokenSchema, toneSchema } from '../annotation/token-schemas.js';
 import { lyricLineSchema, songSchema } from '../songs/song-schemas.js';
 
-/** The meanings that one traditional form has: 面 "face" and 麵 "noodles" are two senses of one word. */
-export interface WordSense {
-  traditional: string;
-  meanings: string[];
-}
-
 const wordCharacterSchema = z
   .object({
     hanzi: z.string(),

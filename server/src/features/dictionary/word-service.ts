@@ -1,10 +1,10 @@
-import { eq, inArray, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 
-import { words, type WordRow } from '../../db/schema/dictionary.js';
+import { type WordRow, words } from '../../db/schema/dictionary.js';
 import { songWords } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
-import { createJsonCache, type CachedJson } from '../../http/cached-json.js';
+import { type CachedJson, createJsonCache } from '../../http/cached-json.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { loadCharacters } from './word-characters.js';
 import type { SongWords, Word } from './word-schemas.js';

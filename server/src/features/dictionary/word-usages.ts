@@ -2,7 +2,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import { groupBy, mapValues } from 'es-toolkit';
 
 import type { Database } from '../../db/database.js';
-import { examples, exampleWords, words, type ExampleRow } from '../../db/schema/dictionary.js';
+import { type ExampleRow, examples, exampleWords, words } from '../../db/schema/dictionary.js';
 import { lyricLines, songWords } from '../../db/schema/songs.js';
 import type { CatalogueIndex } from '../songs/catalogue-index.js';
 import { toLyricLine } from '../songs/song-rows.js';

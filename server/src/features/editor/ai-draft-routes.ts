@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema, idSchema, languageSchema } from '../../http/common-schemas.js';
 import type { AiDraftService } from './ai-draft-service.js';
 import { draftSchema, revisionSchema } from './draft-schemas.js';

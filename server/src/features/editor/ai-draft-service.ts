@@ -6,10 +6,10 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Language } from '../../http/common-schemas.js';
 import { requireAiClient, type WordDraft } from '../../integrations/ai/ai-client.js';
 import { limits } from '../../limits.js';
+import { hasHanzi } from '../../text/hanzi.js';
 import { listAddedWords } from '../dictionary/word-editing.js';
 import type { AnnotatedExample } from '../examples/example-order.js';
 import { annotateExamples, storeExamples } from '../examples/example-store.js';
-import { countHanzi } from '../lyric-files/row-classification.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { assertRevision, getDraftRow } from './draft-rows.js';
 import type { Draft, DraftLine } from './draft-schemas.js';
@@ -47,7 +47,7 @@ interface AiDraftServiceOptions extends Pick<Dependencies, 'database' | 'annotat
 
 function listUntranslatedTexts(lines: DraftLine[], language: Language): string[] {
   const untranslatedLines = lines.filter((line) => line[translationFieldByLanguage[language]] === '');
-  return uniq(untranslatedLines.map(({ hanzi }) => hanzi)).filter((hanzi) => countHanzi(hanzi) > 0);
+  return uniq(untranslatedLines.map(({ hanzi }) => hanzi)).filter(hasHanzi);
 }
 
 function fillTranslation(line: DraftLine, language: Language, translation: string | undefined): DraftLine {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { and, eq, lt } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
-import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
+import { type DraftRow, songDrafts } from '../../db/schema/drafts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { isFfmpegInterrupted } from '../media/ffmpeg.js';

@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
-import { tokenCorrectionSchema, type TokenCorrection } from '../annotation/annotation-request.js';
+import { type TokenCorrection, tokenCorrectionSchema } from '../annotation/annotation-request.js';
+import { joinTokenText } from '../annotation/token-text.js';
 import { listAddedWords } from '../dictionary/word-editing.js';
 import type { EditorToken } from './draft-schemas.js';
-import { joinTokenText } from '../annotation/token-text.js';
 
 export type AnnotationDependencies = Pick<Dependencies, 'database' | 'annotator'>;
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { uniq } from 'es-toolkit';
 
+import { joinTokenText } from '../annotation/token-text.js';
 import type { Word } from '../dictionary/word-schemas.js';
 import type { WordService } from '../dictionary/word-service.js';
 import { annotateWithCorrections, type AnnotationDependencies } from './draft-annotation.js';
 import type { DraftLine, DraftLineInput } from './draft-schemas.js';
-import { joinTokenText } from '../annotation/token-text.js';
 
 type LineMatcher = (input: DraftLineInput, saved: DraftLine) => boolean;
 

@@ -1,14 +1,14 @@
 import { and, desc, eq, isNull, lt, ne, or, type SQL } from 'drizzle-orm';
 
+import { containsText } from '../../db/conditions.js';
 import type { Database } from '../../db/database.js';
 import { songDrafts } from '../../db/schema/drafts.js';
-import { songs, type SongRow } from '../../db/schema/songs.js';
+import { type SongRow, songs } from '../../db/schema/songs.js';
 import type { Page } from '../../http/common-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 import { foldText } from '../../text/fold-text.js';
 import { getMediaUrl } from '../media/media-store.js';
 import type { Draft, DraftListQuery, DraftSummary } from './draft-schemas.js';
-import { containsText } from '../../db/conditions.js';
-import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 30;
 

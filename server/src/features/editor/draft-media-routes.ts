@@ -2,7 +2,7 @@ import { callbackify } from 'node:util';
 
 import multer from 'multer';
 
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { createUploadParser, getUploadedFile } from '../media/upload-parser.js';

@@ -10,7 +10,7 @@ import type { MediaStore } from '../media/media-store.js';
 import { storeArtwork } from '../media/store-artwork.js';
 import { storeAudio } from '../media/store-audio.js';
 import type { Waveform } from '../media/waveform.js';
-import { createAudioConverter, NO_CONVERSION, type AudioConverter } from './audio-conversion.js';
+import { type AudioConverter, createAudioConverter, NO_CONVERSION } from './audio-conversion.js';
 import { createEditColumns, getDraftRow, lockDraftRow, updateDraftRow } from './draft-rows.js';
 import { removeUnusedMedia } from './unused-media.js';
 

@@ -1,15 +1,20 @@
-import { getDatabaseErrorCode } from '../../db/database-errors.js';
+import { basename } from 'node:path';
+
+import { eq } from 'drizzle-orm';
+
 import type { Transaction } from '../../db/database.js';
+import { getDatabaseErrorCode } from '../../db/database-errors.js';
 import type { DraftRow } from '../../db/schema/drafts.js';
+import { songs } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Word } from '../dictionary/word-schemas.js';
 import type { WordService } from '../dictionary/word-service.js';
 import type { MediaService } from '../media/media-service.js';
-import { type MediaStore, getMediaUrl } from '../media/media-store.js';
+import { getMediaUrl, type MediaStore } from '../media/media-store.js';
 import type { SongContent, SongPublisher } from '../songs/song-publisher.js';
 import { toLyricLine } from '../songs/song-rows.js';
-import { timedTokenSchema, type LyricLine, type Song } from '../songs/song-schemas.js';
+import { type LyricLine, type Song, timedTokenSchema } from '../songs/song-schemas.js';
 import { listLineWords } from './draft-lines.js';
 import {
   assertRevision,
@@ -21,9 +26,6 @@ import {
 import type { DraftProblem } from './draft-schemas.js';
 import { describeProblem, findDraftProblems, resolveLineTimes } from './draft-validation.js';
 import { applyWordTimes } from './token-times.js';
-import { basename } from 'node:path';
-import { eq } from 'drizzle-orm';
-import { songs } from '../../db/schema/songs.js';
 import { removeUnusedMedia } from './unused-media.js';
 
 const DESCRIBED_PROBLEM_COUNT = 5;

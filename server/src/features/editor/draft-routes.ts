@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema } from '../../http/common-schemas.js';
 import { wordSchema } from '../dictionary/word-schemas.js';
 import { lyricLineSchema, songSchema } from '../songs/song-schemas.js';

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../db/database.js';
-import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
+import { type DraftRow, songDrafts } from '../../db/schema/drafts.js';
 import { ApiError } from '../../http/api-error.js';
-import type { DraftDetails } from './draft-schemas.js';
 import { createSearchText } from '../../text/search-text.js';
 import { createMatchKey } from '../songs/match-key.js';
+import type { DraftDetails } from './draft-schemas.js';
 
 type DetailColumns = DraftDetails & Pick<DraftRow, 'searchText' | 'songKey'>;
 

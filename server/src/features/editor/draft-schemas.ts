@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import {
   createCursorSchema,
-  timeMsSchema,
   createPageSchema,
   createTextSchema,
   idSchema,
   languageSchema,
+  timeMsSchema,
 } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { draftTokenSchema } from '../annotation/token-schemas.js';

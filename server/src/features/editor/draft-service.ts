@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
-import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
+import { type DraftRow, songDrafts } from '../../db/schema/drafts.js';
 import { songs } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';

@@ -1,6 +1,6 @@
 import type { DraftRow } from '../../db/schema/drafts.js';
-import { parsePinyin } from '../dictionary/readings.js';
-import { countHanzi } from '../lyric-files/row-classification.js';
+import { countHanzi, hasHanzi } from '../../text/hanzi.js';
+import { parsePinyin } from '../lexicon/readings.js';
 import type { DraftLine, DraftProblem, EditorToken } from './draft-schemas.js';
 
 const REQUIRED_FIELDS = [
@@ -31,7 +31,7 @@ function hasValidPinyin({ text, pinyin, tones }: EditorToken): boolean {
 function findTextProblems(line: DraftLine): DraftProblem[] {
   const problems: DraftProblem[] = [];
   if (line.hanzi === '') problems.push({ code: 'required', field: 'hanzi', params: {} });
-  if (line.translationEn === '' && countHanzi(line.hanzi) > 0) {
+  if (line.translationEn === '' && hasHanzi(line.hanzi)) {
     problems.push({ code: 'required', field: 'translationEn', params: {} });
   }
   line.tokens.forEach((token, tokenIndex) => {

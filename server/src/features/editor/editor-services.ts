@@ -4,7 +4,7 @@ import type { MediaService } from '../media/media-service.js';
 import type { MediaStore } from '../media/media-store.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import type { SongPublisher } from '../songs/song-publisher.js';
-import { createAiDraftService, type AiDraftService } from './ai-draft-service.js';
+import { type AiDraftService, createAiDraftService } from './ai-draft-service.js';
 import { createDraftMediaService, type DraftMediaService } from './draft-media-service.js';
 import { createDraftPublisher, type DraftPublisher } from './draft-publisher.js';
 import { createDraftService, type DraftService } from './draft-service.js';

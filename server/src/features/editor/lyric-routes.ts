@@ -2,7 +2,7 @@ import multer from 'multer';
 import { z } from 'zod';
 
 import type { Dependencies } from '../../dependencies.js';
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { limits } from '../../limits.js';
 import { tokenCorrectionSchema } from '../annotation/annotation-request.js';
 import { importedLyricsSchema } from '../lyric-files/lyric-file-schemas.js';

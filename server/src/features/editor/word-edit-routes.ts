@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema } from '../../http/common-schemas.js';
 import { wordAlternativeSchema, wordSchema } from '../dictionary/word-schemas.js';
 import { draftWordsSchema, meaningEditSchema, newWordSchema, wordTextSchema } from './word-edit-schemas.js';

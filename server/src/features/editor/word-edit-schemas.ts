@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { isHanziText } from '../annotation/hanzi.js';
+import { isHanziText } from '../../text/hanzi.js';
 import { wordSchema } from '../dictionary/word-schemas.js';
 
 const MAX_WORD_LENGTH = 32;

@@ -3,11 +3,11 @@ import { chunk, omit, uniqBy } from 'es-toolkit';
 
 import { insertInBatches, type Transaction } from '../../db/database.js';
 import { examples, exampleWords } from '../../db/schema/dictionary.js';
+import { hashText } from '../../text/hash-text.js';
 import type { AnnotationOptions } from '../annotation/annotation-request.js';
 import type { Annotator } from '../annotation/annotator.js';
-import { getSortOrders, type AnnotatedExample } from './example-order.js';
-import { hashText } from '../../text/hash-text.js';
 import { joinTokenText } from '../annotation/token-text.js';
+import { type AnnotatedExample, getSortOrders } from './example-order.js';
 
 const EXAMPLE_ID_LENGTH = 16;
 const BATCH_SIZE = 500;

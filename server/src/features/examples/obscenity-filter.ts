@@ -1,7 +1,7 @@
+import { escapeRegExp } from 'es-toolkit';
 import englishTerms from 'naughty-words/en.json' with { type: 'json' };
 import spanishTerms from 'naughty-words/es.json' with { type: 'json' };
 import chineseTerms from 'naughty-words/zh.json' with { type: 'json' };
-import { escapeRegExp } from 'es-toolkit';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
 import type { TextToken } from '../annotation/token-schemas.js';

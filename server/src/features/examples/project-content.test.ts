@@ -6,8 +6,8 @@ import {
   listWordsLackingExamples,
   listWordsLackingSpanish,
 } from '../../../test/project-content-fixture.js';
-import { isHanziText } from '../annotation/hanzi.js';
-import { createWordId } from '../dictionary/word-id.js';
+import { isHanziText } from '../../text/hanzi.js';
+import { createWordId } from '../lexicon/word-id.js';
 import { createExampleId } from './example-store.js';
 import { readSpanishMeanings } from './project-content.js';
 

@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import type { TokenCorrection } from '../annotation/annotation-request.js';
 import type { Annotator } from '../annotation/annotator.js';
-import { dataDirectory, parseReadingField, readDataText } from '../dictionary/data-files.js';
-import { createWordId } from '../dictionary/word-id.js';
+import { dataDirectory, parseReadingField, readDataText } from '../lexicon/data-files.js';
+import { createWordId } from '../lexicon/word-id.js';
 import type { AnnotatedExample } from './example-order.js';
 import { annotateExamples } from './example-store.js';
 

@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 
 import { OperatorError } from '../../operator-error.js';
 import { decodeText } from '../../text/decode-text.js';
+import { hasHanzi } from '../../text/hanzi.js';
 
 const MAX_FILE_BYTES = 100 * 1024 * 1024;
 const EXPECTED_FORMAT =
@@ -9,7 +10,6 @@ const EXPECTED_FORMAT =
 const PAIR_ROW = /^(\d+)\t([^\t]+)\t(\d+)\t([^\t]+)$/;
 /** Tatoeba never quotes cells, but a spreadsheet saves a cell with quotation marks as "He said ""no""." */
 const SPREADSHEET_QUOTED_CELL = /^"(?:[^"]*""[^"]*"")+[^"]*"$/;
-const HANZI = /\p{Script=Han}/u;
 
 /** Frequent words that French, German, Italian and Portuguese do not share. */
 const LANGUAGE_MARKERS = {
@@ -54,8 +54,8 @@ function unquoteCell(cell: string): string {
 function parseRow(line: string): { id: string; hanzi: string; translation: string } | null {
   const cells = line.split('\t').map((cell) => unquoteCell(cell.trim()));
   const [, firstId = '', first = '', secondId = '', second = ''] = PAIR_ROW.exec(cells.join('\t')) ?? [];
-  if (HANZI.test(first)) return { id: firstId, hanzi: first, translation: second };
-  if (HANZI.test(second)) return { id: secondId, hanzi: second, translation: first };
+  if (hasHanzi(first)) return { id: firstId, hanzi: first, translation: second };
+  if (hasHanzi(second)) return { id: secondId, hanzi: second, translation: first };
   return null;
 }
 

@@ -1,5 +1,5 @@
 import { limits } from '../../limits.js';
-import { isHanziText } from '../annotation/hanzi.js';
+import { countHanzi, isHanziText } from '../../text/hanzi.js';
 import type { TextToken } from '../annotation/token-schemas.js';
 import { hasObsceneChinese, isObsceneTranslation } from './obscenity-filter.js';
 import type { TatoebaSentence, TranslationLanguage } from './tatoeba-file.js';
@@ -16,7 +16,7 @@ export function findTextSkipReason(
   { hanzi, translations }: TatoebaSentence,
   language: TranslationLanguage,
 ): SkipReason | null {
-  const hanziCount = [...hanzi].filter(isHanziText).length;
+  const hanziCount = countHanzi(hanzi);
   const hasLongText =
     hanzi.length > limits.lineLength || translations.some((text) => text.length > limits.translationLength);
   if (hanziCount > MAX_HANZI_COUNT || hasLongText) return 'too long';

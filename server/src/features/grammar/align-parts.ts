@@ -2,8 +2,8 @@ import { ApiError } from '../../http/api-error.js';
 import type { GrammarDraft } from '../../integrations/ai/ai-client.js';
 import { foldText } from '../../text/fold-text.js';
 import type { TextToken } from '../annotation/token-schemas.js';
-import type { GrammarPart } from './grammar-schemas.js';
 import { joinPinyin, joinTokenText } from '../annotation/token-text.js';
+import type { GrammarPart } from './grammar-schemas.js';
 
 /** One letter, digit or hanzi of the line, with the token that it belongs to. */
 interface Character {

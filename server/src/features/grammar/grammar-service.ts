@@ -1,17 +1,17 @@
-import { type SQL, and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { createRateLimiter } from '../../db/rate-limiter.js';
 import { grammarBreakdowns } from '../../db/schema/tutor.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
-import { requireAiClient, type AiClient } from '../../integrations/ai/ai-client.js';
+import { type AiClient, requireAiClient } from '../../integrations/ai/ai-client.js';
+import { hashText } from '../../text/hash-text.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
+import { joinPinyin } from '../annotation/token-text.js';
 import { toLineContext } from '../songs/line-context.js';
 import type { LineInSong, SongService } from '../songs/song-service.js';
 import { alignParts } from './align-parts.js';
 import type { GrammarBreakdown, GrammarRequestBody } from './grammar-schemas.js';
-import { hashText } from '../../text/hash-text.js';
-import { joinPinyin } from '../annotation/token-text.js';
 
 const MISS_LIMIT = { name: 'grammar-misses', maxCount: 60, windowSeconds: 3600 };
 

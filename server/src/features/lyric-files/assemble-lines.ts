@@ -1,10 +1,11 @@
 import { partition, uniqBy } from 'es-toolkit';
 
 import { limits } from '../../limits.js';
+import { hasHanzi } from '../../text/hanzi.js';
 import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
 import { assertRowCount, assertTextLength } from './lyric-limits.js';
-import { countHanzi, getDuetPrefixLength, isCredit, isToneMarkedPinyin } from './row-classification.js';
-import { createSegments, joinTimedTexts, trimTimedText, type TimedRow } from './timed-text.js';
+import { getDuetPrefixLength, isCredit, isToneMarkedPinyin } from './row-classification.js';
+import { createSegments, joinTimedTexts, type TimedRow, trimTimedText } from './timed-text.js';
 
 export interface AssembledLines {
   lines: ImportedLine[];
@@ -33,7 +34,7 @@ export function assignRoles(sourceRows: TimedRow[]): RowRoles {
     .filter(({ text }) => text !== '');
 
   const candidates = rows.some((row) => !row.isTranslation) ? rows.filter((row) => !row.isTranslation) : rows;
-  const hanziRows = candidates.filter(({ text }) => countHanzi(text) > 0);
+  const hanziRows = candidates.filter(({ text }) => hasHanzi(text));
   const lyricRows = hanziRows.length > 0 ? hanziRows : candidates;
   const lyric = joinTimedTexts(lyricRows).text;
   assertTextLength(lyric, limits.lineLength, lyricRows[0]?.fileLine);

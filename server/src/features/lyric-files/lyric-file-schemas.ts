@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { timeMsSchema } from '../../http/common-schemas.js';
 
 export const lyricSegmentSchema = z

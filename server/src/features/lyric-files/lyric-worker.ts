@@ -1,4 +1,4 @@
-import { TextEncodingError, decodeText } from '../../text/decode-text.js';
+import { decodeText, TextEncodingError } from '../../text/decode-text.js';
 import { LyricFileError, type LyricFileErrorCode } from './lyric-file-error.js';
 import type { ImportedLyrics } from './lyric-file-schemas.js';
 import { parseLyrics, parseTimedLyrics } from './parse-lyrics.js';

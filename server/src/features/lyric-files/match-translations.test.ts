@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { matchTranslations } from './match-translations.js';
 import { parseLyrics } from './parse-lyrics.js';
 

@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
+
+import { hasHanzi } from '../../text/hanzi.js';
 import type { ImportedLine } from './lyric-file-schemas.js';
-import { countHanzi } from './row-classification.js';
 
 const MAX_START_DIFFERENCE_MS = 1000;
 
@@ -17,7 +18,7 @@ interface MatchedTranslations {
 
 /** A translation-only text parses as lines whose `hanzi` holds the translation. */
 function getTranslation({ hanzi, translation }: ImportedLine): string | undefined {
-  return translation ?? (countHanzi(hanzi) === 0 ? hanzi : undefined);
+  return translation ?? (hasHanzi(hanzi) ? undefined : hanzi);
 }
 
 function findNearestIndex(targets: TranslationTarget[], startMs: number): number | undefined {

@@ -1,6 +1,7 @@
 import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
 import { LyricFileError } from './lyric-file-error.js';
 import { parseTimedLyrics } from './parse-lyrics.js';
 

@@ -2,7 +2,7 @@ import { createNoTimesError, LyricFileError, quoteExcerpt } from './lyric-file-e
 import type { OmittedRow } from './lyric-file-schemas.js';
 import { assertRowCount, assertTextLength } from './lyric-limits.js';
 import { isCredit, isSectionLabel } from './row-classification.js';
-import { extractMarks, splitLines, trimTimedText, type TimedRow } from './timed-text.js';
+import { extractMarks, splitLines, type TimedRow, trimTimedText } from './timed-text.js';
 
 const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?:[.:](\d{1,3}))?$/;
 // Wider than TIME_PATTERN, so that a mistyped time is refused instead of becoming lyric text.

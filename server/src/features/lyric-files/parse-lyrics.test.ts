@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
+
 import { describe, expect, it } from 'vitest';
+
 import { decodeText } from '../../text/decode-text.js';
 import type { ImportedLine, LyricWarning } from './lyric-file-schemas.js';
 import { parseLyrics, parseTimedLyrics } from './parse-lyrics.js';

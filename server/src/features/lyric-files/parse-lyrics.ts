@@ -1,4 +1,5 @@
-import { assembleLines, type AssembledLines } from './assemble-lines.js';
+import { hasExcessCombiningMarks } from '../../text/normalize-text.js';
+import { type AssembledLines, assembleLines } from './assemble-lines.js';
 import { LyricFileError } from './lyric-file-error.js';
 import type { ImportedLine, ImportedLyrics, LyricFormat, LyricWarning } from './lyric-file-schemas.js';
 import { assertLineCount } from './lyric-limits.js';
@@ -6,7 +7,6 @@ import { parseLrc } from './parse-lrc.js';
 import { parsePlainText } from './parse-plain-text.js';
 import { parseSubtitles } from './parse-subtitles.js';
 import { parseTtml } from './parse-ttml.js';
-import { hasExcessCombiningMarks } from '../../text/normalize-text.js';
 
 type TimedFormat = Exclude<LyricFormat, 'text'>;
 

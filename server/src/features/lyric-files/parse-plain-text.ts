@@ -1,14 +1,15 @@
-import { assignRoles, type AssembledLines } from './assemble-lines.js';
+import { hasHanzi } from '../../text/hanzi.js';
+import { type AssembledLines, assignRoles } from './assemble-lines.js';
 import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
 import { removeIdTags } from './parse-lrc.js';
-import { countHanzi, isCredit, isSectionLabel } from './row-classification.js';
+import { isCredit, isSectionLabel } from './row-classification.js';
 import { splitLines, type TimedRow } from './timed-text.js';
 
 /** A lyric, its pinyin and its translation. */
 const MAX_GROUP_SIZE = 3;
 
-function hasHanzi(row: TimedRow | undefined): boolean {
-  return row !== undefined && countHanzi(row.text) > 0;
+function isHanziRow(row: TimedRow | undefined): boolean {
+  return row !== undefined && hasHanzi(row.text);
 }
 
 /**
@@ -16,15 +17,15 @@ function hasHanzi(row: TimedRow | undefined): boolean {
  * them. Otherwise it is a line sung in English.
  */
 function groupRows(rows: TimedRow[]): TimedRow[][] {
-  const hanziRowCount = rows.filter(hasHanzi).length;
-  const isLatinFirst = !hasHanzi(rows[0]) && hasHanzi(rows.at(-1));
+  const hanziRowCount = rows.filter(isHanziRow).length;
+  const isLatinFirst = !isHanziRow(rows[0]) && isHanziRow(rows.at(-1));
   const orderedRows = isLatinFirst ? rows.toReversed() : rows;
   const groups: TimedRow[][] = [];
   for (const row of orderedRows) {
     const group = groups.at(-1);
     const isOpen =
-      group && group.length < MAX_GROUP_SIZE && hasHanzi(group[0]) && !assignRoles(group).translation;
-    if (isOpen && !hasHanzi(row)) group.push(row);
+      group && group.length < MAX_GROUP_SIZE && isHanziRow(group[0]) && !assignRoles(group).translation;
+    if (isOpen && !isHanziRow(row)) group.push(row);
     else groups.push([row]);
   }
   const isBilingual = groups.filter((group) => group.length > 1).length > hanziRowCount / 2;

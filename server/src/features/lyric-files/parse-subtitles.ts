@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { parseVTTTimestamp } from 'media-captions';
+
 import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
 import { assertRowCount } from './lyric-limits.js';
 import { extractMarks, splitLines, type TimedRow } from './timed-text.js';

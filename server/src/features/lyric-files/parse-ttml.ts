@@ -1,7 +1,8 @@
-import { DOMParser, Element, ParseError, Text, type Document, type Node } from '@xmldom/xmldom';
+import { type Document, DOMParser, Element, type Node, ParseError, Text } from '@xmldom/xmldom';
+
 import { createNoTimesError, LyricFileError, quoteExcerpt } from './lyric-file-error.js';
 import type { TimedRow, TimedText } from './timed-text.js';
-import { getChildOriginMs, parseInterval, type Interval } from './ttml-time.js';
+import { getChildOriginMs, type Interval, parseInterval } from './ttml-time.js';
 
 const MAX_DEPTH = 32;
 const RUBY_TEXT_VALUES = new Set(['text', 'textContainer', 'delimiter']);

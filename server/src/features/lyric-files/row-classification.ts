@@ -1,3 +1,5 @@
+import { countHanzi } from '../../text/hanzi.js';
+
 const CREDIT_ROLE = [
   '[作填]? ?[词詞] ?曲?|[作谱譜编編]? ?曲|[作填]?[词詞]人|作曲人|(?:演|原|翻|主)唱者?|歌手|歌名|歌曲|专辑|專輯',
   '(?:音[乐樂]|配唱)?[制製]作人?|[监監][制製]|出品[人方]?|[发發]行方?|企[划劃]|[统統][筹籌]|翻[译譯]',
@@ -27,10 +29,6 @@ const CODA = '(?:n[gɡ]?)?r?';
 const WORD_START_PATTERN = new RegExp(`^${INITIAL}?$`);
 const SYLLABLE_BOUNDARY_PATTERN = new RegExp(`^${CODA}${INITIAL}?$`);
 const WORD_END_PATTERN = new RegExp(`^${CODA}$`);
-
-export function countHanzi(text: string): number {
-  return text.match(/\p{Script=Han}/gu)?.length ?? 0;
-}
 
 export function isCredit(text: string): boolean {
   // Roles are often padded to one width, as in 作  词.

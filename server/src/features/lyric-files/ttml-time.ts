@@ -1,4 +1,5 @@
 import type { Element } from '@xmldom/xmldom';
+
 import { LyricFileError, quoteExcerpt } from './lyric-file-error.js';
 
 const PARAMETER_NAMESPACE = 'http://www.w3.org/ns/ttml#parameter';

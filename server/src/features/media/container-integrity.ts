@@ -1,4 +1,5 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import { type FileHandle, open } from 'node:fs/promises';
+
 import { hasPartialLastFrame } from './mp3-frames.js';
 
 /** Holds at least five frames of the highest bitrate. */

@@ -2,7 +2,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 
 import { ApiError } from '../../http/api-error.js';
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import type { MediaService } from './media-service.js';
 import { MEDIA_NAME_PATTERN } from './media-store.js';
 

@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
 
 import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/api-error.js';
+import { createSignature, isSameSignature } from '../../text/signature.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { getMediaUrl, type MediaStore } from './media-store.js';
 import { computeWaveform, type Waveform } from './waveform.js';
-import { createSignature, isSameSignature } from '../../text/signature.js';
-import { ApiError } from '../../http/api-error.js';
 
 /** A URL stays the same within one window, so a saved draft does not reload the player, and lasts one more. */
 const SIGNATURE_WINDOW_SECONDS = 6 * 60 * 60;

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { createPageSchema, idParamsSchema } from '../../http/common-schemas.js';
 import { mutationSchema } from '../mutations/mutation-schemas.js';
 import { playlistCreationSchema, playlistSchema, playlistUpdateSchema } from './playlist-schemas.js';

@@ -5,13 +5,13 @@ import { difference } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.js';
 import { songs } from '../../db/schema/songs.js';
-import { playlists, type PlaylistRow } from '../../db/schema/sync.js';
+import { type PlaylistRow, playlists } from '../../db/schema/sync.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 import { isNewestEdit, resolveEditTime } from '../mutations/edit-time.js';
 import type { Mutation } from '../mutations/mutation-schemas.js';
-import { runMutation, type MutationContext, type SyncDependencies } from '../mutations/run-mutation.js';
+import { type MutationContext, runMutation, type SyncDependencies } from '../mutations/run-mutation.js';
 import type { Playlist, PlaylistCreation, PlaylistUpdate } from './playlist-schemas.js';
 
 export interface PlaylistService {

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import {
   entitlementSchema,
   purchaseClaimSchema,

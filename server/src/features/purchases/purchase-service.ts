@@ -1,13 +1,13 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { uniqBy, withTimeout } from 'es-toolkit';
 
-import { purchases, purchaseStatuses, type PurchaseRow } from '../../db/schema/purchases.js';
+import { type PurchaseRow, purchases, purchaseStatuses } from '../../db/schema/purchases.js';
 import { users } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { PurchaseClaim, PurchaseVerifier } from '../../integrations/purchase-verifier.js';
-import type { Entitlement, PurchaseEvent } from './purchase-schemas.js';
 import { lockUser } from '../account/user-records.js';
+import type { Entitlement, PurchaseEvent } from './purchase-schemas.js';
 
 // The app aborts a request after 15 s.
 const VERIFICATION_TIMEOUT_MS = 10_000;

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema, numericCursorQuerySchema } from '../../http/common-schemas.js';
 import { newReportSchema, reportPageSchema } from './report-schemas.js';
 import type { ReportService } from './report-service.js';

@@ -10,12 +10,12 @@ import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 import type { GrammarService } from '../grammar/grammar-service.js';
 import type { LyricLine } from '../songs/song-schemas.js';
 import type { SongService } from '../songs/song-service.js';
 import type { TutorService } from '../tutor/tutor-service.js';
 import type { NewReport, Report } from './report-schemas.js';
-import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 50;
 const REPORT_LIMIT = { name: 'reports', maxCount: 30, windowSeconds: 3600 };

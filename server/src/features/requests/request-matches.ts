@@ -1,6 +1,7 @@
-import { and, desc, eq, or, sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { and, type AnyColumn, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import { containsText } from '../../db/conditions.js';
 import type { Database } from '../../db/database.js';
 import { catalogueTracks, songRequests } from '../../db/schema/requests.js';
 import { foldText } from '../../text/fold-text.js';
@@ -8,7 +9,6 @@ import type { CatalogueEntry } from '../songs/catalogue-index.js';
 import { createMatchKey, listSongMatchKeys } from '../songs/match-key.js';
 import { countVoters, isOpenRequest } from './request-records.js';
 import type { MatchQuery, RequestMatch } from './request-schemas.js';
-import { containsText } from '../../db/conditions.js';
 
 const MAX_SONG_MATCHES = 3;
 const MAX_MATCHES = 6;

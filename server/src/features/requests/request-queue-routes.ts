@@ -1,5 +1,5 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
-import { numericCursorQuerySchema, idParamsSchema } from '../../http/common-schemas.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
+import { idParamsSchema, numericCursorQuerySchema } from '../../http/common-schemas.js';
 import type { RequestQueueService } from './request-queue-service.js';
 import { queuedRequestSchema, queuePageSchema, rejectionSchema } from './request-schemas.js';
 

@@ -2,10 +2,11 @@ import { asc, desc, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database.js';
 import { songDrafts } from '../../db/schema/drafts.js';
-import { songRequests, type SongRequestRow } from '../../db/schema/requests.js';
+import { type SongRequestRow, songRequests } from '../../db/schema/requests.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
+import { hasHanzi } from '../../text/hanzi.js';
 import type { DraftService } from '../editor/draft-service.js';
 import {
   countVoters,
@@ -59,7 +60,7 @@ export function createRequestQueueService({
   ): Promise<string> {
     if (songId && (await transaction.$count(songDrafts, eq(songDrafts.id, songId))) > 0) return songId;
 
-    const titleHanzi = /\p{Script=Han}/u.test(title) ? title : undefined;
+    const titleHanzi = hasHanzi(title) ? title : undefined;
     return (await draftService.createDraft({ title, titleHanzi, artist }, transaction)).id;
   }
 

@@ -5,13 +5,13 @@ import type { Queryable, Transaction } from '../../db/database.js';
 import {
   requestVotes,
   requestWriteLock,
-  songRequests,
   type SongRequestRow,
+  songRequests,
 } from '../../db/schema/requests.js';
 import type { Page } from '../../http/common-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 import { listSongMatchKeys, type SongNames } from '../songs/match-key.js';
 import type { RequestFields } from './request-schemas.js';
-import { loadPage } from '../../http/load-page.js';
 
 const PAGE_SIZE = 50;
 

@@ -5,8 +5,8 @@ import { requestVotes, songRequests } from '../../db/schema/requests.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
-import type { CatalogueIndex } from '../songs/catalogue-index.js';
 import type { Catalogue } from '../songs/catalogue.js';
+import type { CatalogueIndex } from '../songs/catalogue-index.js';
 import { findMatches } from './request-matches.js';
 import {
   loadRequestPage,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq } from 'drizzle-orm';
 
+import { containsText } from '../../db/conditions.js';
 import type { Queryable, Transaction } from '../../db/database.js';
 import { catalogueTracks, requestVotes, songRequests } from '../../db/schema/requests.js';
 import { songs } from '../../db/schema/songs.js';
@@ -12,7 +13,6 @@ import { lockUser } from '../account/user-records.js';
 import { createMatchKey, listSongMatchKeys } from '../songs/match-key.js';
 import { isOpenRequest, lockRequests } from './request-records.js';
 import type { NewRequest, RequestResult, Track } from './request-schemas.js';
-import { containsText } from '../../db/conditions.js';
 
 type ResolvedTrack = Track & { catalogueTrackId: string | null };
 

@@ -1,8 +1,8 @@
-import { CsvError, parse, type Info, type Options } from 'csv-parse/sync';
+import { CsvError, type Info, type Options, parse } from 'csv-parse/sync';
 
 import { OperatorError } from '../../operator-error.js';
 import { foldText } from '../../text/fold-text.js';
-import { trackSchema, type Track } from './request-schemas.js';
+import { type Track, trackSchema } from './request-schemas.js';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;

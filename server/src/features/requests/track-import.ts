@@ -3,14 +3,14 @@ import { readFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { pinyin } from 'pinyin-pro';
 
-import { insertInBatches, type Database } from '../../db/database.js';
+import { type Database, insertInBatches } from '../../db/database.js';
 import { catalogueTracks } from '../../db/schema/requests.js';
 import { OperatorError } from '../../operator-error.js';
 import { decodeText } from '../../text/decode-text.js';
 import { foldText } from '../../text/fold-text.js';
+import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
 import { createMatchKey } from '../songs/match-key.js';
 import { parseTrackFile, type TrackFile } from './track-file.js';
-import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
 
 interface TrackImportResult extends Pick<TrackFile, 'skippedRows'> {
   addedCount: number;

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { settingsSchema, settingsUpdateSchema } from './settings-schemas.js';
 import type { SettingsService } from './settings-service.js';
 

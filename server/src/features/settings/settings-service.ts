@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
-import { userSettings, type UserSettingRow } from '../../db/schema/sync.js';
+import { type UserSettingRow, userSettings } from '../../db/schema/sync.js';
 import { users } from '../../db/schema/users.js';
 import { isNewestEdit, resolveEditTime } from '../mutations/edit-time.js';
 import { runMutation, type SyncDependencies } from '../mutations/run-mutation.js';

@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, join, relative } from 'node:path';
 
 import { OperatorError } from '../../operator-error.js';
-import { importSong, readSongSource, type ImportOutcome, type SongImportOptions } from './song-importer.js';
+import { type ImportOutcome, importSong, readSongSource, type SongImportOptions } from './song-importer.js';
 import { SongFileError } from './song-source.js';
 
 interface ImportProgress {

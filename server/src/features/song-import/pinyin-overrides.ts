@@ -1,12 +1,12 @@
+import { isHanziText } from '../../text/hanzi.js';
 import type { TokenCorrection } from '../annotation/annotation-request.js';
-import { isHanziText } from '../annotation/hanzi.js';
-import { formatPinyin, getTones } from '../dictionary/readings.js';
 import {
   annotateWithCorrections,
-  listTokenStarts,
   type AnnotationDependencies,
+  listTokenStarts,
 } from '../editor/draft-annotation.js';
 import type { EditorToken } from '../editor/draft-schemas.js';
+import { formatPinyin, getTones } from '../lexicon/readings.js';
 
 interface LineReading {
   hanzi: string;

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { and, asc, desc, eq, or } from 'drizzle-orm';
 
-import { songDrafts, type DraftRow } from '../../db/schema/drafts.js';
+import { type DraftRow, songDrafts } from '../../db/schema/drafts.js';
 import type { Dependencies } from '../../dependencies.js';
 import { publishDraftRow } from '../editor/draft-publisher.js';
 import {

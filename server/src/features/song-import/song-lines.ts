@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
 import { decodeText } from '../../text/decode-text.js';
-import { parsePinyin } from '../dictionary/readings.js';
+import { countHanzi } from '../../text/hanzi.js';
 import type { AnnotationDependencies } from '../editor/draft-annotation.js';
 import { completeLines } from '../editor/draft-lines.js';
 import type { DraftLine } from '../editor/draft-schemas.js';
+import { parsePinyin } from '../lexicon/readings.js';
 import { parseTimedLyrics } from '../lyric-files/parse-lyrics.js';
-import { countHanzi } from '../lyric-files/row-classification.js';
 import { annotateWithReadings } from './pinyin-overrides.js';
 import { attributeErrors, SongFileError, type SongFiles, type SongMetadata } from './song-source.js';
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { ApiError } from '../../http/api-error.js';
 import { createTextSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { TextEncodingError, decodeText } from '../../text/decode-text.js';
+import { decodeText, TextEncodingError } from '../../text/decode-text.js';
 import { translationSchema } from '../editor/draft-schemas.js';
 import { LyricFileError } from '../lyric-files/lyric-file-error.js';
 import { assertFileSize } from '../media/file-size.js';

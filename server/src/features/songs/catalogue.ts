@@ -1,12 +1,12 @@
 import { eq, inArray, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { Transaction } from '../../db/database.js';
 import { catalogueState, songs } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
-import { CatalogueIndex, type CatalogueEntry } from './catalogue-index.js';
-import { chunk } from 'es-toolkit';
+import { type CatalogueEntry, CatalogueIndex } from './catalogue-index.js';
 
 /** The longest that another instance's change goes unnoticed. */
 const VERSION_CHECK_INTERVAL_MS = 1000;

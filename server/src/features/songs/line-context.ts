@@ -1,7 +1,7 @@
 import type { Language } from '../../http/common-schemas.js';
 import type { LineContext } from '../../integrations/ai/ai-client.js';
-import type { LineInSong } from './song-service.js';
 import { joinPinyin } from '../annotation/token-text.js';
+import type { LineInSong } from './song-service.js';
 
 /** Describes a line for the AI client. */
 export function toLineContext(

@@ -1,6 +1,6 @@
 import { foldText } from '../../text/fold-text.js';
-import type { Song } from './song-schemas.js';
 import { hashText } from '../../text/hash-text.js';
+import type { Song } from './song-schemas.js';
 
 export type SongNames = Pick<Song, 'title' | 'titleHanzi' | 'artist'>;
 

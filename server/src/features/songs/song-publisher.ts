@@ -3,14 +3,14 @@ import { uniqBy } from 'es-toolkit';
 
 import { insertInBatches, type Transaction } from '../../db/database.js';
 import { words } from '../../db/schema/dictionary.js';
-import { lyricLines, songs, songWords, type LyricLineRow, type SongRow } from '../../db/schema/songs.js';
+import { type LyricLineRow, lyricLines, type SongRow, songs, songWords } from '../../db/schema/songs.js';
 import type { Dependencies } from '../../dependencies.js';
+import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
 import type { TextToken } from '../annotation/token-schemas.js';
+import { joinTokenText } from '../annotation/token-text.js';
 import type { Catalogue } from './catalogue.js';
 import { toSong } from './song-rows.js';
-import { timedTokenSchema, type ScriptVariants, type Song } from './song-schemas.js';
-import { createSearchText, listPinyinSpellings } from '../../text/search-text.js';
-import { joinTokenText } from '../annotation/token-text.js';
+import { type ScriptVariants, type Song, timedTokenSchema } from './song-schemas.js';
 
 /** A song that has passed the editor's validation. */
 export interface SongContent extends Pick<

@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import { idParamsSchema } from '../../http/common-schemas.js';
 import { songLinesSchema, songListQuerySchema, songPageSchema, songSchema } from './song-schemas.js';
 import type { SongService } from './song-service.js';

@@ -1,6 +1,6 @@
 import type { Page } from '../../http/common-schemas.js';
 import { foldText } from '../../text/fold-text.js';
-import { compareNewestFirst, type CatalogueEntry, type CatalogueIndex } from './catalogue-index.js';
+import { type CatalogueEntry, type CatalogueIndex, compareNewestFirst } from './catalogue-index.js';
 import type { KnownRanking } from './known-percent.js';
 import type { SongListQuery } from './song-schemas.js';
 

@@ -4,7 +4,7 @@ import { lyricLines } from '../../db/schema/songs.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
-import { createJsonCache, type CachedJson } from '../../http/cached-json.js';
+import { type CachedJson, createJsonCache } from '../../http/cached-json.js';
 import type { Page } from '../../http/common-schemas.js';
 import type { Catalogue } from './catalogue.js';
 import { createKnownRankingCache } from './known-percent.js';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { createCursorSchema } from '../../http/common-schemas.js';
 import { playlistSchema } from '../playlists/playlist-schemas.js';
 import { settingsSchema } from '../settings/settings-schemas.js';
 import { vocabEntrySchema } from '../vocab/vocab-schemas.js';
-import { createCursorSchema } from '../../http/common-schemas.js';
 
 const MAX_PAGE_SIZE = 500;
 

@@ -1,22 +1,22 @@
+import { getUnixTime } from 'date-fns';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 
 import type { Database } from '../../db/database.js';
 import {
+  type PlaylistRow,
   playlists,
+  type UserSettingRow,
   userSettings,
   vocabEntries,
-  type PlaylistRow,
-  type UserSettingRow,
   type VocabEntryRow,
 } from '../../db/schema/sync.js';
+import { type UserRow, users } from '../../db/schema/users.js';
+import { readSyncState, type SyncDependencies } from '../mutations/run-mutation.js';
 import { toPlaylist } from '../playlists/playlist-service.js';
 import { decodeSettings } from '../settings/settings-service.js';
 import { toVocabEntry } from '../vocab/vocab-records.js';
-import { readSyncState, type SyncDependencies } from '../mutations/run-mutation.js';
 import type { ChangePage, ChangeQuery } from './sync-schemas.js';
-import { type UserRow, users } from '../../db/schema/users.js';
-import { getUnixTime } from 'date-fns';
 
 export interface SyncService {
   listChanges(user: UserRow, query: ChangeQuery): Promise<ChangePage>;

@@ -2,11 +2,11 @@ import { subSeconds } from 'date-fns';
 import { and, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
 
 import type { Database, Queryable } from '../../db/database.js';
-import { tutorExchanges, tutorQuotaDays, type TutorExchangeRow } from '../../db/schema/tutor.js';
+import { type TutorExchangeRow, tutorExchanges, tutorQuotaDays } from '../../db/schema/tutor.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
-import { getQuotaDay, type QuotaDay } from './quota-day.js';
 import { lockUser } from '../account/user-records.js';
+import { getQuotaDay, type QuotaDay } from './quota-day.js';
 
 /** A question still unanswered after this long was lost in a crash, and is no longer charged. */
 const RESERVATION_TIMEOUT_SECONDS = 30;

@@ -3,12 +3,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
 
-import { tutorExchanges, type TutorExchangeRow } from '../../db/schema/tutor.js';
+import { type TutorExchangeRow, tutorExchanges } from '../../db/schema/tutor.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
-import { requireAiClient, type AiClient, type QuestionRequest } from '../../integrations/ai/ai-client.js';
+import { loadPage } from '../../http/load-page.js';
+import { type AiClient, type QuestionRequest, requireAiClient } from '../../integrations/ai/ai-client.js';
 import { toLineContext } from '../songs/line-context.js';
 import type { SongService } from '../songs/song-service.js';
 import { matchExchange, readQuota, reserveQuestion } from './tutor-quota.js';
@@ -19,7 +20,6 @@ import type {
   TutorQuestion,
   TutorQuota,
 } from './tutor-schemas.js';
-import { loadPage } from '../../http/load-page.js';
 
 /** Five exchanges are the last 10 messages. */
 const CONTEXT_EXCHANGE_COUNT = 5;

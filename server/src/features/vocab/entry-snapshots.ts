@@ -2,8 +2,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.js';
-import { lyricLines, songs, type LyricLineRow } from '../../db/schema/songs.js';
 import { words } from '../../db/schema/dictionary.js';
+import { type LyricLineRow, lyricLines, songs } from '../../db/schema/songs.js';
 import { ApiError } from '../../http/api-error.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
 import type { EntrySnapshot } from './vocab-conflict-rules.js';

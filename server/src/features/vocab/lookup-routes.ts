@@ -1,4 +1,4 @@
-import { registerRoute, type ApiRouter } from '../../http/api-router.js';
+import { type ApiRouter, registerRoute } from '../../http/api-router.js';
 import type { LookupService } from './lookup-service.js';
 import { lookupCreationSchema, lookupSchema } from './vocab-schemas.js';
 

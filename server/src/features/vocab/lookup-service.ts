@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { lookups } from '../../db/schema/sync.js';
 import { limits } from '../../limits.js';
 import { resolveEditTime } from '../mutations/edit-time.js';
-import { runMutation, type MutationContext, type SyncDependencies } from '../mutations/run-mutation.js';
+import { type MutationContext, runMutation, type SyncDependencies } from '../mutations/run-mutation.js';
 import { createEntrySnapshots } from './entry-snapshots.js';
 import { applySave, type EntrySnapshot } from './vocab-conflict-rules.js';
 import { countLookups, findEntryRows, isSaved, writeEntries } from './vocab-records.js';

@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { vocabEntries } from '../../db/schema/sync.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Page } from '../../http/common-schemas.js';
+import { loadPage } from '../../http/load-page.js';
 import { resolveEditTime } from '../mutations/edit-time.js';
 import type { Mutation } from '../mutations/mutation-schemas.js';
 import { runMutation, type SyncDependencies } from '../mutations/run-mutation.js';
@@ -11,7 +12,6 @@ import { createEntrySnapshots } from './entry-snapshots.js';
 import { applyDelete, applySave, applySchedule, type Schedule } from './vocab-conflict-rules.js';
 import { countLookups, findEntryRows, toVocabEntry, writeEntries } from './vocab-records.js';
 import type { ScheduleUpdate, VocabEntry, VocabQuery, WordBatchSave, WordSave } from './vocab-schemas.js';
-import { loadPage } from '../../http/load-page.js';
 
 export interface VocabService {
   listEntries(userId: string, query: VocabQuery): Promise<Page<VocabEntry>>;

@@ -3,7 +3,7 @@ import type { ChatCompletion, ChatCompletionMessageParam } from 'openai/resource
 import type { z } from 'zod';
 
 import { ApiError } from '../../http/api-error.js';
-import { grammarDraftSchema, translationDraftSchema, wordDraftSchema, type AiClient } from './ai-client.js';
+import { type AiClient, grammarDraftSchema, translationDraftSchema, wordDraftSchema } from './ai-client.js';
 import {
   createGrammarPrompt,
   createQuestionPrompt,

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+
 import type { CedictEntry } from './cedict.js';
 import { formatPinyin } from './readings.js';
 

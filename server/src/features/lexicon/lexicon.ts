@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit';
-import { parseCedict, readCedictText, type CedictEntry } from './cedict.js';
+
+import { type CedictEntry, parseCedict, readCedictText } from './cedict.js';
 import { loadCorpusStatistics } from './corpus-statistics.js';
 import { parseReadingField, readDataRows } from './data-files.js';
-import { loadHskLevels, type HskLevels } from './hsk-levels.js';
+import { type HskLevels, loadHskLevels } from './hsk-levels.js';
 import { hasOrdinaryDefinition } from './meanings.js';
 
 /** An unlisted reading is common if it has at least this fraction of the first reading's frequency. */

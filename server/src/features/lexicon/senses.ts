@@ -1,10 +1,16 @@
 import { groupBy, once, sortBy, uniq } from 'es-toolkit';
 import { Converter } from 'opencc-js/cn2t';
+
 import type { CedictEntry } from './cedict.js';
 import { parseReadingField, readDataRows } from './data-files.js';
 import type { Lexicon, LexiconWord } from './lexicon.js';
 import { findReferencedWord, getMeanings, hasOrdinaryDefinition, isVariantSpelling } from './meanings.js';
-import type { WordSense } from './word-schemas.js';
+
+/** The meanings that one traditional form has: 面 "face" and 麵 "noodles" are two senses of one word. */
+export interface WordSense {
+  traditional: string;
+  meanings: string[];
+}
 
 // The package's type declarations do not resolve under NodeNext.
 const getTraditionalConverter = once(() => Converter({ from: 'cn', to: 'tw' }) as (text: string) => string);
