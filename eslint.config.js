@@ -69,6 +69,11 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Alert', property: 'alert', message: 'Use ConfirmSheet or showToast.' },
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens a screen once on a double tap.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

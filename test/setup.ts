@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { setApiUrl } from '@/lib/api/client';
 import { queryClient } from '@/lib/query-client';
@@ -40,6 +40,9 @@ jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 
 configure({ asyncUtilTimeout: 15_000 });
 setApiUrl(TEST_API_URL);
+
+// Queries notify their components from a timer, which can fire between two awaited assertions.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // A finite gcTime leaves timers that keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -1,4 +1,4 @@
-import { isConnectionError } from './api/api-error';
+import { createSerialRunner } from './serial-runner';
 import { MAX_VALUE_BYTES, readStoredValue, removeStoredValues, writeStoredValue } from './storage';
 
 const INDEX_KEY = 'cache-index';
@@ -16,16 +16,14 @@ interface IndexEntry {
 }
 
 // Operations run one at a time, because each spans the index and several chunks.
-let lastOperation: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialRunner();
 
 function enqueueOperation<Result>(key: string, operation: () => Promise<Result>): Promise<Result | null> {
   // A failure only costs a refetch, so it never reaches the caller.
-  const result = lastOperation.then(operation).catch((error: unknown) => {
+  return runSerially(operation).catch((error: unknown) => {
     console.warn(`Offline cache operation failed for key "${key}"`, error);
     return null;
   });
-  lastOperation = result;
-  return result;
 }
 
 export function readCachedValue<Value>(key: string): Promise<Value | null> {
@@ -45,20 +43,8 @@ export async function writeCachedValue(key: string, value: unknown): Promise<voi
   await enqueueOperation(key, () => storeEntry(key, JSON.stringify(value)));
 }
 
-/** A query function's body: fetches and caches the value, or returns the cached one without a connection. */
-export async function fetchWithOfflineCache<Value>(
-  key: string,
-  fetchValue: () => Promise<Value>,
-): Promise<Value> {
-  try {
-    const value = await fetchValue();
-    void writeCachedValue(key, value);
-    return value;
-  } catch (error) {
-    const cachedValue = isConnectionError(error) ? await readCachedValue<Value>(key) : null;
-    if (cachedValue === null) throw error;
-    return cachedValue;
-  }
+export async function removeCachedValue(key: string): Promise<void> {
+  await enqueueOperation(key, async () => retainEntries(await readIndex(), (entry) => entry.key !== key));
 }
 
 async function storeEntry(key: string, json: string): Promise<void> {

@@ -35,11 +35,6 @@ export async function removeStoredValues(keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => KEY_PREFIX + key));
 }
 
-export async function listStoredKeys(prefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(KEY_PREFIX + prefix)).map((key) => key.slice(KEY_PREFIX.length));
-}
-
 /** Storage for zustand's `persist`, which does not report a failed write by itself. */
 export function createPersistStorage<State>(onWriteError: (error: unknown) => void): PersistStorage<State> {
   return {

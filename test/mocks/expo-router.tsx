@@ -7,7 +7,6 @@ export const router = {
   dismiss: jest.fn(),
   dismissTo: jest.fn(),
   navigate: jest.fn(),
-  push: jest.fn(),
   replace: jest.fn(),
   setParams: jest.fn(),
 };

@@ -20,7 +20,7 @@ export function AccountSection(): ReactElement {
         leading={<Avatar name={user?.displayName} size={48} />}
         title={user?.displayName ?? t('signIn.title')}
         subtitle={user?.email ?? t('account.signInHint')}
-        onPress={() => (user ? router.push('/account') : void promptSignIn())}
+        onPress={() => (user ? router.navigate('/account') : void promptSignIn())}
       />
     </CardGroup>
   );

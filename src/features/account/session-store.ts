@@ -16,6 +16,11 @@ const SIGNED_OUT: SessionState = { user: null, token: null };
 
 export const useSessionStore = create<SessionState>(() => SIGNED_OUT);
 
+/** Belongs in the key of every query whose response depends on the account. */
+export function useUserId(): string | undefined {
+  return useSessionStore((session) => session.user?.id);
+}
+
 function logStorageError(error: unknown): void {
   console.error('Updating the stored session failed', error);
 }

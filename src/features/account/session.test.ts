@@ -58,7 +58,7 @@ describe('the session store', () => {
     await expect(getCurrentUser()).rejects.toThrow();
 
     expect(await tokenStorage.readToken()).toBeNull();
-    expect(router.push).toHaveBeenCalledWith('/sign-in');
+    expect(router.navigate).toHaveBeenCalledWith('/sign-in');
   });
 
   it('ignores a late 401 for an earlier token', async () => {
@@ -98,7 +98,7 @@ describe('runSignedIn', () => {
     await signInTestUser();
 
     expect(await results).toEqual(['first', 'second']);
-    expect(router.push).toHaveBeenCalledTimes(1);
+    expect(router.navigate).toHaveBeenCalledTimes(1);
   });
 
   it('drops the action when the learner closes the prompt', async () => {
@@ -121,7 +121,7 @@ describe('runSignedIn', () => {
       createErrorResponse(401, 'unauthorized'),
     );
     const result = runSignedIn(getCurrentUser);
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
 
     await signInTestUser({ id: nextUserId });
     await result;

@@ -18,7 +18,7 @@ export function promptSignIn(expiredEmail: string | null = null): Promise<void> 
       expiredEmail: expiredEmail ?? prompt.expiredEmail,
       listeners: [...prompt.listeners, resolve],
     });
-    if (prompt.listeners.length === 0) router.push('/sign-in');
+    if (prompt.listeners.length === 0) router.navigate('/sign-in');
   });
 }
 

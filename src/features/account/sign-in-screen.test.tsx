@@ -61,6 +61,14 @@ describe('the email step', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Needs a connection');
   });
 
+  it('explains that the email could not be sent when SMTP is down', async () => {
+    mockApiRoute('POST /auth/code/request', () => createErrorResponse(503, 'mail_unavailable'));
+
+    submitEmail();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/We couldn’t send the email/);
+  });
+
   it('says how long a rate limit lasts, and accepts an earlier code', async () => {
     mockApiRoute('POST /auth/code/request', () =>
       createErrorResponse(429, 'rate_limited', { retryAfterSeconds: 1500 }),

@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
 
-import { updateSessionUser, useSessionStore } from './session-store';
+import { updateSessionUser, useSessionStore, useUserId } from './session-store';
 
 /** Picks up a changed role, name or refund at launch, on reconnecting and on returning to the foreground. */
 export function useUserRefresh(): void {
-  const userId = useSessionStore((session) => session.user?.id);
+  const userId = useUserId();
 
   useQuery({
     queryKey: ['me', userId],

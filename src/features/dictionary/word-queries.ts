@@ -1,25 +1,22 @@
 import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
-import { isConnectionError } from '@/lib/api/api-error';
+import { isServerUnavailable } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
 import type { Word } from '@/lib/api/types';
-import { fetchWithOfflineCache, readCachedValue } from '@/lib/offline-cache';
+import { fetchWithOfflineCache, readCachedQuery } from '@/lib/offline-query';
 
-function getSongWordsCacheKey(songId: string): string {
-  return `song-words:${songId}`;
-}
-
-function fetchSongWords(id: string): Promise<Word[]> {
-  return fetchWithOfflineCache(getSongWordsCacheKey(id), async () => {
-    const { words } = await callApi((api) => api.GET('/songs/{id}/words', { params: { path: { id } } }));
-    return words;
-  });
+async function fetchSongWords(id: string): Promise<Word[]> {
+  const { words } = await callApi((api) => api.GET('/songs/{id}/words', { params: { path: { id } } }));
+  return words;
 }
 
 function createSongWordsQuery(songId: string | null): UseQueryOptions<Word[]> {
   return {
     queryKey: ['song-words', songId],
-    queryFn: songId === null ? skipToken : () => fetchSongWords(songId),
+    queryFn:
+      songId === null
+        ? skipToken
+        : ({ queryKey }) => fetchWithOfflineCache(queryKey, () => fetchSongWords(songId)),
   };
 }
 
@@ -30,12 +27,12 @@ export function useSongWords(songId: string | null): UseQueryResult<Word[]> {
 
 async function fetchWord(id: string, songId: string | null): Promise<Word> {
   try {
-    return await fetchWithOfflineCache(`word:${id}`, () =>
+    return await fetchWithOfflineCache(['word', id], () =>
       callApi((api) => api.GET('/words/{id}', { params: { path: { id } } })),
     );
   } catch (error) {
-    if (songId === null || !isConnectionError(error)) throw error;
-    const songWords = await readCachedValue<Word[]>(getSongWordsCacheKey(songId));
+    if (songId === null || !isServerUnavailable(error)) throw error;
+    const songWords = await readCachedQuery<Word[]>(createSongWordsQuery(songId).queryKey);
     const word = songWords?.find((songWord) => songWord.id === id);
     if (!word) throw error;
     return word;

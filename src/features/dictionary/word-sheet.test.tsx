@@ -186,6 +186,6 @@ describe('saving', () => {
   it('prompts sign-in on Save when signed out', async () => {
     await renderWord();
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
   });
 });

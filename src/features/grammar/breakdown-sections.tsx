@@ -8,6 +8,7 @@ import { LearnerText } from '@/features/dictionary/learner-text';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Schemas } from '@/lib/api/types';
+import { convertQuotedWords, joinTokenText } from '@/lib/token-text';
 
 interface BreakdownSectionsProps {
   breakdown: Schemas['GrammarBreakdown'];
@@ -16,15 +17,17 @@ interface BreakdownSectionsProps {
 
 export function BreakdownSections({ breakdown, onWordPress }: BreakdownSectionsProps): ReactElement {
   const { t } = useTranslation();
+  const script = useSettingsStore((settings) => settings.script);
   const { pattern, summary, parts, reuse } = breakdown;
+  const quotedTokens = [...reuse, ...parts].flatMap(({ tokens }) => tokens);
   return (
     <>
       <CardGroup title={t('grammar.structure')}>
         <YStack gap="$xs" padding="$lg">
           <Text variant="headline" color="accentText">
-            {pattern}
+            {convertQuotedWords(pattern, quotedTokens, script)}
           </Text>
-          <Text>{summary}</Text>
+          <Text>{convertQuotedWords(summary, quotedTokens, script)}</Text>
         </YStack>
       </CardGroup>
       <CardGroup title={t('grammar.parts')}>
@@ -57,7 +60,7 @@ function PartRow({ part }: { part: Schemas['GrammarPart'] }): ReactElement {
   return (
     <XStack testID="grammar-part" alignItems="center" gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
       <YStack width="32%">
-        <Text variant="section">{part.tokens.map((token) => token[script]).join('')}</Text>
+        <Text variant="section">{joinTokenText(part.tokens, script)}</Text>
         <Text variant="caption" color="textMuted">
           {part.pinyin}
         </Text>

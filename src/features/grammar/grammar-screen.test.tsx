@@ -1,9 +1,13 @@
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
 import { renderLineScreen } from '@test/line-screen-fixture';
-import { createToken, createWord } from '@test/song-fixtures';
+import { createSong, createToken, createWord } from '@test/song-fixtures';
+import { signInWithRecords } from '@test/sync-fixture';
 import { signInTestUser } from '@test/test-session';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
+import { useSongStore } from '@/features/playback/song-store';
+import { updateSettings } from '@/features/settings/settings-store';
 
 import { GrammarScreen } from './grammar-screen';
 
@@ -47,12 +51,36 @@ describe('GrammarScreen', () => {
     expect(await screen.findByText('to sing')).toBeOnTheScreen();
   });
 
+  it("quotes the line's words in the learner's script", async () => {
+    updateSettings({ script: 'traditional' });
+    const parts = [{ ...breakdown.parts[0], tokens: [createToken('过', 'guo', { traditional: '過' })] }];
+
+    await renderBreakdown(() => ({ ...breakdown, pattern: 'Verb + 过', parts }));
+
+    expect(await screen.findByText('Verb + 過')).toBeOnTheScreen();
+  });
+
+  it('counts a word of the pinned line as a lookup in the open song session', async () => {
+    useSongStore.setState({ song: createSong(), songSessionId: 'session-1' });
+    await signInWithRecords();
+    const lookupRoute = mockApiRoute('POST /lookups', () => ({}));
+    renderLineScreen(<GrammarScreen />);
+
+    fireEvent.press(await screen.findByRole('button', { name: '快' }));
+
+    await waitFor(() => expect(lookupRoute).toHaveBeenCalled());
+    expect(lookupRoute.mock.calls[0][0].body).toMatchObject({
+      wordId: 'word-快',
+      songSessionId: 'session-1',
+    });
+  });
+
   it('opens the tutor on the same line', async () => {
     await renderBreakdown();
 
     fireEvent.press(await screen.findByRole('button', { name: 'Ask a follow-up' }));
 
-    expect(router.push).toHaveBeenCalledWith({
+    expect(router.navigate).toHaveBeenCalledWith({
       pathname: '/tutor',
       params: { songId: 'song-1', lineId: 'line-0' },
     });

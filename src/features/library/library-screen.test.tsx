@@ -7,6 +7,7 @@ import { updateSettings } from '@/features/settings/settings-store';
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
 import { createSong } from '@test/song-fixtures';
+import { signInTestUser } from '@test/test-session';
 
 import { LibraryScreen } from './library-screen';
 import { readCachedSongs, writeCachedSongs } from './song-list-cache';
@@ -183,4 +184,16 @@ it('lists recently played songs under Continue listening', async () => {
   await screen.findByText('等你回来');
 
   expect(screen.getByRole('button', { name: 'Continue listening: 夏天' })).toBeOnTheScreen();
+});
+
+it("replaces the known share with the account's after sign-in", async () => {
+  updateSettings({ hskLevel: 2 });
+  mockSongList([ballad]);
+  renderScreen(<LibraryScreen />);
+  await screen.findByText('You know 78%');
+  mockSongList([{ ...ballad, knownPercent: 91 }]);
+
+  await signInTestUser();
+
+  expect(await screen.findByText('You know 91%')).toBeOnTheScreen();
 });

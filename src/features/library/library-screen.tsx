@@ -46,7 +46,7 @@ export function LibraryScreen(): ReactElement {
   }
 
   function openRequestForm(): void {
-    router.push({ pathname: '/request', params: { title: filter.query.trim() } });
+    router.navigate({ pathname: '/request', params: { title: filter.query.trim() } });
   }
 
   return (

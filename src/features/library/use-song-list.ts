@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useUserId } from '@/features/account/session-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { isConnectionError } from '@/lib/api/api-error';
@@ -23,11 +24,13 @@ export interface SongList {
 /** The catalogue's pages for a filter. Cached songs stand in until the server answers, and when it cannot. */
 export function useSongList(filter: SongFilter): SongList {
   const isOnline = useIsOnline();
+  const userId = useUserId();
   const hskLevel = useSettingsStore((settings) => settings.hskLevel) ?? undefined;
   const parameters = { query: filter.query, genre: filter.genre ?? undefined, sort: filter.sort, hskLevel };
 
   const listQuery = useInfiniteQuery({
-    queryKey: ['song-list', parameters],
+    // knownPercent counts the account's learned words.
+    queryKey: ['song-list', userId, parameters],
     queryFn: ({ pageParam: cursor }) =>
       callApi((api) => api.GET('/songs', { params: { query: { ...parameters, cursor } } })),
     initialPageParam: '',

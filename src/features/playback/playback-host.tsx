@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettingsStore } from '@/features/settings/settings-store';
+import { queryClient } from '@/lib/query-client';
 
 import { playback, videoPlayer } from './playback';
 import { usePlaybackStore } from './playback-store';
@@ -15,6 +16,7 @@ import { useOpenSongLines } from './use-open-song-lines';
 export function PlaybackHost(): ReactElement {
   const song = useSongStore((state) => state.song);
   const lyricDelayMs = useSettingsStore((settings) => settings.lyricDelayMs);
+  const isPlaying = usePlaybackStore((state) => state.isPlaying);
   const { lines, isUnpublished } = useOpenSongLines();
 
   useEffect(() => {
@@ -23,9 +25,14 @@ export function PlaybackHost(): ReactElement {
 
   useEffect(() => playback.setLyricDelay(lyricDelayMs), [lyricDelayMs]);
 
+  // The audio can be in the device's cache, and the lock screen or a stale card can start it again.
+  useEffect(() => {
+    if (isUnpublished && isPlaying) playback.pause();
+  }, [isUnpublished, isPlaying]);
+
   useEffect(() => {
     if (!song || !isUnpublished) return;
-    playback.pause();
+    void queryClient.invalidateQueries({ queryKey: ['song-list'] });
     removeRecentSong(song.id);
     playNextSong();
   }, [song, isUnpublished]);

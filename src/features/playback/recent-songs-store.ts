@@ -30,3 +30,7 @@ export function addRecentSong(song: Song): void {
 export function removeRecentSong(songId: string): void {
   useRecentSongsStore.setState(({ songs }) => ({ songs: songs.filter(({ id }) => id !== songId) }));
 }
+
+export function clearRecentSongs(): void {
+  useRecentSongsStore.setState({ songs: [] });
+}

@@ -51,3 +51,24 @@ it('stops and disappears on Stop playing', async () => {
   expect(screen.queryByTestId('now-playing-bar')).toBeNull();
   expect(fakePlayer.source).toBeNull();
 });
+
+describe('an unpublished song', () => {
+  async function renderUnpublishedSong() {
+    mockApiRoute('GET /songs/song-1/lines', () => createErrorResponse(404, 'not_found'));
+    startSong(firstSong);
+    renderWithPlayback(<NowPlayingBar />);
+    await advancePlayback(500);
+  }
+
+  it('has no bar', async () => {
+    await renderUnpublishedSong();
+    expect(screen.queryByTestId('now-playing-bar')).toBeNull();
+  });
+
+  it('does not resume from the lock screen', async () => {
+    await renderUnpublishedSong();
+    fakePlayer.play();
+    await advancePlayback(500);
+    expect(fakePlayer.playing).toBe(false);
+  });
+});

@@ -24,7 +24,9 @@ export function NowPlayingBar(): ReactElement | null {
   const song = useSongStore((state) => state.song);
   const hasNextSong = useSongStore((state) => selectNextSong(state) !== undefined);
   const script = useSettingsStore((settings) => settings.script);
-  if (!song) return null;
+  const { isUnpublished } = useOpenSongLines();
+
+  if (!song || isUnpublished) return null;
 
   return (
     <BlurSurface testID="now-playing-bar" borderRadius={radii.xl} style={styles.bar}>

@@ -54,7 +54,7 @@ function StudyLinks({ onNavigate }: { onNavigate: () => void }): ReactElement | 
 
   const openScreen = (pathname: '/song/[id]/practice' | '/song/[id]/words'): void => {
     onNavigate();
-    router.push({ pathname, params: { id: songId } });
+    router.navigate({ pathname, params: { id: songId } });
   };
 
   return (

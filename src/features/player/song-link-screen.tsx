@@ -7,7 +7,7 @@ import { ErrorState, LoadingState } from '@/components/ui/states';
 import { startSong } from '@/features/playback/song-actions';
 import { useSong } from '@/features/playback/song-queries';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorCode } from '@/lib/api/api-error';
+import { isMissingResource } from '@/lib/api/api-error';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { SongUnavailable } from './song-unavailable';
@@ -24,8 +24,7 @@ export function SongLinkScreen(): ReactElement {
     router.dismissTo('/player');
   }, [song]);
 
-  if (['not_found', 'invalid_request'].includes(getErrorCode(error)))
-    return <SongUnavailable onClose={navigateBack} />;
+  if (isMissingResource(error)) return <SongUnavailable onClose={navigateBack} />;
 
   return (
     <Screen>

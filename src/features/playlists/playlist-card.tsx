@@ -19,7 +19,7 @@ export function PlaylistCard({ playlist }: { playlist: Playlist }): ReactElement
   return (
     <ScalePressable
       aria-label={`${playlist.name}, ${songCount}`}
-      onPress={() => router.push({ pathname: '/playlist/[id]', params: { id: playlist.id } })}
+      onPress={() => router.navigate({ pathname: '/playlist/[id]', params: { id: playlist.id } })}
     >
       <PlaylistCover songs={songs} borderRadius={radii.lg} />
       <YStack gap={1} paddingTop="$sm">

@@ -79,5 +79,5 @@ it('opens a playlist', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Ballads, 0 songs' }));
 
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/playlist/[id]', params: { id: 'playlist-1' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/playlist/[id]', params: { id: 'playlist-1' } });
 });

@@ -140,7 +140,7 @@ describe('the result', () => {
   it('asks a signed-out learner to sign in before saving', async () => {
     await missOnlyQuestion();
     pressButton('Save the missed word');
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
   });
 
   it('starts another round', async () => {

@@ -1,12 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
+import { createSong } from '@test/song-fixtures';
 import { createVocabEntry, signInWithRecords } from '@test/sync-fixture';
 import { createTestUser } from '@test/test-session';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/features/account/session-store';
+import { addRecentSong, useRecentSongs } from '@/features/playback/recent-songs-store';
 import { deleteWord } from '@/features/sync/vocab-actions';
-import { listStoredKeys } from '@/lib/storage';
 
 import { AccountScreen } from './account-screen';
 
@@ -59,9 +61,19 @@ describe('signing out', () => {
     pressButton('Sign out');
 
     await waitFor(async () =>
-      expect((await listStoredKeys('')).filter((key) => key.includes('user'))).toEqual([]),
+      expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('user'))).toEqual([]),
     );
     expect(getUser()).toBeNull();
+  });
+
+  it('clears "Continue listening" for the next account', async () => {
+    addRecentSong(createSong());
+    renderScreen(<AccountScreen />);
+
+    pressButton('Sign out');
+
+    await screen.findByText('Signed out');
+    expect(renderHook(useRecentSongs).result.current).toEqual([]);
   });
 
   it('asks first when edits are unsent', async () => {

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { runSignedIn } from '@/features/account/run-signed-in';
 import { endSession, useSessionStore } from '@/features/account/session-store';
+import { clearRecentSongs } from '@/features/playback/recent-songs-store';
 import { syncEngine } from '@/features/sync/sync-store';
 import { useTranslation } from '@/hooks/use-translation';
 import { callApi } from '@/lib/api/client';
@@ -25,9 +26,10 @@ export function useAccountExit(): AccountExit {
   const { t } = useTranslation();
   const { tokenStorage } = useServices();
 
-  async function leaveAccount(userId: string, message: string): Promise<void> {
+  async function removeAccountFromDevice(userId: string, message: string): Promise<void> {
     navigateBack();
     showToast({ message });
+    clearRecentSongs();
     await Promise.all([endSession(tokenStorage), syncEngine.clearAccountData(userId)]).catch(showErrorToast);
   }
 
@@ -35,7 +37,7 @@ export function useAccountExit(): AccountExit {
     mutationFn: () =>
       runSignedIn(async (user) => {
         await callApi((api) => api.DELETE('/me'));
-        await leaveAccount(user.id, t('account.deleted'));
+        await removeAccountFromDevice(user.id, t('account.deleted'));
       }),
     onError: showErrorToast,
   });
@@ -44,7 +46,7 @@ export function useAccountExit(): AccountExit {
     signOut: () => {
       const { user, token } = useSessionStore.getState();
       if (!user) return;
-      void leaveAccount(user.id, t('account.signedOut'));
+      void removeAccountFromDevice(user.id, t('account.signedOut'));
       revokeToken(token);
     },
     deleteAccount: () => deletion.mutate(),

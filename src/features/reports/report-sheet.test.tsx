@@ -36,6 +36,17 @@ describe('ReportSheet', () => {
     });
   });
 
+  it('keeps the note when the sheet is dismissed and opened again', () => {
+    const target = { lineId: 'line-0', kinds: LINE_REPORT_KINDS };
+    renderScreen(<ReportSheet target={target} onClose={jest.fn()} />);
+    fireEvent.changeText(screen.getByLabelText('What should it be? (optional)'), 'Too late');
+
+    screen.rerender(<ReportSheet target={null} onClose={jest.fn()} />);
+    screen.rerender(<ReportSheet target={target} onClose={jest.fn()} />);
+
+    expect(screen.getByDisplayValue('Too late')).toBeOnTheScreen();
+  });
+
   it('keeps the note when there is no connection', async () => {
     const onClose = await sendTimingReport();
 

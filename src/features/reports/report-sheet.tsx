@@ -1,7 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { runSignedIn } from '@/features/account/run-signed-in';
+import { useRetainedForm } from '@/hooks/use-retained-form';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
@@ -48,12 +49,16 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
 function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => void }): ReactElement {
   const { t, language } = useTranslation();
   const { kinds, ...subject } = target;
-  const { control, handleSubmit } = useForm<ReportFields>({ defaultValues: { kind: kinds[0], note: '' } });
+  const { control, handleSubmit, discardValues } = useRetainedForm<ReportFields>(
+    `report:${JSON.stringify(target)}`,
+    { kind: kinds[0], note: '' },
+  );
   const { field: kindField } = useController({ control, name: 'kind' });
   const submission = useMutation({
     mutationFn: (fields: ReportFields) =>
       runSignedIn(async () => {
         await callApi((api) => api.POST('/reports', { body: { ...subject, ...fields, language } }));
+        discardValues();
         showToast({ message: t('reports.sent') });
         onSent();
       }),

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { runSignedIn } from '@/features/account/run-signed-in';
-import { useSessionStore } from '@/features/account/session-store';
+import { useUserId } from '@/features/account/session-store';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
@@ -27,7 +27,7 @@ interface RequestPage {
 }
 
 export function useOwnRequests(): UseInfiniteQueryResult<InfiniteData<RequestPage>> {
-  const userId = useSessionStore((session) => session.user?.id);
+  const userId = useUserId();
 
   return useInfiniteQuery({
     queryKey: [QUERY_KEY, 'own', userId],

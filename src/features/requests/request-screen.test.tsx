@@ -73,7 +73,7 @@ describe('the request form', () => {
     mockApiRoute('POST /requests', () => createRequest({ outcome: 'voted' }));
     renderScreen(<RequestScreen />);
     submitForm();
-    await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
+    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
 
     await signInTestUser();
 

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { create } from 'zustand';
 
-import { useSessionStore } from '@/features/account/session-store';
+import { useUserId } from '@/features/account/session-store';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { syncEngine, useSyncStore } from '@/features/sync/sync-store';
 import { selectVocabIndex } from '@/features/sync/vocab-index';
@@ -38,7 +38,7 @@ function useServerTime(): Date {
 export function useReviewQueue(): LiveReviewQueue {
   const now = useServerTime();
   const index = useSyncStore(selectVocabIndex);
-  const userId = useSessionStore((session) => session.user?.id);
+  const userId = useUserId();
   const newCardsPerDay = useSettingsStore((settings) => settings.newCardsPerDay);
   const scope = `${userId}/${startOfDay(now).getTime()}`;
   const raisedLimit = useRaisedLimitStore((state) => (state.scope === scope ? state.newCardLimit : 0));

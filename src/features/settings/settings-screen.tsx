@@ -58,7 +58,11 @@ export function SettingsScreen(): ReactElement {
         </CardGroup>
         <AdRemovalSection />
         <CardGroup>
-          <Row icon="information-circle" title={t('settings.about')} onPress={() => router.push('/about')} />
+          <Row
+            icon="information-circle"
+            title={t('settings.about')}
+            onPress={() => router.navigate('/about')}
+          />
         </CardGroup>
       </ScreenScrollView>
     </Screen>

@@ -7,11 +7,9 @@ import { ErrorState, LoadingState } from '@/components/ui/states';
 import { useSongWords } from '@/features/dictionary/word-queries';
 import { useSong, useSongLines } from '@/features/playback/song-queries';
 import { SongUnavailable } from '@/features/player/song-unavailable';
-import { getErrorCode } from '@/lib/api/api-error';
+import { isMissingResource } from '@/lib/api/api-error';
 import type { LyricLine, Song, Word } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigate-back';
-
-const MISSING_SONG_CODES = ['not_found', 'invalid_request'];
 
 export interface SongContent {
   song: Song;
@@ -34,7 +32,7 @@ export function SongContentLoader({ title, skeleton, renderScreen }: SongContent
   const words = useSongWords(id);
   const queries = [song, lines, words];
 
-  if (queries.some(({ error }) => MISSING_SONG_CODES.includes(getErrorCode(error)))) {
+  if (queries.some(({ error }) => isMissingResource(error))) {
     return <SongUnavailable onClose={navigateBack} />;
   }
   if (song.data && lines.data && words.data) {

@@ -91,7 +91,7 @@ it('saves the unknown words, each with its first line', async () => {
 it('asks a signed-out learner to sign in before saving', async () => {
   renderWordList();
   fireEvent.press(await screen.findByRole('button', { name: 'Save all new words (3)' }));
-  await waitFor(() => expect(router.push).toHaveBeenCalledWith('/sign-in'));
+  await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
 });
 
 it('lists the cached words without a connection', async () => {

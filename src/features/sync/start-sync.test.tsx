@@ -5,12 +5,14 @@ import { router } from 'expo-router';
 
 import { useSessionStore } from '@/features/account/session-store';
 import { updateSettings, useSettingsStore } from '@/features/settings/settings-store';
+import { translate } from '@/lib/i18n';
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
 import { createToken, createWord } from '@test/song-fixtures';
 import { createChangePage, createVocabEntry } from '@test/sync-fixture';
 import { signInTestUser } from '@test/test-session';
 
+import { getQueuePrefix } from './engine/storage-keys';
 import { startSync } from './start-sync';
 import { SyncBanner } from './sync-banner';
 import { syncEngine, useSyncStore } from './sync-store';
@@ -37,7 +39,7 @@ afterEach(async () => {
 
 it('completes a save after the sign-in that it prompted', async () => {
   const isSaved = saveWords([{ word }]);
-  await waitFor(() => expect(router.push).toHaveBeenCalled());
+  await waitFor(() => expect(router.navigate).toHaveBeenCalled());
 
   await signInAndSync();
 
@@ -49,7 +51,7 @@ it('does not prompt for sign-in on a lookup', async () => {
   recordLookup({ wordId: word.id, songSessionId: 'session' });
 
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
-  expect(router.push).not.toHaveBeenCalled();
+  expect(router.navigate).not.toHaveBeenCalled();
 });
 
 it('shows a toast when a lookup leads to an automatic save', async () => {
@@ -70,6 +72,14 @@ it('shows a failed write and does not confirm the save', async () => {
   expect(await act(() => saveWords([{ word }]))).toBe(false);
 
   expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+});
+
+it('explains a queued edit that is corrupt in storage', async () => {
+  await AsyncStorage.setItem(`${getQueuePrefix('user-1')}0`, '{"trunc');
+
+  await signInAndSync();
+
+  expect(screen.getByText(translate('sync.unreadable'))).toBeOnTheScreen();
 });
 
 it('explains an edit that the server rejects', async () => {

@@ -4,5 +4,5 @@ import type { LyricLine } from '@/lib/api/types';
 
 /** Opens a screen that is built on LineScreen. */
 export function openLineScreen(pathname: '/grammar' | '/tutor', line: LyricLine): void {
-  router.push({ pathname, params: { songId: line.songId, lineId: line.id } });
+  router.navigate({ pathname, params: { songId: line.songId, lineId: line.id } });
 }

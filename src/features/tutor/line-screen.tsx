@@ -9,13 +9,14 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useSessionStore } from '@/features/account/session-store';
+import { useUserId } from '@/features/account/session-store';
 import { promptSignIn } from '@/features/account/sign-in-prompt';
 import { LearnerText } from '@/features/dictionary/learner-text';
 import { getLineTranslation } from '@/features/dictionary/localized-content';
 import type { WordSelection } from '@/features/dictionary/word-selection';
 import { WordSheet } from '@/features/dictionary/word-sheet';
 import { useSong, useSongLines } from '@/features/playback/song-queries';
+import { useSongStore } from '@/features/playback/song-store';
 import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine, Schemas } from '@/lib/api/types';
 
@@ -41,7 +42,10 @@ export function LineScreen({ title, signedOutMessage, renderContent }: LineScree
   const song = useSong(songId).data;
   const lines = useSongLines(songId);
   const line = lines.data?.find(({ id }) => id === lineId);
-  const userId = useSessionStore((session) => session.user?.id);
+  const songSessionId = useSongStore((state) =>
+    state.song?.id === songId ? state.songSessionId : undefined,
+  );
+  const userId = useUserId();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const visibleHeight = useWindowDimensions().height - keyboardHeight;
   const [selection, setSelection] = useState<WordSelection | null>(null);
@@ -62,7 +66,11 @@ export function LineScreen({ title, signedOutMessage, renderContent }: LineScree
                   size={visibleHeight < COMPACT_HEIGHT_THRESHOLD ? 'example' : 'medium'}
                   align="center"
                   onTokenPress={(index) =>
-                    setSelection({ token: line.tokens[index]!, source: song && { song, line } })
+                    setSelection({
+                      token: line.tokens[index]!,
+                      source: song && { song, line },
+                      songSessionId,
+                    })
                   }
                 />
                 <Text variant="label" weight="regular" color="textMuted" align="center">

@@ -10,7 +10,8 @@ import {
 import { getCalendars } from 'expo-localization';
 import { AccessibilityInfo } from 'react-native';
 
-import { useSessionStore } from '@/features/account/session-store';
+import { useUserId } from '@/features/account/session-store';
+import { useSettingsStore } from '@/features/settings/settings-store';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import type { Language } from '@/lib/i18n';
@@ -35,10 +36,6 @@ export interface Question {
 
 function getTimeZone(): string | undefined {
   return getCalendars()[0].timeZone ?? undefined;
-}
-
-function useUserId(): string | undefined {
-  return useSessionStore((session) => session.user?.id);
 }
 
 export function useTutorQuota(): UseQueryResult<Schemas['TutorQuota']> {
@@ -85,11 +82,12 @@ export function useSendQuestion(
   language: Language,
 ): UseMutationResult<unknown, Error, Question> {
   const userId = useUserId();
+  const script = useSettingsStore((settings) => settings.script);
   const quotaKey = ['tutor-quota', userId];
   return useMutation({
     mutationFn: (question: Question) =>
       callApi((api) =>
-        api.POST('/tutor', { body: { ...question, lineId, language, timeZone: getTimeZone() } }),
+        api.POST('/tutor', { body: { ...question, lineId, language, script, timeZone: getTimeZone() } }),
       ),
     onSuccess: ({ answer, remainingCount, resetsAt }, question) => {
       AccessibilityInfo.announceForAccessibility(getPlainText(answer));

@@ -3,6 +3,8 @@ import { renderLineScreen } from '@test/line-screen-fixture';
 import { signInTestUser } from '@test/test-session';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { updateSettings } from '@/features/settings/settings-store';
+
 import { TutorScreen } from './tutor-screen';
 
 const resetsAt = '2027-01-11T00:00:00.000Z';
@@ -35,6 +37,16 @@ describe('TutorScreen', () => {
 
     expect(await screen.findByText(answer.answer)).toBeOnTheScreen();
     expect(screen.getByText('17 of 20 left today')).toBeOnTheScreen();
+  });
+
+  it("asks for the answer in the learner's script", async () => {
+    updateSettings({ script: 'traditional' });
+    const tutorRoute = await renderTutor();
+
+    sendQuestion('Why?');
+
+    await screen.findByText(answer.answer);
+    expect(tutorRoute.mock.calls[0][0].body).toMatchObject({ script: 'traditional' });
   });
 
   it('sends a suggested question with one tap', async () => {

@@ -41,6 +41,16 @@ export function isConnectionError(error: unknown): boolean {
   return ['offline', 'timeout'].includes(getErrorCode(error));
 }
 
+/** True when the server gave no answer about the resource itself, so a cached copy may still be valid. */
+export function isServerUnavailable(error: unknown): boolean {
+  return isConnectionError(error) || (error instanceof ApiError && (error.status ?? 0) >= 500);
+}
+
+/** True when the requested id is unknown, unpublished or malformed. */
+export function isMissingResource(error: unknown): boolean {
+  return ['not_found', 'invalid_request'].includes(getErrorCode(error));
+}
+
 /** The text to show for any thrown value. Pass `t` when rendering, so that it follows the language. */
 export function getErrorMessage(error: unknown, t: Translate = translate): string {
   return t(`errors.${getErrorCode(error)}`);

@@ -64,6 +64,15 @@ describe('POST /tutor', () => {
     expect(history[0]).toMatchObject({ role: 'user', text: 'Question 2' });
   });
 
+  it("sends the learner's script", async () => {
+    const { server, aiClient, line } = await createTutorFixture();
+    const { client } = await server.signIn();
+
+    await client.post('/tutor').send({ lineId: line.id, text: 'Why?', script: 'traditional' }).expect(200);
+
+    expect(aiClient.requests.at(-1).request.script).toBe('traditional');
+  });
+
   it("sends no other user's messages", async () => {
     const { server, aiClient, line } = await createTutorFixture({ usedCount: 1 });
     const otherUser = await server.signIn();

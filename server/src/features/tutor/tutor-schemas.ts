@@ -29,6 +29,10 @@ export const tutorQuestionSchema = z.object({
   timeZone: timeZoneSchema.optional(),
   messageId: idSchema.optional().describe('A retry with the same id is answered and charged once'),
   language: languageSchema.optional().describe("Defaults to the user's uiLanguage"),
+  script: z
+    .enum(['simplified', 'traditional'])
+    .optional()
+    .describe("Of the answer's Chinese; defaults to the line's"),
 });
 
 export const tutorQuotaQuerySchema = z.object({ timeZone: timeZoneSchema.optional() });

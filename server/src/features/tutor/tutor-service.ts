@@ -124,7 +124,7 @@ export function createTutorService({
 
     async answerQuestion(
       user,
-      { lineId, text: question, timeZone, messageId = randomUUID(), language = user.uiLanguage },
+      { lineId, text: question, timeZone, messageId = randomUUID(), language = user.uiLanguage, script },
     ) {
       const client = requireAiClient(aiClient);
       const line = toLineContext(await songService.getLineInSong(lineId), language);
@@ -133,7 +133,7 @@ export function createTutorService({
 
       const exchange = { userId: user.id, messageId, lineId, question, createdAt: getCurrentTime() };
       const answer = (await reserveQuestion(database, exchange, timeZone))
-        ? await requestAnswer(client, user, messageId, { line, language, history, question })
+        ? await requestAnswer(client, user, messageId, { line, language, script, history, question })
         : await waitForAnswer(user, messageId);
       return { answer, messageId, ...(await getQuota(user, timeZone)) };
     },

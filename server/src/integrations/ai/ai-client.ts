@@ -46,6 +46,8 @@ export interface QuestionRequest extends GrammarRequest {
   /** Oldest first. */
   history: { role: 'user' | 'assistant'; text: string }[];
   question: string;
+  /** The answer uses the line's script when this is absent. */
+  script?: 'simplified' | 'traditional';
 }
 
 export interface TranslationRequest {

@@ -37,12 +37,13 @@ export function createGrammarPrompt({ line, language }: GrammarRequest): Prompt 
   );
 }
 
-export function createQuestionPrompt({ line, language, history, question }: QuestionRequest): Prompt {
+export function createQuestionPrompt({ line, language, script, history, question }: QuestionRequest): Prompt {
   return createPrompt(
     [
       'You are a patient, encouraging Mandarin teacher. The learner is listening to a song and asks about the given line.',
       `Answer the question in plain ${languageNames[language]}, in at most 120 words, starting with the direct answer.`,
       "Give a short example when it helps. Follow new Chinese with tone-marked pinyin, and trust the line's own pinyin.",
+      `Write all Chinese, quotes of the line included, in ${script ? `${script} characters` : "the line's script"}.`,
       'Format only with **bold**, *italics* and simple lists. Say so when you are unsure, and quote no lyrics beyond those given.',
       'If the question is not about Chinese language, culture or this song, say kindly that you only help with those.',
     ],

@@ -86,6 +86,14 @@ describe('provider AI client', () => {
     expect(requests[0].body.messages[0].content).toContain('Spanish');
   });
 
+  it("asks for the learner's script", async () => {
+    const { aiClient, requests } = await createProviderFixture(replyWithChoice({ content: 'Hola' }));
+
+    await aiClient.answerQuestion({ ...questionRequest, script: 'traditional' });
+
+    expect(requests[0].body.messages[0].content).toContain('traditional characters');
+  });
+
   it("removes a reasoning model's preamble", async () => {
     const { aiClient } = await createProviderFixture(
       replyWithChoice({ content: '<think>a\nb</think>\nHola' }),

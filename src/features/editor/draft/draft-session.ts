@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { getErrorCode } from '@/lib/api/api-error';
 import type { Schemas } from '@/lib/api/types';
+import { createSerialRunner } from '@/lib/serial-runner';
 
 import { fetchDraft, publishDraft, putDraft } from './draft-api';
 import { type DraftBackup, readBackup, writeBackup } from './draft-backup';
@@ -30,13 +31,7 @@ export interface DraftState {
 }
 
 // One queue serves every session, so that reopening a draft waits for the save that leaving it started.
-let lastRequest: Promise<unknown> = Promise.resolve();
-
-function enqueueRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
-  const result = lastRequest.then(sendRequest);
-  lastRequest = result.catch(() => undefined);
-  return result;
-}
+const enqueueRequest = createSerialRunner();
 
 export function selectIsSaved({ content, savedContent }: DraftState): boolean {
   return content === savedContent;

@@ -37,5 +37,5 @@ export function useListAction(runAction: () => Promise<unknown>): UseMutationRes
 }
 
 export function openSongEditor(id: string, lineId?: string): void {
-  router.push({ pathname: '/editor/song/[id]', params: lineId === undefined ? { id } : { id, lineId } });
+  router.navigate({ pathname: '/editor/song/[id]', params: lineId === undefined ? { id } : { id, lineId } });
 }

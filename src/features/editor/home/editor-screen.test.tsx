@@ -36,7 +36,10 @@ it('opens the draft of an accepted request', async () => {
   await pressButton('Accept');
 
   await waitFor(() =>
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/editor/song/[id]', params: { id: 'draft-1' } }),
+    expect(router.navigate).toHaveBeenCalledWith({
+      pathname: '/editor/song/[id]',
+      params: { id: 'draft-1' },
+    }),
   );
 });
 
@@ -74,7 +77,7 @@ it('opens the line of a report', async () => {
 
   await pressButton('Open line');
 
-  expect(router.push).toHaveBeenCalledWith({
+  expect(router.navigate).toHaveBeenCalledWith({
     pathname: '/editor/song/[id]',
     params: { id: 'song-1', lineId: 'line-3' },
   });

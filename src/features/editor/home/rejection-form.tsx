@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { useRetainedForm } from '@/hooks/use-retained-form';
 import { useTranslation } from '@/hooks/use-translation';
 import { callApi } from '@/lib/api/client';
 import { limits } from '@/lib/api/limits.generated';
 
-import { useRetainedForm } from '../use-retained-form';
 import { useListAction } from './editor-queries';
 
 interface RejectionFormProps {

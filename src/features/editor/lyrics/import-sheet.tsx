@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { FieldError, TextField } from '@/components/ui/text-field';
+import { useRetainedForm } from '@/hooks/use-retained-form';
 import { useTranslation } from '@/hooks/use-translation';
 import { ApiError, getErrorMessage } from '@/lib/api/api-error';
 import type { Language, Translate } from '@/lib/i18n';
@@ -17,7 +18,6 @@ import { useServices } from '@/lib/services';
 import type { DraftSession } from '../draft/draft-session';
 import { TRANSLATION_LANGUAGES } from '../draft/line-edits';
 import { useDraftLines } from '../draft/use-draft-session';
-import { useRetainedForm } from '../use-retained-form';
 import {
   importLyrics,
   type ImportMode,

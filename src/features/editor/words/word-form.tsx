@@ -5,6 +5,7 @@ import { Controller } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { FieldError, TextField } from '@/components/ui/text-field';
+import { useRetainedForm } from '@/hooks/use-retained-form';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
@@ -14,7 +15,6 @@ import { countCharacters } from '@/lib/count-characters';
 
 import type { EditorToken } from '../draft/draft-types';
 import { invalidateCatalogue } from '../editor-cache';
-import { useRetainedForm } from '../use-retained-form';
 
 type WordValues = Record<'pinyin' | 'meaningsEn' | 'meaningsEs', string>;
 

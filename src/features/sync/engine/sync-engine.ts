@@ -1,16 +1,8 @@
+import { createSerialRunner } from '@/lib/serial-runner';
+
 import { AccountSync, type Account, type SyncEnvironment } from './account-sync';
 import { REPLICAS_PREFIX, getQueuePrefix, getReplicaPrefix, listKeys, removeKeys } from './storage-keys';
 import type { Edit, SyncState } from './sync-types';
-
-/** Runs tasks one at a time, in the order of the calls. */
-function createSerialRunner(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  };
-}
 
 /** Keeps the signed-in account's records on the device. It has no timers: the caller decides when to synchronize. */
 export class SyncEngine {
