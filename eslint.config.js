@@ -34,7 +34,7 @@ module.exports = defineConfig([
     '**/*.generated.ts',
   ]),
   expoConfigWithScripts,
-  { settings: { 'import/resolver': { typescript: { project: 'tsconfig.test.json' } } } },
+  { settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -4,6 +4,7 @@ import { expect, findSong, test } from './support/fixtures';
 import {
   closeSheet,
   expectAudioToAdvance,
+  expectPauseAt,
   getCurrentLine,
   getLyricLine,
   openSong,
@@ -11,11 +12,8 @@ import {
   scrubTo,
   tapLine,
   tapWord,
-  waitForPause,
 } from './support/player';
-
-/** Tells "paused at this line's end" from any other line on a loaded machine; the benchmark measures precision. */
-const LINE_END_TOLERANCE_MS = 1000;
+import { listSavedEntries } from './support/vocabulary';
 
 let song;
 
@@ -24,8 +22,7 @@ test.beforeEach(async ({ api }) => {
 });
 
 async function expectPauseAtEndOf(page, line) {
-  const { positionMs } = await waitForPause(page);
-  expect(Math.abs(positionMs - line.endMs)).toBeLessThan(LINE_END_TOLERANCE_MS);
+  await expectPauseAt(page, line.endMs);
   await expect(getCurrentLine(page, line.index)).toBeVisible();
 }
 
@@ -97,14 +94,12 @@ test('acceptance 5: looking a word up in three song sessions saves it', async ({
     await page.getByRole('button', { name: 'Close player' }).click();
     await page.getByRole('button', { name: /^Now playing/ }).click();
   }
-  expect((await (await api.get('/vocab')).json()).items).toEqual([]);
+  expect(await listSavedEntries(api)).toEqual([]);
   const sheet = await tapWord(page, song, '时间');
 
   await expect(page.getByRole('status').filter({ hasText: '时间' })).toBeVisible();
   await expect(sheet.getByRole('button', { name: 'Saved' })).toBeVisible();
-  expect((await (await api.get('/vocab')).json()).items).toMatchObject([
-    { origin: 'auto', word: { hanzi: '时间' } },
-  ]);
+  expect(await listSavedEntries(api)).toMatchObject([{ origin: 'auto', word: { hanzi: '时间' } }]);
   await closeSheet(page);
   await page.getByRole('button', { name: 'Close player' }).click();
   await page.getByRole('tab', { name: 'Vocabulary' }).click();

@@ -1,10 +1,8 @@
 import { completeSignInScreen, createAccount } from './support/accounts';
 import { expect, findSong, test } from './support/fixtures';
-import { expectAudioToAdvance, openSong, readAudio, scrubTo, waitForPause } from './support/player';
+import { expectAudioToAdvance, expectPauseAt, openSong, readAudio, scrubTo } from './support/player';
 import { finishRound, getContinueButton, getOptions, readQuestion, startPractice } from './support/practice';
-
-/** Tells this line's end from any other line's on a loaded machine; the benchmark measures precision. */
-const POSITION_TOLERANCE_MS = 1000;
+import { listSavedEntries } from './support/vocabulary';
 
 let song;
 
@@ -15,15 +13,6 @@ test.beforeEach(async ({ api }) => {
 async function openFromPlayer(page, name) {
   await page.getByRole('button', { name: 'Player options' }).click();
   await page.getByRole('button', { name }).click();
-}
-
-async function expectPauseAt(page, expectedMs) {
-  const { positionMs } = await waitForPause(page);
-  expect(Math.abs(positionMs - expectedMs)).toBeLessThan(POSITION_TOLERANCE_MS);
-}
-
-async function listSavedEntries(account) {
-  return (await (await account.api.get('/vocab')).json()).items;
 }
 
 test('the song pauses at the end of each question, and again after a slow replay', async ({ page }) => {
@@ -83,7 +72,7 @@ test('a signed-out learner finishes a round, signs in and saves the misses', asy
   await completeSignInScreen(page, account.email);
 
   await expect
-    .poll(async () => (await listSavedEntries(account)).map((entry) => entry.word.hanzi).sort())
+    .poll(async () => (await listSavedEntries(account.api)).map((entry) => entry.word.hanzi).sort())
     .toEqual(missedQuestions.map(({ answer }) => answer).sort());
 });
 
@@ -120,7 +109,7 @@ test('"Save all new words" signs in and saves each unknown word with its first l
   await expect
     .poll(async () =>
       Object.fromEntries(
-        (await listSavedEntries(account)).map((entry) => [entry.wordId, entry.sourceLineId]),
+        (await listSavedEntries(account.api)).map((entry) => [entry.wordId, entry.sourceLineId]),
       ),
     )
     .toEqual(expectedLineIds);

@@ -37,3 +37,15 @@ test('keeps the chosen theme after a relaunch', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
+
+test('a double tap opens a screen once', async ({ page, t }) => {
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: t('settings.about') }).evaluate((row) => {
+    row.click();
+    row.click();
+  });
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

@@ -57,7 +57,7 @@ function createEditBuilders(words, songs) {
     addSong: (state, number) =>
       createChangeEdits(state, number, { type: 'addSong', song: pickItem(songs, number) }),
     moveSong: (state, number) =>
-      createChangeEdits(state, number, { type: 'placeSong', songId: pickItem(songs, number).id, index: 0 }),
+      createChangeEdits(state, number, { type: 'insertSong', songId: pickItem(songs, number).id, index: 0 }),
     deletePlaylist: (state, number) =>
       state.playlistsById.size > 0
         ? [{ type: 'deletePlaylist', playlistId: pickItem([...state.playlistsById.keys()], number) }]

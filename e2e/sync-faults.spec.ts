@@ -1,6 +1,7 @@
 import { createAccount } from './support/accounts';
 import { expect, test as baseTest } from './support/fixtures';
 import { listWordsToSave, SyncDevice, synchronizeAll } from './support/sync-device';
+import { listSavedEntries } from './support/vocabulary';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const MINUTE_MS = 60_000;
@@ -19,10 +20,6 @@ const test = baseTest.extend({
   tablet: async ({ account, getTrueTime }, provideFixture) =>
     provideFixture(new SyncDevice(account, getTrueTime)),
 });
-
-async function listServerEntries(account) {
-  return (await (await account.api.get('/vocab')).json()).items;
-}
 
 test("a second device's sync does not un-review cards", async ({
   phone,
@@ -86,7 +83,7 @@ test('edits that are queued when the app is killed reach the server', async ({
   phone.restart();
   await phone.synchronize();
 
-  expect(await listServerEntries(account)).toMatchObject([{ wordId: word.word.id, intervalDays: 6 }]);
+  expect(await listSavedEntries(account.api)).toMatchObject([{ wordId: word.word.id, intervalDays: 6 }]);
 });
 
 test("one account's data does not show after another signs in", async ({
@@ -103,7 +100,7 @@ test("one account's data does not show after another signs in", async ({
   await phone.synchronize();
 
   expect([countBeforeSync, phone.state.entriesByWordId.size]).toEqual([0, 0]);
-  expect(await listServerEntries(otherAccount)).toEqual([]);
+  expect(await listSavedEntries(otherAccount.api)).toEqual([]);
 });
 
 test('queued edits survive a 401 and are sent after the next sign-in', async ({
@@ -120,7 +117,7 @@ test('queued edits survive a 401 and are sent after the next sign-in', async ({
   phone.switchAccount(account);
   await phone.synchronize();
 
-  expect(await listServerEntries(account)).toHaveLength(1);
+  expect(await listSavedEntries(account.api)).toHaveLength(1);
 });
 
 for (const [direction, clockSkewMs] of Object.entries({ ahead: YEAR_MS, behind: -YEAR_MS })) {
@@ -179,7 +176,7 @@ test("one user's device cannot change another's records by id", async ({ account
   await otherDevice.deleteWord(word);
   await otherDevice.synchronize();
 
-  expect(await listServerEntries(account)).toMatchObject([{ intervalDays: 0 }]);
+  expect(await listSavedEntries(account.api)).toMatchObject([{ intervalDays: 0 }]);
 });
 
 test('a rejected edit is reported and does not block the next', async ({ account, phone, words: [word] }) => {
@@ -190,7 +187,7 @@ test('a rejected edit is reported and does not block the next', async ({ account
 
   expect(phone.events).toMatchObject([{ type: 'editRejected', code: 'not_found' }]);
   expect([...phone.state.entriesByWordId.keys()]).toEqual([word.word.id]);
-  expect(await listServerEntries(account)).toHaveLength(1);
+  expect(await listSavedEntries(account.api)).toHaveLength(1);
 });
 
 test('lookups made signed out save the word after sign-in, and report it once', async ({

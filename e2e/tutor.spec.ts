@@ -1,12 +1,12 @@
 import { signIn } from './support/accounts';
 import { expect, findSong, test } from './support/fixtures';
 import { getLyricLine, openSong } from './support/player';
-import { askQuestion, openLinePage, spendQuestions } from './support/tutor';
+import { askQuestion, openLinePage, consumeQuota } from './support/tutor';
 
 test('acceptance 6: the 20th question is answered and the 21st is blocked', async ({ page, api }) => {
   const { lines } = await findSong(api);
   const account = await signIn(page);
-  await spendQuestions(account, lines[1], 19);
+  await consumeQuota(account, lines[1], 19);
   await openLinePage(page, 'tutor', lines[0]);
   await expect(page.getByText('1 of 20 left today')).toBeVisible();
 

@@ -38,7 +38,9 @@ const exportedFiles = listFiles('dist/_expo');
 const bundles = exportedFiles.filter((path) => !path.endsWith('.map'));
 const problems = [
   ...exportedFiles.filter((path) => path.endsWith('.map')).flatMap(listDevelopmentSources),
-  ...[...bundles, ...listFiles('server/dist')].filter((path) => DEVELOPMENT_TEXT_PATTERN.test(readFileSync(path, 'latin1'))),
+  ...[...bundles, ...listFiles('server/dist')].filter((path) =>
+    DEVELOPMENT_TEXT_PATTERN.test(readFileSync(path, 'latin1')),
+  ),
 ];
 
 for (const bundle of bundles) console.log(`${bundle}: ${formatSize([bundle])}`);

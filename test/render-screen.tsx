@@ -2,7 +2,7 @@ import { render, type RenderResult } from '@testing-library/react-native';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ToastHost } from '@/components/ui/toast';
+import { ToastOverlay } from '@/components/ui/toast';
 import type { Services } from '@/lib/services';
 import { AppProviders } from '@/providers';
 
@@ -22,7 +22,7 @@ export function renderScreen(element: ReactElement, options: RenderScreenOptions
     return (
       <AppProviders services={services}>
         {children}
-        <ToastHost />
+        <ToastOverlay />
       </AppProviders>
     );
   }

@@ -1,7 +1,7 @@
 import { signIn } from '../support/accounts';
 import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
-import { askQuestion, openLinePage, spendQuestions } from '../support/tutor';
+import { askQuestion, openLinePage, consumeQuota } from '../support/tutor';
 import { captureScreen } from './capture-screen';
 
 test('grammar', async ({ page, context, api, t }) => {
@@ -32,7 +32,7 @@ test('grammar', async ({ page, context, api, t }) => {
 test('tutor', async ({ page, context, api, t }) => {
   const { lines } = await findSong(api);
   const account = await signIn(page);
-  await spendQuestions(account, lines[1], 18);
+  await consumeQuota(account, lines[1], 18);
   await openLinePage(page, 'tutor', lines[0]);
   await expect(page.getByText(t('tutor.introduction'))).toBeVisible();
   await captureScreen(page, 'tutor-empty');

@@ -1,5 +1,8 @@
 import { createTranslate, expect } from './fixtures';
 
+/** Tells one line's end from any other's on a loaded machine; the benchmark measures precision. */
+const POSITION_TOLERANCE_MS = 1000;
+
 /** The state of the media element that really plays the audio. */
 export function readAudio(page) {
   return page.locator('video').evaluate((video) => ({
@@ -19,6 +22,11 @@ export async function expectAudioToAdvance(page) {
 export async function waitForPause(page) {
   await expect.poll(async () => (await readAudio(page)).isPaused, { timeout: 40_000 }).toBe(true);
   return readAudio(page);
+}
+
+export async function expectPauseAt(page, expectedMs) {
+  const { positionMs } = await waitForPause(page);
+  expect(Math.abs(positionMs - expectedMs)).toBeLessThan(POSITION_TOLERANCE_MS);
 }
 
 export function getLyricLine(page, lineIndex) {

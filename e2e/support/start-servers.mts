@@ -2,7 +2,8 @@ import { execSync, spawn } from 'node:child_process';
 
 import { ports } from './addresses';
 
-if (!process.env.E2E_PREVIEW_URL) execSync('npx expo export --platform web', { cwd: 'dev', stdio: 'inherit' });
+if (!process.env.E2E_PREVIEW_URL)
+  execSync('npx expo export --platform web', { cwd: 'dev', stdio: 'inherit' });
 
 const server = spawn(process.execPath, ['--import', 'tsx', 'test/e2e-server.ts'], {
   cwd: 'server',

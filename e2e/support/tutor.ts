@@ -9,7 +9,7 @@ export async function askQuestion(page, text, t = createTranslate('en')) {
   await page.getByRole('button', { name: t('tutor.send'), exact: true }).click();
 }
 
-export async function spendQuestions(account, line, questionCount) {
+export async function consumeQuota(account, line, questionCount) {
   for (let index = 0; index < questionCount; index++) {
     await account.api.post('/tutor', { data: { lineId: line.id, text: 'Why?' }, failOnStatusCode: true });
   }

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/sheet-host';
-import { ToastHost } from '@/components/ui/toast';
+import { ToastOverlay } from '@/components/ui/toast';
 import { useUserRefresh } from '@/features/account/use-user-refresh';
 import { CrashBoundary } from '@/features/crash-reports/crash-boundary';
 import { PlaybackHost } from '@/features/playback/playback-host';
@@ -61,7 +61,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Screen name="sign-in" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
       <PlaybackHost />
-      <ToastHost />
+      <ToastOverlay />
     </>
   );
 }

@@ -28,3 +28,6 @@ export const textVariants = {
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Makes screen readers pronounce an element's text as Mandarin. */
+export const CHINESE_LANGUAGE_PROPS = { lang: 'zh', accessibilityLanguage: 'zh-CN' };

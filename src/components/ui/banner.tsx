@@ -2,6 +2,8 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useTranslation } from '@/hooks/use-translation';
+import { getErrorMessage } from '@/lib/api/api-error';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -41,5 +43,19 @@ export function Banner({ icon, message, variant = 'neutral', action }: BannerPro
       </YStack>
       {action && <Button {...action} variant="link" size="small" />}
     </XStack>
+  );
+}
+
+/** The inline counterpart of ErrorState. */
+export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      icon="alert-circle"
+      variant="error"
+      message={getErrorMessage(error, t)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
   );
 }

@@ -2,11 +2,16 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { fontFamilies, type FontWeight, type TextVariant, textVariants } from '@/constants/typography';
+import {
+  CHINESE_LANGUAGE_PROPS,
+  fontFamilies,
+  type FontWeight,
+  type TextVariant,
+  textVariants,
+} from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { splitScriptRuns } from '@/lib/script-runs';
 
-const CHINESE_LANGUAGE_PROPS = { lang: 'zh', accessibilityLanguage: 'zh-CN' };
 const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {

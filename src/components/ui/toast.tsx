@@ -46,7 +46,7 @@ export function showErrorToast(error: unknown): void {
 }
 
 /** Mounted once, at the root. iOS presents modal screens above the root view, hence the window overlay. */
-export function ToastHost(): ReactElement {
+export function ToastOverlay(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const flashMessage = (
     <FlashMessage animated={!isMotionReduced} position="top" MessageComponent={ToastCard} />

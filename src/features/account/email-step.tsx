@@ -30,7 +30,7 @@ export function EmailStep({ initialEmail, codeRequest, onContinue }: EmailStepPr
   });
   const email = field.value.trim().toLowerCase();
   const requestMessage = codeRequest.error ? getCodeRequestMessage(codeRequest.error, t) : undefined;
-  const submit = handleSubmit(() => codeRequest.sendCode(email, () => onContinue(email)));
+  const submitForm = handleSubmit(() => codeRequest.sendCode(email, () => onContinue(email)));
 
   return (
     <>
@@ -45,7 +45,7 @@ export function EmailStep({ initialEmail, codeRequest, onContinue }: EmailStepPr
             field.onChange(text);
             codeRequest.clearError();
           }}
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
           autoCapitalize="none"
           autoComplete="email"
           autoCorrect={false}
@@ -56,7 +56,7 @@ export function EmailStep({ initialEmail, codeRequest, onContinue }: EmailStepPr
         <Button
           label={t('signIn.sendCode')}
           isLoading={codeRequest.isSending}
-          onPress={() => void submit()}
+          onPress={() => void submitForm()}
         />
         {getErrorCode(codeRequest.error) === 'rate_limited' && (
           <Button

@@ -6,6 +6,7 @@ import { useSettingsStore } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Schemas } from '@/lib/api/types';
 
+import { HskBadge } from './hsk-badge';
 import { LearnerText } from './learner-text';
 import type { WordSelection } from './word-selection';
 
@@ -37,10 +38,7 @@ export function WordHeading({ token, word, children }: WordHeadingProps): ReactE
         </XStack>
       </XStack>
       <XStack flexWrap="wrap" gap="$sm">
-        {word && word.hskLevel !== null && (
-          <Badge variant="accent" label={t('common.hskLevel', { level: word.hskLevel })} />
-        )}
-        {word?.hskLevel === null && <Badge label={t('common.notInHsk')} />}
+        {word && <HskBadge hskLevel={word.hskLevel} />}
         <Badge
           label={t('dictionary.tones', { count: headword.tones.length, tones: headword.tones.join(' · ') })}
         />

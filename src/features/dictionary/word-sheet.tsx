@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
@@ -10,7 +10,7 @@ import { ReportLink } from '@/features/reports/report-link';
 import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
 import { recordLookup } from '@/features/sync/vocab-actions';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
+import { getErrorCode } from '@/lib/api/api-error';
 import type { Schemas } from '@/lib/api/types';
 
 import { getWordMeanings } from './localized-content';
@@ -117,13 +117,7 @@ function WordFallback({ hasEntry, error, onRetry }: WordFallbackProps): ReactEle
     return <Banner icon="book-outline" message={t('dictionary.noEntry')} />;
   }
   if (error) {
-    return (
-      <Banner
-        icon="alert-circle-outline"
-        message={getErrorMessage(error, t)}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    );
+    return <ErrorBanner error={error} onRetry={onRetry} />;
   }
   return (
     <LoadingState>

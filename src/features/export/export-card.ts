@@ -3,6 +3,7 @@ import { createEntryToken } from '@/features/dictionary/word-selection';
 import type { Settings } from '@/features/settings/settings-store';
 import type { VocabEntry } from '@/features/sync/engine/sync-types';
 import { joinSyllables } from '@/lib/pinyin';
+import { joinTokenText } from '@/lib/token-text';
 
 export type ExportSettings = Pick<Settings, 'script' | 'uiLanguage' | 'showToneColors'>;
 
@@ -24,7 +25,7 @@ export function createExportCard(entry: VocabEntry, { script, uiLanguage }: Expo
     hanzi: flattenText(createEntryToken(entry)[script]),
     meanings: flattenText(getWordMeanings(word, uiLanguage).join('; ')),
     source: sourceLine && {
-      hanzi: flattenText(sourceLine.tokens.map((token) => token[script]).join('')),
+      hanzi: flattenText(joinTokenText(sourceLine.tokens, script)),
       pinyin: flattenText(sourceLine.tokens.map((token) => joinSyllables(token.pinyin)).join(' ')),
       translation: flattenText(getLineTranslation(sourceLine, uiLanguage)),
       songTitle: flattenText(sourceSong?.titleScripts[script] ?? ''),

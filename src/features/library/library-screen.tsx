@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Song } from '@/lib/api/types';
 
@@ -30,19 +31,13 @@ export function LibraryScreen(): ReactElement {
   const [filter, setFilter] = useState<SongFilter>({ query: '', genre: null, sort: 'newest' });
   const appliedFilter = { ...filter, query: useDebouncedValue(filter.query.trim(), SEARCH_DEBOUNCE_MS) };
   const songList = useSongList(appliedFilter);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(songList.reload);
 
   const listRef = useRef<FlashListRef<Song>>(null);
   useScrollToTop(listRef);
 
   function updateFilter(changes: Partial<SongFilter>): void {
     setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
-  }
-
-  async function refreshSongs(): Promise<void> {
-    setIsRefreshing(true);
-    await songList.reload();
-    setIsRefreshing(false);
   }
 
   function openRequestForm(): void {
@@ -80,8 +75,7 @@ export function LibraryScreen(): ReactElement {
         }
         onEndReached={songList.loadNextPage}
         onEndReachedThreshold={1}
-        onRefresh={refreshSongs}
-        refreshing={isRefreshing}
+        {...refreshProps}
         // The default would keep a song in view, and so scroll the header away, when results are reordered.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

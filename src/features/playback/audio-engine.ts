@@ -8,7 +8,7 @@ const END_TOLERANCE_MS = 1000;
 /** On iOS, expo-video's cache fails to load any response whose media type is not video/*. */
 const CAN_CACHE_AUDIO = Platform.OS === 'android';
 
-export type AudioStatus = 'ready' | 'buffering' | 'error';
+export type AudioReadiness = 'ready' | 'buffering' | 'error';
 
 export interface AudioSource {
   uri: string;
@@ -20,7 +20,7 @@ export interface AudioSource {
 export interface AudioState {
   /** Stays true while buffering. */
   isPlaying: boolean;
-  status: AudioStatus;
+  status: AudioReadiness;
 }
 
 export interface AudioListener {

@@ -1,3 +1,5 @@
+import { countLeadingItems } from '@/lib/sorted-array';
+
 export interface TimeRange {
   startMs: number;
   endMs: number;
@@ -12,17 +14,7 @@ export interface TimedLine extends TimeRange {
  * Returns -1 before the first line.
  */
 export function findLineIndex(lines: readonly TimeRange[], positionMs: number): number {
-  let lowIndex = 0;
-  let highIndex = lines.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if ((lines[middleIndex]?.startMs ?? Infinity) <= positionMs) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex - 1;
+  return countLeadingItems(lines, (line) => line.startMs <= positionMs) - 1;
 }
 
 /** Counts the tokens up to the last one that has started. A line without word times gives 0. */

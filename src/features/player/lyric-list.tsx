@@ -7,7 +7,7 @@ import { spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
 
-import { LyricRow, type WordPosition } from './lyric-row';
+import { LyricListItem, type WordPosition } from './lyric-list-item';
 import { REST_POSITION, useLyricScroll } from './use-lyric-scroll';
 
 const TYPICAL_ROW_HEIGHT = 96;
@@ -49,7 +49,7 @@ export function LyricList({
       data={lines}
       keyExtractor={(line) => line.id}
       renderItem={({ item, index }) => (
-        <LyricRow
+        <LyricListItem
           line={item}
           lineIndex={index}
           selectedTokenIndex={selectedWord?.lineIndex === index ? selectedWord.tokenIndex : null}

@@ -15,6 +15,7 @@ import { useOpenSongLines } from '@/features/playback/use-open-song-lines';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Song } from '@/lib/api/types';
+import { joinTokenText } from '@/lib/token-text';
 
 import { PlayButton } from './play-button';
 import { useAudioFailure } from './use-audio-failure';
@@ -66,7 +67,8 @@ function CurrentLine({ song }: { song: Song }): ReactElement {
   const lineIndex = usePositionStore((position) => position.lineIndex);
   const failure = useAudioFailure();
   const { lines } = useOpenSongLines();
-  const lineText = lines?.[lineIndex]?.tokens.map((token) => token[script]).join('');
+  const line = lines?.[lineIndex];
+  const lineText = line && joinTokenText(line.tokens, script);
 
   return (
     <Text variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>

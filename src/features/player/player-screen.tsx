@@ -18,7 +18,7 @@ import { getAmbientColor } from './ambient-color';
 import { AudioNotice } from './audio-notice';
 import { ControlPanel } from './control-panel';
 import { LyricPane } from './lyric-pane';
-import type { WordPosition } from './lyric-row';
+import type { WordPosition } from './lyric-list-item';
 import { PlayerHeader } from './player-header';
 import { PlayerLayout } from './player-layout';
 import { PlayerOptionsSheet } from './player-options-sheet';

@@ -6,6 +6,7 @@ import { CardGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { ScalePressable } from '@/components/ui/scale-pressable';
+import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { radii } from '@/constants/layout';
@@ -111,13 +112,7 @@ function PlaylistOption({ playlist, song }: { playlist: Playlist; song: Song }):
         title={playlist.name}
         subtitle={t('playlists.songCount', { count: playlist.songIds.length })}
         leading={<PlaylistCover songs={songs} size={COVER_SIZE} borderRadius={radii.sm} />}
-        trailing={
-          <Icon
-            name={hasSong ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={hasSong ? 'accentText' : 'textMuted'}
-          />
-        }
+        trailing={<SelectionMark isSelected={hasSong} />}
       />
     </ScalePressable>
   );

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/constants/layout';
@@ -9,8 +9,9 @@ import { SongGridSkeleton } from '@/features/library/song-grid-skeleton';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { syncEngine } from '@/features/sync/sync-store';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
-import { PlaylistCard } from './playlist-card';
+import { PlaylistTile } from './playlist-tile';
 
 const WIDE_WINDOW_WIDTH = 600;
 
@@ -21,13 +22,7 @@ function useColumnCount(): number {
 export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactElement {
   const columnCount = useColumnCount();
   const paddingBottom = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshPlaylists(): Promise<void> {
-    setIsRefreshing(true);
-    await syncEngine.synchronize();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => syncEngine.synchronize());
 
   return (
     <FlashList
@@ -36,13 +31,12 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
       keyExtractor={(playlist) => playlist.id}
       renderItem={({ item }) => (
         <YStack paddingHorizontal={CARD_MARGIN} paddingBottom="$lg">
-          <PlaylistCard playlist={item} />
+          <PlaylistTile playlist={item} />
         </YStack>
       )}
       // A new playlist is inserted first and should come into view.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshPlaylists()}
+      {...refreshProps}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg - CARD_MARGIN,
         paddingTop: spacing.xs,

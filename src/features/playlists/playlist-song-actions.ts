@@ -7,7 +7,7 @@ import { changePlaylist } from '@/features/sync/playlist-actions';
 import { translate } from '@/lib/i18n';
 
 export async function moveSong(playlist: Playlist, songId: string, index: number): Promise<void> {
-  if (!(await changePlaylist(playlist.id, { type: 'placeSong', songId, index }))) return;
+  if (!(await changePlaylist(playlist.id, { type: 'insertSong', songId, index }))) return;
   AccessibilityInfo.announceForAccessibility(
     translate('playlists.song.moved', { position: index + 1, count: playlist.songIds.length }),
   );
@@ -19,7 +19,7 @@ async function removeSong({ id, name, songIds }: Playlist, songId: string): Prom
     message: translate('playlists.song.removed', { name }),
     action: {
       label: translate('common.undo'),
-      onPress: () => void changePlaylist(id, { type: 'placeSong', songId, index: songIds.indexOf(songId) }),
+      onPress: () => void changePlaylist(id, { type: 'insertSong', songId, index: songIds.indexOf(songId) }),
     },
   });
 }

@@ -3,7 +3,7 @@ import { createSong, createToken } from '@test/song-fixtures';
 import fc from 'fast-check';
 
 import { generateQuestions, MAX_QUESTION_COUNT } from './questions';
-import { joinTokens, maskTokens } from './word-matching';
+import { getSimplifiedText, maskTokens } from './word-matching';
 
 /** Each row is one sound: its words are homophones when sung. */
 const WORDS_BY_SOUND = [
@@ -88,7 +88,7 @@ describe('for any song', () => {
   it('leaves no trace of the answer in a masked line', () => {
     checkQuestions(({ token, line, leadInLine }) => {
       for (const { tokens } of [line, leadInLine ?? line]) {
-        expect(joinTokens(maskTokens(tokens, [token.simplified], createToken('_')))).not.toContain(
+        expect(getSimplifiedText(maskTokens(tokens, [token.simplified], createToken('_')))).not.toContain(
           token.simplified,
         );
       }

@@ -4,7 +4,7 @@ import type { LyricLine, TextToken } from '@/lib/api/types';
 
 import { createDistractorPool, isPracticeWord, selectDistractors } from './distractors';
 import { createRandom, sortByKey } from './random';
-import { findSpellingIndexes, joinTokens } from './word-matching';
+import { findSpellingIndexes, getSimplifiedText } from './word-matching';
 
 export const MAX_QUESTION_COUNT = 10;
 /** A previous line that starts earlier than this, as before an instrumental break, is skipped. */
@@ -36,8 +36,8 @@ function canBeBlanked({ token, line }: SongWord): boolean {
 /** Also true for two words of one line, for a repeated line and for a repeated word. */
 function revealsEitherAnswer(first: SongWord, second: SongWord): boolean {
   return (
-    joinTokens(first.line.tokens).includes(second.token.simplified) ||
-    joinTokens(second.line.tokens).includes(first.token.simplified)
+    getSimplifiedText(first.line.tokens).includes(second.token.simplified) ||
+    getSimplifiedText(second.line.tokens).includes(first.token.simplified)
   );
 }
 

@@ -1,8 +1,9 @@
 import type { TextToken } from '@/lib/api/types';
+import { joinTokenText } from '@/lib/token-text';
 
 /** Returns the indexes of the tokens that spell any part of an occurrence of text, such as 天空 for 天. */
 export function findSpellingIndexes(tokens: readonly TextToken[], text: string): number[] {
-  const lineText = joinTokens(tokens);
+  const lineText = getSimplifiedText(tokens);
   const tokenIndexByOffset = tokens.flatMap((token, index) =>
     Array<number>(token.simplified.length).fill(index),
   );
@@ -13,8 +14,8 @@ export function findSpellingIndexes(tokens: readonly TextToken[], text: string):
 }
 
 /** The simplified form, so that lines compare equal whichever script the editor supplied. */
-export function joinTokens(tokens: readonly TextToken[]): string {
-  return tokens.map((token) => token.simplified).join('');
+export function getSimplifiedText(tokens: readonly TextToken[]): string {
+  return joinTokenText(tokens, 'simplified');
 }
 
 /** Substitutes replacement for every token that spells one of texts. No reading or word id remains. */

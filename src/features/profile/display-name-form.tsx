@@ -24,7 +24,7 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
         showToast({ message: t('account.nameSaved') });
       }),
   });
-  const submit = handleSubmit((values) => update.mutate(values));
+  const submitForm = handleSubmit((values) => update.mutate(values));
 
   return (
     <YStack gap="$md">
@@ -36,11 +36,11 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
         characterLimit={limits.displayNameLength}
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       {formState.isDirty && update.error && <FieldError message={getErrorMessage(update.error, t)} />}
       {formState.isDirty && (
-        <Button label={t('common.save')} isLoading={update.isPending} onPress={() => void submit()} />
+        <Button label={t('common.save')} isLoading={update.isPending} onPress={() => void submitForm()} />
       )}
     </YStack>
   );

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Banner } from '@/components/ui/banner';
+import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -13,7 +13,6 @@ import { showToast } from '@/components/ui/toast';
 import { runSignedIn } from '@/features/account/run-signed-in';
 import { useRetainedForm } from '@/hooks/use-retained-form';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorMessage } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
 import { limits } from '@/lib/api/limits.generated';
 import type { Schemas } from '@/lib/api/types';
@@ -88,9 +87,7 @@ function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => vo
           {t('reports.answerNotice')}
         </Text>
       )}
-      {submission.error && (
-        <Banner icon="alert-circle" variant="error" message={getErrorMessage(submission.error, t)} />
-      )}
+      {submission.error && <ErrorBanner error={submission.error} />}
       <Button
         label={t('reports.send')}
         isLoading={submission.isPending}

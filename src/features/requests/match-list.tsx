@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { CardGroup } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
+import { SelectionMark } from '@/components/ui/selection-mark';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { PublishedSongRow } from './published-song-row';
@@ -32,13 +32,7 @@ export function MatchList({ matches, confirmedMatch, onConfirm }: MatchListProps
             subtitle={artist}
             value={voterCount > 0 ? t('requests.votes', { count: voterCount }) : undefined}
             onPress={confirmedMatch ? undefined : () => onConfirm(match)}
-            trailing={
-              <Icon
-                name={confirmedMatch ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={confirmedMatch ? 'successText' : 'textMuted'}
-              />
-            }
+            trailing={<SelectionMark isSelected={confirmedMatch !== undefined} />}
           />
         );
       })}

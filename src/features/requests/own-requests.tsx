@@ -2,7 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { ErrorBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CardGroup, SectionLabel } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -14,7 +14,6 @@ import { radii } from '@/constants/layout';
 import { useSessionStore } from '@/features/account/session-store';
 import { promptSignIn } from '@/features/account/sign-in-prompt';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorMessage } from '@/lib/api/api-error';
 import { limits } from '@/lib/api/limits.generated';
 
 import { type SongRequest, useOwnRequests, withdrawRequest } from './request-queries';
@@ -44,13 +43,7 @@ export function OwnRequests(): ReactElement {
           <Skeleton height={88} borderRadius={radii.lg} />
         </LoadingState>
       )}
-      {error && (
-        <Banner
-          icon="alert-circle"
-          message={getErrorMessage(error, t)}
-          action={{ label: t('common.retry'), onPress: () => void refetch() }}
-        />
-      )}
+      {error && <ErrorBanner error={error} onRetry={() => void refetch()} />}
       {data && (
         <RequestList
           requests={data.pages.flatMap((page) => page.items)}

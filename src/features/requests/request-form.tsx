@@ -53,7 +53,7 @@ export function RequestForm({ initialTitle }: { initialTitle: string }): ReactEl
   }
 
   const submission = useMutation({ mutationFn: submitRequest, onSuccess: showResult });
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
     submission.mutate(values);
   });
@@ -95,7 +95,7 @@ export function RequestForm({ initialTitle }: { initialTitle: string }): ReactEl
       <Button
         label={t(confirmedMatch?.voterCount ? 'requests.vote' : 'requests.send')}
         isLoading={submission.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
       <DiscardGuard hasUnsavedText={formState.isDirty} />
     </YStack>

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/layout';
+import { HskBadge } from '@/features/dictionary/hsk-badge';
 import { LearnerText } from '@/features/dictionary/learner-text';
 import { getWordMeanings } from '@/features/dictionary/localized-content';
 import { SourceLineCard } from '@/features/dictionary/source-line-card';
@@ -82,18 +83,14 @@ function CardFront({ entry, onPress }: { entry: VocabEntry; onPress: () => void 
 }
 
 function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
-  const { t, language } = useTranslation();
+  const { language } = useTranslation();
   const { word } = entry;
   const [firstMeaning, ...otherMeanings] = getWordMeanings(word, language);
 
   return (
     <ScrollView contentContainerStyle={styles.back}>
       <XStack alignItems="center" justifyContent="space-between" minHeight={44}>
-        {word.hskLevel === null ? (
-          <Badge label={t('common.notInHsk')} />
-        ) : (
-          <Badge variant="accent" label={t('common.hskLevel', { level: word.hskLevel })} />
-        )}
+        <HskBadge hskLevel={word.hskLevel} />
         <SpeakButton word={word} />
       </XStack>
       <YStack flexGrow={1} justifyContent="center" gap="$sm" paddingBottom="$lg">

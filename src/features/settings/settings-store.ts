@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 import { showToast } from '@/components/ui/toast';
 import { getDeviceLanguage, type Language, setLanguage, translate } from '@/lib/i18n';
 import { createPersistStorage } from '@/lib/storage';
+import type { Script } from '@/lib/token-text';
 
 export const HSK_LEVELS = [1, 2, 3, 4, 5, 6] as const;
 
@@ -13,7 +14,7 @@ export interface Settings {
   showPinyin: boolean;
   /** With showPinyin, limits pinyin to the words that the learner does not know yet. */
   hideKnownPinyin: boolean;
-  script: 'simplified' | 'traditional';
+  script: Script;
   showToneColors: boolean;
   showTranslation: boolean;
   lyricSize: 'small' | 'medium' | 'large';

@@ -8,11 +8,12 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/layout';
 import { useIsWordKnown } from '@/features/dictionary/known-words';
 import { useTranslation } from '@/hooks/use-translation';
+import { formatHskLevel } from '@/lib/format-hsk-level';
 
 import { SongWordRow } from './song-word-row';
 import { groupByLevel, type LevelGroup, type SongWord } from './song-words';
 
-type ListItem =
+type WordListRow =
   | { type: 'heading'; key: string; group: LevelGroup }
   | { type: 'word'; key: string; songWord: SongWord; isKnown: boolean; isFirst: boolean; isLast: boolean };
 
@@ -24,7 +25,7 @@ interface SongWordListProps {
 
 export function SongWordList({ songWords, header, onWordPress }: SongWordListProps): ReactElement {
   const isWordKnown = useIsWordKnown();
-  const items = groupByLevel(songWords).flatMap((group): ListItem[] => [
+  const items = groupByLevel(songWords).flatMap((group): WordListRow[] => [
     { type: 'heading', key: `level-${group.hskLevel}`, group },
     ...group.songWords.map((songWord, index) => ({
       type: 'word' as const,
@@ -36,7 +37,7 @@ export function SongWordList({ songWords, header, onWordPress }: SongWordListPro
     })),
   ]);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem({ item }: { item: WordListRow }): ReactElement {
     if (item.type === 'heading') return <LevelHeading group={item.group} />;
     return (
       <YStack backgroundColor="$surface" style={[item.isFirst && styles.first, item.isLast && styles.last]}>
@@ -71,9 +72,7 @@ function LevelHeading({ group: { hskLevel, songWords } }: { group: LevelGroup })
       paddingBottom="$sm"
       paddingRight="$xs"
     >
-      <SectionLabel>
-        {hskLevel === null ? t('common.notInHsk') : t('common.hskLevel', { level: hskLevel })}
-      </SectionLabel>
+      <SectionLabel>{formatHskLevel(hskLevel, t)}</SectionLabel>
       <Text variant="caption" color="textMuted">
         {t('songWords.wordCount', { count: songWords.length })}
       </Text>

@@ -1,3 +1,4 @@
+import { HSK_LEVELS } from '@/features/settings/settings-store';
 import type { LyricLine, TextToken, Word } from '@/lib/api/types';
 
 /** A dictionary word together with one of its occurrences in a song. */
@@ -13,7 +14,7 @@ export interface LevelGroup {
   songWords: SongWord[];
 }
 
-const GROUP_LEVELS = [1, 2, 3, 4, 5, 6, null];
+const GROUP_LEVELS = [...HSK_LEVELS, null];
 
 /** Lists every token that has a dictionary entry, in the order in which it is sung. */
 export function listOccurrences(lines: readonly LyricLine[], words: readonly Word[]): SongWord[] {

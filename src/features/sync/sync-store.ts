@@ -29,7 +29,3 @@ export function isWordLearned(
 export function useIsWordSaved(wordId: string | null): boolean {
   return useSyncStore((state) => state.entriesByWordId.has(wordId ?? ''));
 }
-
-export function useIsWordLearned(wordId: string | null): boolean {
-  return useSyncStore((state) => isWordLearned(state, wordId));
-}

@@ -3,12 +3,12 @@ import { type Dispatch, type ReactElement, type SetStateAction, useState } from 
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { ScreenFooter } from '@/components/ui/screen';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
+import { getErrorCode } from '@/lib/api/api-error';
 import { limits } from '@/lib/api/limits.generated';
 
 import { LineScreen } from './line-screen';
@@ -76,7 +76,7 @@ function Conversation({ lineId, text, setText }: ConversationProps): ReactElemen
       <ScreenFooter>
         {!isOnline && hasHistory && <Banner icon="cloud-offline" message={t('errors.offline')} />}
         {isLimitReached && <Banner icon="moon" variant="warning" message={t('errors.tutor_limit_reached')} />}
-        {hasFailed && <Banner icon="alert-circle" variant="error" message={getErrorMessage(error, t)} />}
+        {hasFailed && <ErrorBanner error={error} />}
         <QuestionComposer
           text={text}
           onChangeText={setText}

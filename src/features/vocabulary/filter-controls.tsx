@@ -7,6 +7,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { HSK_LEVELS } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
 import { limits } from '@/lib/api/limits.generated';
+import { formatHskLevel } from '@/lib/format-hsk-level';
 
 import type { VocabFilter } from './vocab-filter';
 
@@ -24,8 +25,7 @@ export function FilterControls({ filter, onChange }: FilterControlsProps): React
   const hasLevel = filter.hskLevel !== 'all';
 
   function getLevelLabel(level: VocabFilter['hskLevel']): string {
-    if (level === 'all') return t('vocabulary.allLevels');
-    return level === null ? t('common.notInHsk') : t('common.hskLevel', { level });
+    return level === 'all' ? t('vocabulary.allLevels') : formatHskLevel(level, t);
   }
 
   return (

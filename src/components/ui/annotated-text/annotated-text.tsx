@@ -2,16 +2,16 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { CHINESE_LANGUAGE_PROPS } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { joinTokenText, type Script } from '@/lib/token-text';
 
 import { AnnotatedWord, getMaxFontScale } from './annotated-word';
 import { BlankWord } from './blank-word';
-import { type AnnotatedToken, groupIntoClusters, type Script, type TextSegment } from './text-clusters';
+import { type AnnotatedToken, groupIntoClusters, type TextSegment } from './text-clusters';
 import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
 
 type TokenPredicate<Token> = (token: Token, tokenIndex: number) => boolean;
-
-const CHINESE_LANGUAGE_PROPS = { lang: 'zh', accessibilityLanguage: 'zh-CN' };
 
 const MemoizedWord = memo(AnnotatedWord);
 
@@ -95,7 +95,7 @@ export function AnnotatedText<Token extends AnnotatedToken>({
   const sentenceProps = !onTokenPress && {
     accessible: true,
     role: 'group' as const,
-    'aria-label': tokens.map((token) => token[script]).join(''),
+    'aria-label': joinTokenText(tokens, script),
   };
 
   return (

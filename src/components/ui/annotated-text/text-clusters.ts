@@ -1,6 +1,5 @@
 import type { TextToken } from '@/lib/api/types';
-
-export type Script = 'simplified' | 'traditional';
+import type { Script } from '@/lib/token-text';
 
 export interface AnnotatedToken extends Pick<TextToken, Script | 'pinyin' | 'tones'> {
   wordId?: string | null;

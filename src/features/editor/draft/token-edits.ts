@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/types';
+import { joinTokenText } from '@/lib/token-text';
 
 import type { DraftLine, EditorToken } from './draft-types';
 
@@ -18,7 +19,7 @@ export interface TokenSpan {
 
 /** False from an edit of the text until the server has annotated it. */
 export function hasCurrentTokens({ tokens, hanzi }: DraftLine): boolean {
-  return tokens.map(({ text }) => text).join('') === hanzi;
+  return joinTokenText(tokens, 'text') === hanzi;
 }
 
 function listTokenSpans(line: DraftLine): TokenSpan[] {

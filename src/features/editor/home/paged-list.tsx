@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { ErrorBanner } from '@/components/ui/banner';
 import { Skeleton } from '@/components/ui/skeleton';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { radii, spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useTranslation } from '@/hooks/use-translation';
-import { getErrorMessage } from '@/lib/api/api-error';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 import type { ListQuery } from './editor-queries';
 
@@ -27,16 +26,9 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const paddingBottom = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query.refetch);
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function renderPlaceholder(): ReactElement {
     if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
@@ -66,12 +58,7 @@ export function PagedList<Item extends { id: string }>({
         <YStack gap="$sm" paddingBottom="$xs">
           {header}
           {query.error && items.length > 0 && (
-            <Banner
-              icon="alert-circle-outline"
-              variant="warning"
-              message={getErrorMessage(query.error, t)}
-              action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-            />
+            <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
           )}
         </YStack>
       }
@@ -80,8 +67,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
+      {...refreshProps}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}

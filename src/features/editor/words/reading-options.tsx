@@ -1,16 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner, ErrorBanner } from '@/components/ui/banner';
 import { CardGroup } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { ScalePressable } from '@/components/ui/scale-pressable';
+import { SelectionMark } from '@/components/ui/selection-mark';
 import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
 import { radii } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
-import { getErrorMessage } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 
@@ -34,17 +33,7 @@ export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsPr
       callApi((api) => api.GET('/editor/words/alternatives', { params: { query: { simplified } } })),
   });
 
-  if (!data && error) {
-    const action = { label: t('common.retry'), onPress: () => void refetch() };
-    return (
-      <Banner
-        icon="alert-circle-outline"
-        variant="warning"
-        message={getErrorMessage(error, t)}
-        action={action}
-      />
-    );
-  }
+  if (!data && error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
   if (!data) {
     return (
       <LoadingState>
@@ -74,13 +63,7 @@ export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsPr
             <Row
               title={traditional === simplified ? pinyin : `${pinyin} · ${traditional}`}
               subtitle={meaningsEn.slice(0, MAX_SHOWN_MEANING_COUNT).join('; ')}
-              trailing={
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={isSelected ? 'accentText' : 'textMuted'}
-                />
-              }
+              trailing={<SelectionMark isSelected={isSelected} />}
             />
           </ScalePressable>
         );

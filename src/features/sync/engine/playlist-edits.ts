@@ -10,7 +10,7 @@ export type PlaylistChange =
   | { type: 'addSong'; song: Song }
   | { type: 'removeSong'; songId: string }
   /** Moves a song, or puts back a removed one. */
-  | { type: 'placeSong'; songId: string; index: number };
+  | { type: 'insertSong'; songId: string; index: number };
 
 function applyChange(playlist: PlaylistContent, change: PlaylistChange): PlaylistContent {
   const { id, name, songIds } = playlist;
@@ -21,7 +21,7 @@ function applyChange(playlist: PlaylistContent, change: PlaylistChange): Playlis
       return { id, name, songIds: [...new Set([...songIds, change.song.id])] };
     case 'removeSong':
       return { id, name, songIds: songIds.filter((songId) => songId !== change.songId) };
-    case 'placeSong': {
+    case 'insertSong': {
       const reorderedIds = songIds.filter((songId) => songId !== change.songId);
       reorderedIds.splice(change.index, 0, change.songId);
       return { id, name, songIds: reorderedIds };

@@ -20,7 +20,7 @@ export interface WordPosition {
   tokenIndex: number;
 }
 
-interface LyricRowProps {
+interface LyricListItemProps {
   line: LyricLine;
   lineIndex: number;
   /** The word that the Word Sheet shows, when it is in this line. */
@@ -29,12 +29,12 @@ interface LyricRowProps {
 }
 
 /** Subscribes to the position itself, so a tick renders only the rows whose highlight changes. */
-export const LyricRow = memo(function LyricRow({
+export const LyricListItem = memo(function LyricListItem({
   line,
   lineIndex,
   selectedTokenIndex,
   onWordPress,
-}: LyricRowProps): ReactElement {
+}: LyricListItemProps): ReactElement {
   const { t, language } = useTranslation();
   const colors = useColors();
   const showTranslation = useSettingsStore((settings) => settings.showTranslation);

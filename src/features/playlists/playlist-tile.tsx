@@ -11,7 +11,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import { PlaylistCover } from './playlist-cover';
 import { usePlayableSongs } from './playlist-hooks';
 
-export function PlaylistCard({ playlist }: { playlist: Playlist }): ReactElement {
+export function PlaylistTile({ playlist }: { playlist: Playlist }): ReactElement {
   const { t } = useTranslation();
   const songs = usePlayableSongs(playlist);
   const songCount = t('playlists.songCount', { count: playlist.songIds.length });
