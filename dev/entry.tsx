@@ -31,7 +31,7 @@ function getDevelopmentApiUrl(): string {
 
 /** Importing expo-tracking-transparency crashes the browser preview, which counts as a refusal. */
 async function requestTrackingConsent(): Promise<boolean> {
-  return !isBrowser && (await import('@/lib/tracking-consent')).requestSystemTrackingConsent();
+  return !isBrowser && (await import('./system-tracking-consent')).requestSystemTrackingConsent();
 }
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
