@@ -22,6 +22,7 @@ test('player and Word Sheet', async ({ page, api, t }) => {
   await page.waitForTimeout(3600);
   await scrubTo(page, song, (line.startMs + line.endMs) / 2, t);
   await captureScreen(page, 'player', [
+    { width: 820, height: 1180 },
     { width: 844, height: 390 },
     { width: 320, height: 640 },
     { width: 390, height: 844 },
