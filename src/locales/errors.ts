@@ -52,7 +52,7 @@ export const errors = defineStrings({
     line_too_long: 'One of the lines is too long. Split it and try again.',
   },
   es: {
-    offline: 'Necesita conexión',
+    offline: 'Se necesita conexión',
     timeout: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',
     unknown: 'Algo salió mal. Inténtalo de nuevo.',
     invalid_request: 'Algún dato no es válido. Revísalo e inténtalo de nuevo.',
@@ -66,7 +66,7 @@ export const errors = defineStrings({
     payload_too_large: 'Es demasiado grande para enviarlo.',
     rate_limited: 'Demasiados intentos. Espera un momento e inténtalo de nuevo.',
     tutor_limit_reached: 'Límite diario alcanzado, se reinicia a medianoche',
-    internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+    internal_error: 'Tuvimos un problema. Inténtalo de nuevo.',
     ai_failed: 'La IA no pudo responder. Inténtalo de nuevo.',
     ai_unavailable: 'Las funciones de IA no están disponibles ahora.',
     service_unavailable: 'Esto no está disponible ahora. Inténtalo más tarde.',

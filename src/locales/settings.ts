@@ -42,7 +42,7 @@ export const settings = defineStrings({
     pinyin: {
       label: 'Pinyin',
       all: 'Siempre',
-      unknown: 'En nuevas',
+      unknown: 'Solo nuevas',
       off: 'Nunca',
       unknownHint:
         'El pinyin se oculta en las palabras de tu nivel HSK o inferior y en las que ya dominas en Repaso.',
@@ -51,9 +51,9 @@ export const settings = defineStrings({
     lyricSize: { label: 'Tamaño de la letra', small: 'Pequeño', medium: 'Mediano', large: 'Grande' },
     translation: 'Traducción',
     toneColors: { label: 'Colores de tono', hint: 'Un color para cada uno de los cuatro tonos' },
-    lyricDelay: { label: 'Retardo de la letra', hint: 'Para auriculares Bluetooth', value: '%{delayMs} ms' },
+    lyricDelay: { label: 'Retardo', hint: 'Para auriculares Bluetooth', value: '%{delayMs} ms' },
     learning: 'Aprendizaje',
-    newCards: { label: 'Tarjetas nuevas al día', hint: 'Se añaden al Repaso' },
+    newCards: { label: 'Tarjetas nuevas', hint: 'Cada día, en Repaso' },
     level: {
       label: 'Tu nivel HSK',
       notSet: 'Sin elegir',

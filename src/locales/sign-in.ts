@@ -29,7 +29,7 @@ export const signIn = defineStrings({
   },
   es: {
     title: 'Iniciar sesión',
-    emailTitle: 'Guarda lo que aprendes',
+    emailTitle: 'Conserva lo que aprendes',
     emailMessage: 'Guarda palabras, crea listas y pregunta al tutor en todos tus dispositivos.',
     email: 'Correo electrónico',
     emailHint: 'Sin contraseña: te enviamos un código. ¿Primera vez? Así se crea tu cuenta.',

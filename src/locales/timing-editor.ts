@@ -29,7 +29,7 @@ export const timingEditor = defineStrings({
     endLine: 'Fin de línea',
     shiftAll: 'Mover todo',
     shiftTitle: 'Mover todas las líneas',
-    shiftHint: 'Con más, la letra aparece más tarde.',
+    shiftHint: 'Con +, la letra aparece más tarde.',
     startMs: { label: 'Inicio', earlier: 'Empezar 100 ms antes', later: 'Empezar 100 ms después' },
     endMs: { label: 'Fin', earlier: 'Terminar 100 ms antes', later: 'Terminar 100 ms después' },
   },

@@ -52,7 +52,7 @@ export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?: () =
 
   return (
     <Banner
-      icon="alert-circle"
+      icon="alert-circle-outline"
       variant="error"
       message={getErrorMessage(error, t)}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}

@@ -29,7 +29,11 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const colors = useColors();
-  return <View style={[style, styles.background, { backgroundColor: colors.sheet }]} />;
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.sheet, borderColor: colors.separator }]}
+    />
+  );
 }
 
 export function SheetHandle(): ReactElement {
@@ -41,5 +45,11 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, pointerEvents: 'none' },
+  // In the dark theme, only the border separates the sheet from the backdrop.
+  background: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    pointerEvents: 'none',
+  },
 });

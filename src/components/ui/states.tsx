@@ -1,7 +1,8 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
@@ -50,7 +51,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
           </Text>
         )}
       </YStack>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </YStack>
   );
@@ -99,3 +100,7 @@ export function LoadingState({ children }: { children?: ReactNode }): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { minWidth: 160, marginTop: spacing.sm },
+});

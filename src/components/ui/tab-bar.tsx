@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
 import { BlurSurface } from './blur-surface';
@@ -16,21 +16,24 @@ export const TAB_BAR_HEIGHT = 64;
 /** Below this window width per tab, "Vocabulario" fits only in the compact label size. */
 const MIN_REGULAR_TAB_WIDTH = 84;
 
-/** A compact tab is about square, and a label would stick out of a circle. */
-const COMPACT_INDICATOR_RADIUS = 22;
+/** Below this window width per tab, a tab is about square, and its label would overflow a circular indicator. */
+const MIN_PILL_TAB_WIDTH = 72;
+const SQUARE_TAB_BAR_RADIUS = 24;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const isCompact = useWindowDimensions().width / state.routes.length < MIN_REGULAR_TAB_WIDTH;
+  const tabWidth = useWindowDimensions().width / state.routes.length;
+  const isCompact = tabWidth < MIN_REGULAR_TAB_WIDTH;
+  const barRadius = tabWidth < MIN_PILL_TAB_WIDTH ? SQUARE_TAB_BAR_RADIUS : TAB_BAR_HEIGHT / 2;
 
   return (
-    <BlurSurface borderRadius={TAB_BAR_HEIGHT / 2} style={styles.bar}>
+    <BlurSurface borderRadius={barRadius} style={styles.bar}>
       <XStack role="tablist" flex={1}>
         <SlidingIndicator
           selectedIndex={state.index}
           itemCount={state.routes.length}
           color={colors.accentTint}
-          borderRadius={isCompact ? COMPACT_INDICATOR_RADIUS : radii.pill}
+          borderRadius={barRadius - spacing.xs}
         />
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;

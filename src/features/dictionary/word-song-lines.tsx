@@ -40,7 +40,7 @@ export function WordSongLines({ word, sourceSongId }: WordSongLinesProps): React
               ))}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {`${song.title} · ${formatDuration(line.startMs)}`}
+              {`${formatDuration(line.startMs)} · ${song.title}`}
             </Text>
           </YStack>
           <ExcerptButton song={song} line={line} label={t('dictionary.playLine', { title: song.title })} />

@@ -57,7 +57,7 @@ export function LibraryHeader({
       </ChipRow>
       {songs !== null && (isOffline || error !== null) && (
         <Banner
-          icon={isOffline ? 'cloud-offline' : 'alert-circle'}
+          icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
           message={isOffline ? t('library.offline') : getErrorMessage(error, t)}
           action={{ label: t('common.retry'), onPress: reload }}
         />

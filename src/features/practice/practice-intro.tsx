@@ -26,7 +26,7 @@ export function PracticeIntro({ song, onStart }: { song: Song; onStart: () => vo
           <Text role="heading" variant="section" align="center">
             {t('practice.intro.title')}
           </Text>
-          <Text color="textMuted" align="center">
+          <Text color="textMuted" align="center" numberOfLines={2}>
             {`${titleHanzi} · ${song.title}`}
           </Text>
         </YStack>

@@ -28,9 +28,13 @@ export function RequestScreen(): ReactElement {
           <YStack paddingHorizontal="$xs">
             <Text color="textMuted">{t('requests.introduction')}</Text>
           </YStack>
-          {!isOnline && <Banner icon="cloud-offline" message={t('errors.offline')} />}
+          {!isOnline && <Banner icon="cloud-offline-outline" message={t('errors.offline')} />}
           {openCount >= limits.openRequests && (
-            <Banner icon="hourglass" variant="warning" message={t('requests.limitReached', { openCount })} />
+            <Banner
+              icon="hourglass-outline"
+              variant="warning"
+              message={t('requests.limitReached', { openCount })}
+            />
           )}
         </YStack>
         <RequestForm initialTitle={typeof title === 'string' ? title : ''} />

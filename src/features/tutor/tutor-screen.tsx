@@ -74,8 +74,10 @@ function Conversation({ lineId, text, setText }: ConversationProps): ReactElemen
         onSuggestionPress={sendQuestion}
       />
       <ScreenFooter>
-        {!isOnline && hasHistory && <Banner icon="cloud-offline" message={t('errors.offline')} />}
-        {isLimitReached && <Banner icon="moon" variant="warning" message={t('errors.tutor_limit_reached')} />}
+        {!isOnline && hasHistory && <Banner icon="cloud-offline-outline" message={t('errors.offline')} />}
+        {isLimitReached && (
+          <Banner icon="moon-outline" variant="warning" message={t('errors.tutor_limit_reached')} />
+        )}
         {hasFailed && <ErrorBanner error={error} />}
         <QuestionComposer
           text={text}

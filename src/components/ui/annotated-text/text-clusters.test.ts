@@ -17,6 +17,16 @@ it('keeps opening punctuation with the word after it', () => {
   expect(listClusterTexts(tokens)).toEqual(['说', '“好”']);
 });
 
+it('keeps a final single character with the word before it', () => {
+  const tokens = [createToken('还', 'hái'), createToken('没有', 'méi yǒu'), createToken('停', 'tíng')];
+  expect(listClusterTexts(tokens)).toEqual(['还', '没有停']);
+});
+
+it('lets a final single character wrap after a long word', () => {
+  const tokens = [createToken('自行车', 'zì xíng chē'), createToken('上', 'shàng')];
+  expect(listClusterTexts(tokens)).toEqual(['自行车', '上']);
+});
+
 it('lets Latin text wrap between its words', () => {
   expect(listClusterTexts([createToken('oh my love')])).toEqual(['oh ', 'my ', 'love']);
 });

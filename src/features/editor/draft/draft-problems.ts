@@ -1,7 +1,7 @@
 import { limits } from '@/lib/api/limits.generated';
 import type { Schemas } from '@/lib/api/types';
 import { countCharacters } from '@/lib/count-characters';
-import type { Translate } from '@/lib/i18n';
+import { getLanguage, type Translate } from '@/lib/i18n';
 
 import type { Draft, DraftContent } from './draft-types';
 import { formatTimestamp, getLineRange } from './timing-edits';
@@ -41,7 +41,10 @@ function describeProblem(
       const { otherLineNumber = 0 } = params;
       const otherEndMs = getLineRange(draft.lines, otherLineNumber - 1, draft.durationMs ?? 0)?.endMs ?? 0;
       const overlapMs = otherEndMs - (draft.lines[lineNumber - 1]?.startMs ?? 0);
-      return t('songEditor.problems.overlap', { seconds: overlapMs / 1000, number: otherLineNumber });
+      return t('songEditor.problems.overlap', {
+        seconds: (overlapMs / 1000).toLocaleString(getLanguage()),
+        number: otherLineNumber,
+      });
     }
     case 'past_audio_end':
       return t('songEditor.problems.past_audio_end', { time: formatTimestamp(params.durationMs ?? 0) });

@@ -63,7 +63,7 @@ function RequestCard({ request }: { request: Schemas['QueuedRequest'] }): ReactE
         </YStack>
       </XStack>
       {notes.slice(0, MAX_SHOWN_NOTE_COUNT).map((note, index) => (
-        <Text key={index} variant="caption">{`“${note}”`}</Text>
+        <Text key={index}>{`“${note}”`}</Text>
       ))}
       <XStack gap="$sm">
         <Button

@@ -15,8 +15,9 @@ import { useDraftLines } from '../draft/use-draft-session';
 
 const OFFSETS_MS = [-1000, -NUDGE_STEP_MS, NUDGE_STEP_MS, 1000];
 
-function formatOffset(offsetMs: number): string {
-  return `${offsetMs < 0 ? '−' : '+'}${Math.abs(offsetMs) / 1000} s`;
+function formatOffset(offsetMs: number, language: string): string {
+  const sign = offsetMs < 0 ? '−' : '+';
+  return `${offsetMs === 0 ? '' : sign}${(Math.abs(offsetMs) / 1000).toLocaleString(language)} s`;
 }
 
 export function ShiftSheet({
@@ -26,7 +27,7 @@ export function ShiftSheet({
   session: DraftSession;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const lines = useDraftLines(session);
   const [totalOffsetMs, setTotalOffsetMs] = useState(0);
 
@@ -39,7 +40,7 @@ export function ShiftSheet({
     <Sheet isOpen onClose={onClose} title={t('timingEditor.shiftTitle')}>
       <Card flexDirection="row" alignItems="center" gap="$md">
         <YStack flex={1}>
-          <LiveText variant="title">{formatOffset(totalOffsetMs)}</LiveText>
+          <LiveText variant="title">{formatOffset(totalOffsetMs, language)}</LiveText>
           <Text variant="caption" color="textMuted">
             {t('timingEditor.shiftHint')}
           </Text>
@@ -50,7 +51,7 @@ export function ShiftSheet({
         {OFFSETS_MS.map((offsetMs) => (
           <Button
             key={offsetMs}
-            label={formatOffset(offsetMs)}
+            label={formatOffset(offsetMs, language)}
             variant="neutral"
             size="small"
             style={{ flex: 1, paddingHorizontal: 0 }}
