@@ -23,6 +23,8 @@ const lightColors = {
   /** Backing for text on artwork. */
   scrim: 'rgba(11, 9, 10, 0.72)',
   shadow: 'rgba(20, 18, 20, 0.12)',
+  /** Translucent, so that it also suits the player's gradient. */
+  skeleton: 'rgba(20, 18, 20, 0.08)',
   tone1: '#C62828',
   tone2: '#1B7A3D',
   tone3: '#1A56AD',
@@ -56,6 +58,7 @@ const darkColors: Colors = {
   warningTint: 'rgba(245, 197, 99, 0.18)',
   scrim: 'rgba(11, 9, 10, 0.72)',
   shadow: 'rgba(0, 0, 0, 0.5)',
+  skeleton: 'rgba(255, 255, 255, 0.12)',
   tone1: '#FF8A80',
   tone2: '#5FD38D',
   tone3: '#7FB2FF',

@@ -19,6 +19,6 @@ export function Skeleton({ borderRadius = 6, ...dimensions }: SkeletonProps): Re
   }, [opacity]);
 
   return (
-    <Animated.View style={[dimensions, { borderRadius, backgroundColor: colors.surfaceInset }, pulseStyle]} />
+    <Animated.View style={[dimensions, { borderRadius, backgroundColor: colors.skeleton }, pulseStyle]} />
   );
 }
