@@ -8,7 +8,7 @@ export const TRACK = { title: '后来', artist: 'Rene Liu' };
 
 export async function createRequestFixture() {
   const server = await createTestServer();
-  const [first, second, editor] = await Promise.all([
+  const [firstLearner, secondLearner, editor] = await Promise.all([
     server.signIn(),
     server.signIn(),
     server.signIn({ role: 'editor' }),
@@ -16,8 +16,8 @@ export async function createRequestFixture() {
 
   return {
     server,
-    first,
-    second,
+    firstLearner,
+    secondLearner,
     editor,
     requestSong: async ({ client }, fields = {}) =>
       (

@@ -1,15 +1,15 @@
 import { fileURLToPath } from 'node:url';
 
+import { createDraftLines, draftDetails } from './editor-fixture.js';
+
 export function getStarterFilePath(fileName) {
   return fileURLToPath(new URL(`../dev/catalogue/songs/waiting-for-you/${fileName}`, import.meta.url));
 }
 
 export async function saveDraftLine(editorClient, draft, hanzi) {
-  const details = { title: 'Draft', titleHanzi: '草稿', artist: 'Studio', genre: 'ballad', credit: '' };
-  const lines = [{ startMs: 0, endMs: 4000, hanzi, translationEn: 'Translation', translationEs: '' }];
   const { body } = await editorClient
     .put(`/editor/songs/${draft.id}`)
-    .send({ revision: draft.revision, ...details, lines })
+    .send({ revision: draft.revision, ...draftDetails, lines: createDraftLines([hanzi]) })
     .expect(200);
   return body;
 }

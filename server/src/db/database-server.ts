@@ -19,35 +19,38 @@ async function connectToServer(databaseUrl: string): Promise<Connection> {
   }
 }
 
-/** Verifies that the server is a reachable MySQL, and creates the database if it is missing. */
-export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {
+async function assertMysql(connection: Connection): Promise<void> {
+  const [[server]] = await connection.query<RowDataPacket[]>('SELECT VERSION() AS version');
+  const version = String(server?.version);
+  if (version.includes('MariaDB')) {
+    throw new OperatorError(
+      `DATABASE_URL points at ${version}, which is not supported: point it at MySQL 8.4.`,
+    );
+  }
+}
+
+/** Runs `action` on a connection to a verified MySQL server. The database need not exist, so none is selected. */
+export async function withServerConnection<Result>(
+  databaseUrl: string,
+  action: (connection: Connection, escapedDatabaseName: string) => Promise<Result>,
+): Promise<Result> {
   const databaseName = getDatabaseName(databaseUrl);
   if (!databaseName) throw new OperatorError('DATABASE_URL names no database: end it with /DATABASE.');
 
   const connection = await connectToServer(databaseUrl);
   try {
-    const [[server]] = await connection.query<RowDataPacket[]>(
-      'SELECT VERSION() AS version, (SELECT COUNT(*) FROM information_schema.schemata WHERE schema_name = ?) AS schemaCount',
-      [databaseName],
-    );
-    const version = String(server?.version);
-    if (version.includes('MariaDB')) {
-      throw new OperatorError(
-        `DATABASE_URL points at ${version}, which is not supported: point it at MySQL 8.4.`,
-      );
-    }
-    if (server?.schemaCount === 0) {
-      await connection.query(
-        `CREATE DATABASE IF NOT EXISTS ${escapeId(databaseName, true)} CHARACTER SET utf8mb4`,
-      );
-    }
+    await assertMysql(connection);
+    return await action(connection, escapeId(databaseName, true));
+  } catch (error) {
+    if (!getDatabaseErrorCode(error)?.endsWith('ACCESS_DENIED_ERROR')) throw error;
+    throw new OperatorError(`The user in DATABASE_URL lacks a privilege: ${(error as Error).message}.`);
   } finally {
     await connection.end();
   }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const connection = await connectToServer(databaseUrl);
-  await connection.query(`DROP DATABASE IF EXISTS ${escapeId(getDatabaseName(databaseUrl), true)}`);
-  await connection.end();
+  await withServerConnection(databaseUrl, (connection, databaseName) =>
+    connection.query(`DROP DATABASE IF EXISTS ${databaseName}`),
+  );
 }

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { createConnection } from 'mysql2/promise';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { getTestDatabaseUrl } from '../../test/test-database-url.js';
@@ -50,6 +51,14 @@ describe('migrations', () => {
     const { databaseUrl } = await createMigrationFixture();
 
     await expect(assertDatabaseMigrated(databaseUrl)).rejects.toThrow('run "npm run db:migrate"');
+  });
+
+  it('creates no database while checking a mistyped name', async () => {
+    const { databaseUrl } = await createMigrationFixture();
+
+    await expect(assertDatabaseMigrated(databaseUrl)).rejects.toThrow('pending migration');
+
+    await expect(createConnection(databaseUrl)).rejects.toMatchObject({ code: 'ER_BAD_DB_ERROR' });
   });
 
   it('tells the operator what to do when MySQL is unreachable', async () => {

@@ -9,18 +9,12 @@ import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { migrateDatabase } from '../../src/db/migrations.js';
-import { startHttpServer } from '../../src/http/http-server.js';
+import { findFreePort } from '../free-port.js';
 import { createTemporaryDirectory, createTestServer } from '../test-server.js';
 
 const WAIT_OPTIONS = { timeout: 120_000, interval: 200 };
 const MAX_EDITS_PER_LEARNER = 190;
 const hasMysqld = spawnSync('mysqld', ['--version']).status === 0;
-
-async function findFreePort() {
-  const server = await startHttpServer(() => {}, 0, '127.0.0.1');
-  await server.close();
-  return server.port;
-}
 
 /** A MySQL server of this test's own, with the default durability settings. */
 async function createMysqlServer() {

@@ -83,12 +83,12 @@ describe('uploading audio', () => {
     ],
   ])('refuses %s named .mp3 and keeps the earlier audio', async (_title, createFile, code) => {
     const { server, uploadFile, getDraft } = await createEditorFixture();
-    const { body: before } = await uploadFile('audio', createAudio('m4a'));
+    const { body: expectedDraft } = await uploadFile('audio', createAudio('m4a'));
 
     const { body } = await uploadFile('audio', await createFile(), 'song.mp3').expect(422);
 
     expect(body.error.code).toBe(code);
-    expect(await getDraft()).toEqual(before);
+    expect(await getDraft()).toEqual(expectedDraft);
     expect(listMediaFiles(server)).toHaveLength(1);
   });
 

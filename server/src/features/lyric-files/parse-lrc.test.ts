@@ -35,14 +35,14 @@ function sortByStart(lines: GeneratedLine[]): GeneratedLine[] {
 
 describe('LRC properties', () => {
   it('returns every line, sorted and ending at the next, for any row order and line ending', () => {
-    const property = fc.property(linesArbitrary, fc.constantFrom('\n', '\r\n', '\r'), (lines, eol) => {
+    const property = fc.property(linesArbitrary, fc.constantFrom('\n', '\r\n', '\r'), (lines, lineEnding) => {
       const expected = sortByStart(lines).map(({ startMs, words }, index, sorted) => ({
         startMs,
         endMs: sorted[index + 1]?.startMs ?? null,
         hanzi: words.join(''),
       }));
 
-      expect(parseTimedLyrics(formatRows(lines).join(eol)).lines).toEqual(expected);
+      expect(parseTimedLyrics(formatRows(lines).join(lineEnding)).lines).toEqual(expected);
     });
     fc.assert(property, runParameters);
   });

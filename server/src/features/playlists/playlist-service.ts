@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.js';
 import { songs } from '../../db/schema/songs.js';
@@ -97,8 +97,10 @@ export function createPlaylistService(dependencies: SyncDependencies): PlaylistS
   return {
     async listPlaylists(userId) {
       const rows = await database.select().from(playlists).where(matchLivePlaylists(userId));
-      rows.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime());
-      return { items: rows.map(toPlaylist), nextCursor: null };
+      return {
+        items: sortBy(rows, [({ createdAt }) => createdAt.getTime()]).map(toPlaylist),
+        nextCursor: null,
+      };
     },
 
     async getPlaylist(userId, id) {

@@ -42,8 +42,8 @@ describe('GET /request-matches', () => {
   });
 
   it.each(['晴天', 'qingtian'])('lists a requested track once, with its votes, for %s', async (title) => {
-    const { first, requestSong, listMatches } = await createMatchFixture();
-    await requestSong(first, { title: '晴天', artist: '周杰倫' });
+    const { firstLearner, requestSong, listMatches } = await createMatchFixture();
+    await requestSong(firstLearner, { title: '晴天', artist: '周杰倫' });
 
     expect(await listMatches({ title })).toMatchObject([{ artist: '周杰伦', voterCount: 1 }]);
   });
@@ -56,10 +56,10 @@ describe('GET /request-matches', () => {
   });
 
   it('gives a request the names of the track that the learner confirmed', async () => {
-    const { first, requestSong, listMatches } = await createMatchFixture();
+    const { firstLearner, requestSong, listMatches } = await createMatchFixture();
     const [{ catalogueTrackId }] = await listMatches({ title: 'qingtian' });
 
-    const request = await requestSong(first, { title: 'qingtian', artist: 'Jay', catalogueTrackId });
+    const request = await requestSong(firstLearner, { title: 'qingtian', artist: 'Jay', catalogueTrackId });
 
     expect(request).toMatchObject({ title: '晴天', artist: '周杰伦', catalogueTrackId });
   });

@@ -16,17 +16,17 @@ async function createQueueFixture() {
 
 describe('the request queue', () => {
   it('lists the most voted request first', async () => {
-    const { first, second, requestSong, listQueue } = await createQueueFixture();
-    await requestSong(first, { title: 'Popular' });
-    await requestSong(second, { title: 'Popular' });
+    const { firstLearner, secondLearner, requestSong, listQueue } = await createQueueFixture();
+    await requestSong(firstLearner, { title: 'Popular' });
+    await requestSong(secondLearner, { title: 'Popular' });
 
     expect((await listQueue()).map(({ title }) => title)).toEqual(['Popular', TRACK.title]);
   });
 
   it('is forbidden to learners', async () => {
-    const { first } = await createQueueFixture();
+    const { firstLearner } = await createQueueFixture();
 
-    await first.client.get('/editor/requests').expect(403);
+    await firstLearner.client.get('/editor/requests').expect(403);
   });
 
   it('opens a prefilled draft on accept', async () => {
@@ -58,11 +58,13 @@ describe('the request queue', () => {
   });
 
   it('shows learners the reason for a rejection', async () => {
-    const { first, rejectRequest, listRequests } = await createQueueFixture();
+    const { firstLearner, rejectRequest, listRequests } = await createQueueFixture();
 
     await rejectRequest().expect(200);
 
-    expect(await listRequests(first)).toMatchObject([{ status: 'rejected', rejectReason: 'No licence' }]);
+    expect(await listRequests(firstLearner)).toMatchObject([
+      { status: 'rejected', rejectReason: 'No licence' },
+    ]);
   });
 
   it('requires a reason to reject', async () => {
@@ -79,27 +81,27 @@ describe('the request queue', () => {
   });
 
   it('creates a new request for a song that was rejected', async () => {
-    const { second, requestSong, rejectRequest } = await createQueueFixture();
+    const { secondLearner, requestSong, rejectRequest } = await createQueueFixture();
     await rejectRequest().expect(200);
 
-    expect((await requestSong(second)).outcome).toBe('created');
+    expect((await requestSong(secondLearner)).outcome).toBe('created');
   });
 });
 
 describe('publishing a song', () => {
   it('resolves its accepted request for every voter, even under another title', async () => {
-    const { server, second, requestSong, acceptRequest, listRequests } = await createQueueFixture();
-    await requestSong(second);
+    const { server, secondLearner, requestSong, acceptRequest, listRequests } = await createQueueFixture();
+    await requestSong(secondLearner);
     const { songId } = (await acceptRequest()).body;
 
     await publishTestSong(server, { id: songId, title: 'Renamed' });
 
-    expect(await listRequests(second)).toMatchObject([{ status: 'published', song: { id: songId } }]);
+    expect(await listRequests(secondLearner)).toMatchObject([{ status: 'published', song: { id: songId } }]);
   });
 
   it('resolves only the pending request that names it', async () => {
-    const { server, first, requestSong, listQueue } = await createQueueFixture();
-    await requestSong(first, { title: 'Another song' });
+    const { server, firstLearner, requestSong, listQueue } = await createQueueFixture();
+    await requestSong(firstLearner, { title: 'Another song' });
 
     await publishTestSong(server, { titleHanzi: '後來', artist: TRACK.artist });
 

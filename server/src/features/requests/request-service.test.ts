@@ -6,16 +6,16 @@ import { publishTestSong } from '../../../test/song-fixture.js';
 
 describe('POST /requests', () => {
   it('creates a pending request whose first voter is the requester', async () => {
-    const { first, requestSong } = await createRequestFixture();
+    const { firstLearner, requestSong } = await createRequestFixture();
 
-    const request = await requestSong(first, { note: 'Live version' });
+    const request = await requestSong(firstLearner, { note: 'Live version' });
 
     expect(request).toMatchObject({
       ...TRACK,
       outcome: 'created',
       status: 'pending',
       note: 'Live version',
-      voters: [first.user.id],
+      voters: [firstLearner.user.id],
     });
   });
 
@@ -26,21 +26,29 @@ describe('POST /requests', () => {
     ['punctuation', { title: '《后来》' }],
     ['script', { title: '後來' }],
   ])('adds a voter to a request that differs only in %s', async (_difference, fields) => {
-    const { first, second, requestSong } = await createRequestFixture();
-    const { id } = await requestSong(first);
+    const { firstLearner, secondLearner, requestSong } = await createRequestFixture();
+    const { id } = await requestSong(firstLearner);
 
-    const request = await requestSong(second, fields);
+    const request = await requestSong(secondLearner, fields);
 
-    expect(request).toMatchObject({ id, outcome: 'voted', voters: [first.user.id, second.user.id] });
+    expect(request).toMatchObject({
+      id,
+      outcome: 'voted',
+      voters: [firstLearner.user.id, secondLearner.user.id],
+    });
   });
 
   it('counts a repeated request once and keeps its note', async () => {
-    const { first, requestSong } = await createRequestFixture();
-    await requestSong(first, { note: 'Please' });
+    const { firstLearner, requestSong } = await createRequestFixture();
+    await requestSong(firstLearner, { note: 'Please' });
 
-    const request = await requestSong(first);
+    const request = await requestSong(firstLearner);
 
-    expect(request).toMatchObject({ outcome: 'already_requested', note: 'Please', voters: [first.user.id] });
+    expect(request).toMatchObject({
+      outcome: 'already_requested',
+      note: 'Please',
+      voters: [firstLearner.user.id],
+    });
   });
 
   it('creates one request for 20 parallel learners on two instances', async () => {
@@ -54,10 +62,12 @@ describe('POST /requests', () => {
   });
 
   it('lets exactly 5 of 12 parallel requests through the open limit', async () => {
-    const { first } = await createRequestFixture();
+    const { firstLearner } = await createRequestFixture();
 
     const responses = await Promise.all(
-      range(12).map((index) => first.client.post('/requests').send({ ...TRACK, title: `Song ${index}` })),
+      range(12).map((index) =>
+        firstLearner.client.post('/requests').send({ ...TRACK, title: `Song ${index}` }),
+      ),
     );
 
     expect(countBy(responses, ({ body }) => body.outcome ?? body.error.code)).toEqual({
@@ -67,24 +77,24 @@ describe('POST /requests', () => {
   });
 
   it('accepts a vote from a learner at the open limit', async () => {
-    const { first, second, requestSong } = await createRequestFixture();
-    await Promise.all(range(5).map((index) => requestSong(second, { title: `Song ${index}` })));
-    await requestSong(first);
+    const { firstLearner, secondLearner, requestSong } = await createRequestFixture();
+    await Promise.all(range(5).map((index) => requestSong(secondLearner, { title: `Song ${index}` })));
+    await requestSong(firstLearner);
 
-    await requestSong(second);
+    await requestSong(secondLearner);
 
-    expect((await second.client.get('/requests')).body.openCount).toBe(5);
+    expect((await secondLearner.client.get('/requests')).body.openCount).toBe(5);
   });
 
   it.each(['後來', 'later'])('links a request for %s to the published song', async (title) => {
-    const { server, first, requestSong } = await createRequestFixture();
+    const { server, firstLearner, requestSong } = await createRequestFixture();
     const { id } = await publishTestSong(server, {
       title: 'Later',
       titleHanzi: '后来',
       artist: TRACK.artist,
     });
 
-    const request = await requestSong(first, { title });
+    const request = await requestSong(firstLearner, { title });
 
     expect(request).toMatchObject({
       outcome: 'already_published',
@@ -102,9 +112,9 @@ describe('POST /requests', () => {
     { note: 'n'.repeat(301) },
     { catalogueTrackId: 'unknown' },
   ])('rejects invalid fields and names them (case %#)', async (fields) => {
-    const { first } = await createRequestFixture();
+    const { firstLearner } = await createRequestFixture();
 
-    const { body } = await first.client
+    const { body } = await firstLearner.client
       .post('/requests')
       .send({ ...TRACK, ...fields })
       .expect(400);
@@ -115,46 +125,46 @@ describe('POST /requests', () => {
 
 describe("a learner's own requests", () => {
   it("hides other voters' notes", async () => {
-    const { first, second, requestSong } = await createRequestFixture();
-    await requestSong(first, { note: 'For my wedding' });
+    const { firstLearner, secondLearner, requestSong } = await createRequestFixture();
+    await requestSong(firstLearner, { note: 'For my wedding' });
 
-    expect((await requestSong(second)).note).toBe('');
+    expect((await requestSong(secondLearner)).note).toBe('');
   });
 
   it('updates the note', async () => {
-    const { first, requestSong, listQueue } = await createRequestFixture();
-    const { id } = await requestSong(first, { note: 'Old' });
+    const { firstLearner, requestSong, listQueue } = await createRequestFixture();
+    const { id } = await requestSong(firstLearner, { note: 'Old' });
 
-    await first.client.patch(`/requests/${id}`).send({ note: 'New' }).expect(200);
+    await firstLearner.client.patch(`/requests/${id}`).send({ note: 'New' }).expect(200);
 
     expect((await listQueue())[0].notes).toEqual(['New']);
   });
 
   it.each(['get', 'patch', 'delete'])("answers 404 to a %s of another learner's request", async (method) => {
-    const { first, second, requestSong } = await createRequestFixture();
-    const { id } = await requestSong(first);
+    const { firstLearner, secondLearner, requestSong } = await createRequestFixture();
+    const { id } = await requestSong(firstLearner);
 
-    await second.client[method](`/requests/${id}`).send({ note: 'Changed' }).expect(404);
+    await secondLearner.client[method](`/requests/${id}`).send({ note: 'Changed' }).expect(404);
   });
 
   it('deletes a request when its only voter withdraws', async () => {
-    const { first, requestSong, listQueue } = await createRequestFixture();
-    const { id } = await requestSong(first);
+    const { firstLearner, requestSong, listQueue } = await createRequestFixture();
+    const { id } = await requestSong(firstLearner);
 
-    await first.client.delete(`/requests/${id}`).expect(204);
+    await firstLearner.client.delete(`/requests/${id}`).expect(204);
 
     expect(await listQueue()).toEqual([]);
   });
 
   it('pages past 50 requests, newest first', async () => {
-    const { server, first, requestSong } = await createRequestFixture();
+    const { server, firstLearner, requestSong } = await createRequestFixture();
     for (const index of range(51)) {
       await requestSong(await server.signIn(), { title: `Song ${index}` });
-      await requestSong(first, { title: `Song ${index}` });
+      await requestSong(firstLearner, { title: `Song ${index}` });
     }
-    const { nextCursor } = (await first.client.get('/requests')).body;
+    const { nextCursor } = (await firstLearner.client.get('/requests')).body;
 
-    const { body } = await first.client.get('/requests').query({ cursor: nextCursor });
+    const { body } = await firstLearner.client.get('/requests').query({ cursor: nextCursor });
 
     expect(body).toMatchObject({ items: [{ title: 'Song 0' }], nextCursor: null });
   });
@@ -162,34 +172,36 @@ describe("a learner's own requests", () => {
 
 describe('account deletion', () => {
   it('passes a request to its earliest other voter, with nothing of the deleted user', async () => {
-    const { server, first, second, requestSong, listQueue } = await createRequestFixture();
+    const { server, firstLearner, secondLearner, requestSong, listQueue } = await createRequestFixture();
     const third = await server.signIn();
-    await requestSong(first, { note: 'Private' });
-    await requestSong(second, { note: 'Me too' });
+    await requestSong(firstLearner, { note: 'Private' });
+    await requestSong(secondLearner, { note: 'Me too' });
     await requestSong(third);
 
-    await first.client.delete('/me').expect(204);
+    await firstLearner.client.delete('/me').expect(204);
 
     expect(await listQueue()).toMatchObject([
-      { userId: second.user.id, voters: [second.user.id, third.user.id], notes: ['Me too'] },
+      { userId: secondLearner.user.id, voters: [secondLearner.user.id, third.user.id], notes: ['Me too'] },
     ]);
   });
 
   it('keeps the request of the one voter who remains while the others delete in parallel', async () => {
-    const { server, first, requestSong, listQueue } = await createRequestFixture();
+    const { server, firstLearner, requestSong, listQueue } = await createRequestFixture();
     const learners = await Promise.all(range(6).map(() => server.signIn()));
-    for (const learner of [...learners, first]) await requestSong(learner);
+    for (const learner of [...learners, firstLearner]) await requestSong(learner);
 
     await Promise.all(learners.map(({ client }) => client.delete('/me').expect(204)));
 
-    expect(await listQueue()).toMatchObject([{ userId: first.user.id, voters: [first.user.id] }]);
+    expect(await listQueue()).toMatchObject([
+      { userId: firstLearner.user.id, voters: [firstLearner.user.id] },
+    ]);
   });
 
   it('deletes a request that nobody else voted for', async () => {
-    const { first, requestSong, listQueue } = await createRequestFixture();
-    await requestSong(first);
+    const { firstLearner, requestSong, listQueue } = await createRequestFixture();
+    await requestSong(firstLearner);
 
-    await first.client.delete('/me').expect(204);
+    await firstLearner.client.delete('/me').expect(204);
 
     expect(await listQueue()).toEqual([]);
   });
