@@ -5,7 +5,7 @@ import { publishTestSong } from '../../../test/song-fixture.js';
 
 async function createQueueFixture() {
   const fixture = await createRequestFixture();
-  const { id } = await fixture.requestSong(fixture.first);
+  const { id } = await fixture.requestSong(fixture.firstLearner);
   const { client } = fixture.editor;
   return {
     ...fixture,
