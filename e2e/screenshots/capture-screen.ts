@@ -12,7 +12,9 @@ const PHONE_VIEWPORTS = [
 ];
 
 async function listViolations(page) {
+  // The app has no frames, so axe needs no second page to merge their results.
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

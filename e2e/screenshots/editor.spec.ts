@@ -1,4 +1,5 @@
 import { createAccount, signIn } from '../support/accounts';
+import { apiUrl } from '../support/addresses';
 import {
   createDraft,
   createLine,
@@ -135,4 +136,20 @@ test('signed out', async ({ page, t }) => {
   await page.goto('/editor/song/any');
   await expect(page.getByText(t('editor.editorsOnly'))).toBeVisible();
   await captureScreen(page, 'song-editor-signed-out');
+});
+
+test('editor tab without requests', async ({ page, t }) => {
+  await signIn(page, { role: 'editor' });
+  const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/editor/requests*`, resolve));
+  await page.goto('/editor');
+  const route = await pendingRoute;
+  await captureScreen(page, 'editor-loading');
+
+  await route.fulfill({ json: { items: [], nextCursor: null } });
+  await expect(page.getByText(t('editor.requests.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'editor-empty');
+
+  await page.goto('/editor/song/missing');
+  await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'song-editor-error');
 });

@@ -58,3 +58,20 @@ test('player failures', async ({ page, api, t }) => {
   await expect(page.getByText(t('player.songUnavailable'))).toBeVisible();
   await captureScreen(page, 'player-song-unavailable');
 });
+
+test('player without a connection', async ({ page, api, t }) => {
+  const song = await findSong(api);
+  const linesUrl = `${apiUrl}/songs/${song.id}/lines`;
+  await page.route(linesUrl, (route) => route.abort());
+  await page.route(`${apiUrl}/**/words{,/*}`, (route) => route.abort());
+  await page.goto(`/song/${song.id}`);
+  await expect(page.getByText(t('errors.offline'))).toBeVisible();
+  await captureScreen(page, 'player-offline');
+
+  await page.unroute(linesUrl);
+  await openSong(page, song);
+  await page.getByRole('button', { name: t('player.pause') }).click();
+  const sheet = await tapWord(page, song, '城市', t);
+  await expect(sheet.getByText(t('errors.offline'))).toBeVisible();
+  await captureScreen(page, 'word-sheet-offline');
+});

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { limits } from '../../src/lib/api/limits.generated';
 import { createAccount, signIn } from '../support/accounts';
 import { expect, findSong, test } from '../support/fixtures';
 import { captureScreen } from './capture-screen';
@@ -32,4 +35,18 @@ test('past requests', async ({ page, t }) => {
   await page.goto('/request');
   await page.getByText('晴天').scrollIntoViewIfNeeded();
   await captureScreen(page, 'request-history');
+});
+
+test('request limit', async ({ page, t }) => {
+  const { api } = await signIn(page);
+  await page.goto('/request');
+  await page.getByText(t('requests.emptyMessage')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request-empty');
+
+  for (let requestIndex = 0; requestIndex < limits.openRequests; requestIndex += 1) {
+    await api.post('/requests', { data: { title: `晚风 ${randomUUID().slice(0, 8)}`, artist: '陈晨' } });
+  }
+  await page.reload();
+  await page.getByText(t('requests.limitReached', { openCount: limits.openRequests })).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request-limit');
 });

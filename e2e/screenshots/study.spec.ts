@@ -6,6 +6,10 @@ import { getVocabRow, gradeCard, saveSongWords } from '../support/vocabulary';
 import { captureScreen } from './capture-screen';
 
 test('without words', async ({ page, t }) => {
+  await page.goto('/review');
+  await expect(page.getByText(t('vocabulary.signedOut.title'))).toBeVisible();
+  await captureScreen(page, 'review-signed-out');
+
   await page.goto('/vocabulary');
   await expect(page.getByText(t('vocabulary.signedOut.title'))).toBeVisible();
   await captureScreen(page, 'vocabulary-signed-out');
