@@ -47,6 +47,8 @@ test('request limit', async ({ page, t }) => {
     await api.post('/requests', { data: { title: `晚风 ${randomUUID().slice(0, 8)}`, artist: '陈晨' } });
   }
   await page.reload();
-  await page.getByText(t('requests.limitReached', { openCount: limits.openRequests })).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('requests.limitReached', { openCount: limits.openRequests }))
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'request-limit');
 });

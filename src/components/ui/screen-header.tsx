@@ -45,10 +45,10 @@ export function ScreenHeader({
     );
   }
 
-  // The equal side columns center the title; it shrinks first when `trailing` is wide.
+  // The side columns grow from equal content widths, which centers the title. It shrinks when `trailing` is wide.
   return (
     <XStack alignItems="center" gap="$sm" paddingHorizontal="$lg" paddingVertical="$sm">
-      <XStack flexGrow={1} flexShrink={0} minWidth={MIN_TOUCH_SIZE}>
+      <XStack flexGrow={1} flexShrink={0}>
         <IconButton
           icon={variant === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${variant}`)}
@@ -60,15 +60,10 @@ export function ScreenHeader({
           {title}
         </Text>
       </YStack>
-      <XStack
-        flexGrow={1}
-        flexShrink={0}
-        minWidth={MIN_TOUCH_SIZE}
-        alignItems="center"
-        justifyContent="flex-end"
-        gap="$sm"
-      >
-        {trailing}
+      <XStack flexGrow={1} flexShrink={0} justifyContent="flex-end">
+        <XStack minWidth={MIN_TOUCH_SIZE} alignItems="center" justifyContent="flex-end" gap="$sm">
+          {trailing}
+        </XStack>
       </XStack>
     </XStack>
   );
