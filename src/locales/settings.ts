@@ -41,9 +41,9 @@ export const settings = defineStrings({
     lyrics: 'Letra',
     pinyin: {
       label: 'Pinyin',
-      all: 'Siempre',
-      unknown: 'Solo nuevas',
-      off: 'Nunca',
+      all: 'Todas',
+      unknown: 'Nuevas',
+      off: 'Ninguna',
       unknownHint:
         'El pinyin se oculta en las palabras de tu nivel HSK o inferior y en las que ya dominas en Repaso.',
     },

@@ -52,14 +52,18 @@ export function LyricPane({ ambientColor, ...listProps }: LyricPaneProps): React
     <View style={styles.pane} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       <LinearGradient colors={[ambientColor, background]} style={StyleSheet.absoluteFill} />
       {renderContent()}
-      <LinearGradient
-        colors={[ambientColor, `${ambientColor}00`]}
-        style={[styles.fade, { top: 0, height: topFadeHeight }]}
-      />
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        style={[styles.fade, { bottom: 0, height: FADE_HEIGHT }]}
-      />
+      {lines && (
+        <>
+          <LinearGradient
+            colors={[ambientColor, `${ambientColor}00`]}
+            style={[styles.fade, { top: 0, height: topFadeHeight }]}
+          />
+          <LinearGradient
+            colors={[`${background}00`, background]}
+            style={[styles.fade, { bottom: 0, height: FADE_HEIGHT }]}
+          />
+        </>
+      )}
     </View>
   );
 }
