@@ -45,7 +45,7 @@ test('a double tap opens a screen once', async ({ page, t }) => {
     row.click();
     row.click();
   });
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

@@ -27,6 +27,9 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   jest.requireActual('./mocks/flash-list-layout'),
 );
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () =>
+  jest.requireActual('./mocks/flash-list-callbacks'),
+);
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),

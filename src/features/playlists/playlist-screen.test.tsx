@@ -8,8 +8,19 @@ import { mockApiRoute } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
 import { createSong } from '@test/song-fixtures';
 import { createPlaylistRecord, signInWithRecords } from '@test/sync-fixture';
+import { InteractionManager } from 'react-native';
 
 import { PlaylistScreen } from './playlist-screen';
+
+// react-native-draggable-flatlist uses InteractionManager, whose first access logs a deprecation.
+beforeAll(() => {
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+  void InteractionManager;
+  warnSpy.mockRestore();
+});
+
+// VirtualizedList updates from a timer, which then fires only inside act().
+jest.useFakeTimers();
 
 const songs = ['春', '夏', '秋'].map((titleHanzi, index) => createSong({ id: `song-${index}`, titleHanzi }));
 
