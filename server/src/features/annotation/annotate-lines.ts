@@ -26,11 +26,16 @@ function readLine(data: LanguageData, text: string, constraints: SegmentationCon
   });
 }
 
-function annotateLine(data: LanguageData, text: string, corrections: TokenCorrection[]): DraftToken[] {
+function annotateLine(
+  data: LanguageData,
+  text: string,
+  corrections: TokenCorrection[],
+  ignoresWeakDoubt: boolean,
+): DraftToken[] {
   const line = readLine(data, text, { corrections: selectCorrections(text, corrections), rejectedSpans: [] });
   const isTraditional = isTraditionalLine(line);
   return line.map((readSegment, index) => {
-    const { segment, word, isLowConfidence } = readSegment;
+    const { segment, word, doubt } = readSegment;
     const { pinyin, tones } = applySandhi(readSegment, index, line);
     return {
       text: segment.text,
@@ -40,7 +45,7 @@ function annotateLine(data: LanguageData, text: string, corrections: TokenCorrec
       tones,
       wordId: word?.wordId ?? null,
       estimatedLevel: word?.estimatedLevel ?? null,
-      isLowConfidence,
+      isLowConfidence: doubt === 'strong' || (doubt === 'weak' && !ignoresWeakDoubt),
     };
   });
 }
@@ -48,8 +53,10 @@ function annotateLine(data: LanguageData, text: string, corrections: TokenCorrec
 /** Returns the tokens of each line. It runs synchronously, so the server calls it only in the annotator's worker. */
 export function annotateLines(
   data: LanguageData,
-  { lines, corrections = [], addedWords = [] }: AnnotationRequest,
+  { lines, corrections = [], addedWords = [], ignoresWeakDoubt = false }: AnnotationRequest,
 ): DraftToken[][] {
   const requestData = { ...data, trie: extendWordTrie(data.trie, addedWords, data.foldingTable) };
-  return lines.map((text, lineIndex) => annotateLine(requestData, text, corrections[lineIndex] ?? []));
+  return lines.map((text, lineIndex) =>
+    annotateLine(requestData, text, corrections[lineIndex] ?? [], ignoresWeakDoubt),
+  );
 }

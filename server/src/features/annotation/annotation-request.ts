@@ -45,6 +45,8 @@ export interface AnnotationOptions {
   /** The corrections of each line, by line index. Of two that overlap, the later one applies. */
   corrections?: TokenCorrection[][];
   addedWords?: AddedWord[];
+  /** Sets `isLowConfidence` only for strong doubt: for callers that discard flagged tokens and review none. */
+  ignoresWeakDoubt?: boolean;
 }
 
 export interface AnnotationRequest extends AnnotationOptions {

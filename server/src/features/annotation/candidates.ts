@@ -1,19 +1,20 @@
 import { uniq } from 'es-toolkit';
+import { pinyin } from 'pinyin-pro';
 
 import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
 import { hasOrdinaryDefinition } from '../lexicon/meanings.js';
-import { formatPinyin, getTones, isSameSyllable } from '../lexicon/readings.js';
+import { formatPinyin, getTones, isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../lexicon/readings.js';
 import { selectEntries } from '../lexicon/senses.js';
 import { createWordId } from '../lexicon/word-id.js';
 import type { LanguageData } from './language-data.js';
-import { type ReadingRule, SPLIT_OUTCOME } from './reading-rules.js';
-import { getWordTagMask } from './word-tags.js';
+import { type ReadingRule,SPLIT_OUTCOME } from './reading-rules.js';
+import { getWordTagMask, IDIOM_LENGTH } from './word-tags.js';
 import type { TrieNode } from './word-trie.js';
 
 /** Below this corpus frequency, little is known about which reading is usual. */
 const RARE_WORD_FREQUENCY = 2000;
-/** Above this corpus frequency, a word's usual reading far outnumbers the exceptions that rules describe. */
-const BASIC_WORD_FREQUENCY = 15_000;
+/** Below this corpus frequency, a match is often a chance meeting of two shorter words. */
+const OBSCURE_WORD_FREQUENCY = 100;
 
 export interface Pronunciation {
   /** With tone numbers. */
@@ -35,11 +36,15 @@ export interface Candidate {
   senseForms: string[];
   /** Every traditional form, including variants. */
   traditionalForms: string[];
+  isCommonReading: boolean;
   /** Whether this reading is possible even when no rule supports it. */
   isPlausible: boolean;
-  /** Whether another segmentation could give one of its characters another common reading. False for basic words. */
+  /** Whether the dictionary has several readings for one of its characters. */
   hasPolyphone: boolean;
-  hasSplitRule: boolean;
+  /** Whether rules describe contexts where its characters are separate words, which could change a reading. */
+  isSplittable: boolean;
+  /** Whether references disagree on its reading, or it is so rare that a match may be chance. */
+  isUnreliableEntry: boolean;
   tagMask: number;
   rules: ReadingRule[] | undefined;
 }
@@ -58,23 +63,44 @@ function isPlausibleReading(
   { isCommonReading, frequency, entries, reading }: LexiconWord,
   rules: ReadingRule[] = [],
 ): boolean {
-  if (isCommonReading) return true;
-  if (frequency < RARE_WORD_FREQUENCY) return entries.some(hasOrdinaryDefinition);
-  return frequency < BASIC_WORD_FREQUENCY && rules.some((rule) => rule.outcome === reading);
+  if (isCommonReading || rules.some((rule) => rule.outcome === reading && rule.weight > 0)) return true;
+  return frequency < RARE_WORD_FREQUENCY && entries.some(hasOrdinaryDefinition);
 }
 
-function hasPolyphone({ wordsBySimplified }: Lexicon, { simplified, reading }: LexiconWord): boolean {
+function listCharacterWords({ wordsBySimplified }: Lexicon, character: string): LexiconWord[] {
+  return wordsBySimplified.get(character) ?? [];
+}
+
+function hasOtherCommonReading(lexicon: Lexicon, { simplified, reading }: LexiconWord): boolean {
   const syllables = reading.split(' ');
   return [...simplified].some((character, index) =>
-    wordsBySimplified
-      .get(character)
-      ?.some((word) => word.isCommonReading && !isSameSyllable(word.reading, syllables[index] ?? '')),
+    listCharacterWords(lexicon, character).some(
+      (word) => word.isCommonReading && !isSameSyllable(word.reading, syllables[index] ?? ''),
+    ),
   );
+}
+
+/** Whether pinyin-pro's dictionary, which is independent of CC-CEDICT, reads a polyphone of a compound differently. */
+function isDisputedReading(lexicon: Lexicon, { simplified, reading }: LexiconWord): boolean {
+  const characters = [...simplified];
+  if (characters.length === 1) return false;
+  const otherSyllables = pinyin(simplified, { type: 'array', toneSandhi: false }).map(parsePinyin);
+  return reading.split(' ').some((syllable, index) => {
+    const character = characters[index] ?? '';
+    const otherSyllable = otherSyllables[index] ?? syllable;
+    const fullToneCount = listCharacterWords(lexicon, character).filter(
+      (word) => !word.reading.endsWith(`${NEUTRAL_TONE}`),
+    ).length;
+    // A neutral tone in pinyin-pro alone is optional (看看), so the full tone is not wrong.
+    return fullToneCount > 1 && otherSyllable !== syllable && !otherSyllable.endsWith(`${NEUTRAL_TONE}`);
+  });
 }
 
 function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
   const { simplified, reading } = word;
   const rules = data.rulesByWord.get(simplified);
+  const hasSplitRule = rules?.some((rule) => rule.outcome === SPLIT_OUTCOME) ?? false;
+  const isObscure = word.frequency < OBSCURE_WORD_FREQUENCY && [...simplified].length < IDIOM_LENGTH;
   return {
     simplified,
     reading,
@@ -83,22 +109,29 @@ function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
     estimatedLevel: data.lexicon.hskLevels.estimateLevel(simplified, reading),
     senseForms: uniq(selectEntries(word).map((entry) => entry.traditional)),
     traditionalForms: word.entries.map((entry) => entry.traditional),
+    isCommonReading: word.isCommonReading,
     isPlausible: isPlausibleReading(word, rules),
-    hasPolyphone: word.frequency < BASIC_WORD_FREQUENCY && hasPolyphone(data.lexicon, word),
+    hasPolyphone: [...simplified].some((character) => listCharacterWords(data.lexicon, character).length > 1),
+    isSplittable: hasSplitRule && hasOtherCommonReading(data.lexicon, word),
+    isUnreliableEntry:
+      isDisputedReading(data.lexicon, word) || (isObscure && hasOtherCommonReading(data.lexicon, word)),
     tagMask: getWordTagMask(word, data.partsOfSpeechByWord.get(simplified)),
-    hasSplitRule: rules?.some((rule) => rule.outcome === SPLIT_OUTCOME) ?? false,
     rules,
   };
+}
+
+export function listNodeCandidates(data: LanguageData, node: TrieNode): Candidate[] {
+  return (node.candidates ??= node.words.map((word) => createCandidate(data, word)));
 }
 
 /** Returns the words of a trie node that `text` can stand for, most likely first. */
 export function listCandidates(data: LanguageData, node: TrieNode | undefined, text: string): Candidate[] {
   if (!node) return [];
-  node.candidates ??= node.words.map((word) => createCandidate(data, word));
-  if (node.candidates.length < 2) return node.candidates;
+  const candidates = listNodeCandidates(data, node);
+  if (candidates.length < 2) return candidates;
 
   // 著 can stand for 着 or 著, but 着 only for itself.
-  return text === node.candidates[0]?.simplified
-    ? node.candidates.filter((candidate) => candidate.simplified === text)
-    : node.candidates;
+  return text === candidates[0]?.simplified
+    ? candidates.filter((candidate) => candidate.simplified === text)
+    : candidates;
 }

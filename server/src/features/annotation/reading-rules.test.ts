@@ -4,7 +4,7 @@ import { getTestLanguageData } from '../../../test/annotation-fixture.js';
 import { foldHanzi } from './character-folding.js';
 import { matchesPattern } from './pattern-matching.js';
 import { parsePattern } from './pattern-parser.js';
-import { SPLIT_OUTCOME } from './reading-rules.js';
+import { SETTLED_OUTCOME,SPLIT_OUTCOME } from './reading-rules.js';
 import { segmentLine } from './segmentation.js';
 import { findNode } from './word-trie.js';
 
@@ -74,7 +74,9 @@ describe('rule files', () => {
       listTargets().flatMap(({ rules, words }) =>
         rules
           .filter(
-            ({ outcome }) => outcome === SPLIT_OUTCOME || words.some((word) => isPossible(outcome, word)),
+            ({ outcome }) =>
+              [SPLIT_OUTCOME, SETTLED_OUTCOME].includes(outcome) ||
+              words.some((word) => isPossible(outcome, word)),
           )
           .map((rule) => rule.pattern),
       ),

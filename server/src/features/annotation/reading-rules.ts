@@ -8,8 +8,11 @@ const NO_SCORES: OutcomeScores = new Map();
 /** The outcome which says that the characters do not form this word here. */
 export const SPLIT_OUTCOME = 'split';
 
+/** The outcome which says that the winning reading is reliable here. It affects `isLowConfidence`, never the reading. */
+export const SETTLED_OUTCOME = 'settled';
+
 export interface ReadingRule {
-  /** A reading, a traditional form, or SPLIT_OUTCOME. */
+  /** A reading, a traditional form, SPLIT_OUTCOME or SETTLED_OUTCOME. */
   outcome: string;
   weight: number;
   pattern: Pattern;

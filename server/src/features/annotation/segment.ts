@@ -11,13 +11,16 @@ export interface Segment {
   simplified: string;
   candidates: Candidate[];
   tagMask: number;
-  /** Whether another segmentation of these characters is nearly as likely. */
-  hasAmbiguousBoundary: boolean;
+  /** The extra cost of the best segmentation that reads one of these characters differently. Infinity if none is likely. */
+  rivalCost: number;
   correction: TokenCorrection | null;
 }
 
 /** The sum of the weights of a segment's matching rules, by outcome. */
 export type OutcomeScores = ReadonlyMap<string, number>;
+
+/** How likely a reading is to be wrong. Weak doubt is worth an editor's glance, but the reading is usually right. */
+export type Doubt = 'none' | 'weak' | 'strong';
 
 export interface ReadSegment {
   segment: Segment;
@@ -25,5 +28,5 @@ export interface ReadSegment {
   word: Candidate | null;
   /** Before tone sandhi. */
   pronunciation: Pronunciation;
-  isLowConfidence: boolean;
+  doubt: Doubt;
 }

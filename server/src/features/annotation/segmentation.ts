@@ -3,8 +3,9 @@ import { listCandidates } from './candidates.js';
 import { foldHanzi } from './character-folding.js';
 import { getCorrectionEnd } from './corrections.js';
 import type { LanguageData } from './language-data.js';
+import { getRivalCost } from './rival-readings.js';
 import type { Segment } from './segment.js';
-import { findBestEdges, isAmbiguous, type LatticeEdge } from './word-lattice.js';
+import { findBestEdges, type LatticeWord, listLikelyWords, type SpanFilter } from './word-lattice.js';
 import { createTagMask } from './word-tags.js';
 import { findNode } from './word-trie.js';
 
@@ -40,17 +41,17 @@ function appendHanziRun(
   { corrections, rejectedSpans }: SegmentationConstraints,
 ): number {
   const codePoints = foldHanzi(text, data.foldingTable);
-  const edges = findBestEdges(
-    data.trie,
-    codePoints,
-    (start, end) =>
-      !rejectedSpans.some((span) => span.start === runStart + start && span.end === runStart + end) &&
-      !corrections.some(
-        (correction) => correction.start > runStart + start && correction.start < runStart + end,
-      ),
-  );
+  const isAllowed: SpanFilter = (start, end) =>
+    !rejectedSpans.some((span) => span.start === runStart + start && span.end === runStart + end) &&
+    !corrections.some(
+      (correction) => correction.start > runStart + start && correction.start < runStart + end,
+    );
+  const edges = findBestEdges(data.trie, codePoints, isAllowed);
+  let likelyWords: LatticeWord[] | undefined;
+  // Many runs have no polyphone, and need no second pass.
+  const getLikelyWords = (): LatticeWord[] =>
+    (likelyWords ??= listLikelyWords(data.trie, codePoints, isAllowed, edges));
 
-  let previousEdge: LatticeEdge | undefined;
   for (let start = 0; start < codePoints.length;) {
     const correction = corrections.find((candidate) => candidate.start === runStart + start) ?? null;
     const end = correction
@@ -59,19 +60,19 @@ function appendHanziRun(
     const node = correction ? findNode(data.trie, codePoints.slice(start, end)) : edges[start]?.node;
     const wordText = sliceCodePoints(text, codePoints.length, start, end);
     const candidates = listCandidates(data, node, wordText);
+    const word = candidates[0];
     const isRepeatedCharacter = start > 0 && end === start + 1 && codePoints[start] === codePoints[start - 1];
     segments.push({
       start: runStart + start,
       text: wordText,
       kind: 'hanzi',
-      simplified: candidates[0]?.simplified ?? String.fromCodePoint(...codePoints.slice(start, end)),
+      simplified: word?.simplified ?? String.fromCodePoint(...codePoints.slice(start, end)),
       candidates,
-      tagMask: (candidates[0]?.tagMask ?? 0) | (isRepeatedCharacter ? DOUBLED_TAG_MASK : 0),
-      // A rival word that starts in the previous segment can reach into this one.
-      hasAmbiguousBoundary: !correction && (isAmbiguous(edges[start]) || isAmbiguous(previousEdge)),
+      tagMask: (word?.tagMask ?? 0) | (isRepeatedCharacter ? DOUBLED_TAG_MASK : 0),
+      rivalCost:
+        word?.hasPolyphone && !correction ? getRivalCost(data, word, start, getLikelyWords()) : Infinity,
       correction,
     });
-    previousEdge = edges[start];
     start = end;
   }
   return runStart + codePoints.length;
@@ -86,7 +87,7 @@ function createOtherSegment(text: string, start: number, isAlphanumeric: boolean
     simplified: text,
     candidates: [],
     tagMask: isAlphanumeric ? alphanumericTagMask : 0,
-    hasAmbiguousBoundary: false,
+    rivalCost: Infinity,
     correction: null,
   };
 }

@@ -7,7 +7,7 @@ import type { LexiconWord } from '../lexicon/lexicon.js';
 const TAGS = 'n n1 n2 v v1 v2 vn a a1 a2 d d2 r p c m q t f s z i l name latin digits doubled idiom'.split(
   ' ',
 );
-const IDIOM_LENGTH = 4;
+export const IDIOM_LENGTH = 4;
 const VERB_DEFINITION = /^(?:\([^)]*\) )*to /;
 
 export function isTag(name: string): boolean {

@@ -30,7 +30,7 @@ export async function annotateExamples(
 ): Promise<AnnotatedExample[]> {
   const tokensByLine = await annotator.annotateLines(
     sentences.map((sentence) => sentence.hanzi),
-    options,
+    { ...options, ignoresWeakDoubt: true },
   );
   return sentences.map((sentence, index) => {
     const tokens = (tokensByLine[index] ?? []).map((token) => ({ ...token, text: token.simplified }));
