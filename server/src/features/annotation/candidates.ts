@@ -7,7 +7,7 @@ import { formatPinyin, getTones, isSameSyllable, NEUTRAL_TONE, parsePinyin } fro
 import { selectEntries } from '../lexicon/senses.js';
 import { createWordId } from '../lexicon/word-id.js';
 import type { LanguageData } from './language-data.js';
-import { type ReadingRule,SPLIT_OUTCOME } from './reading-rules.js';
+import { type ReadingRule, SPLIT_OUTCOME } from './reading-rules.js';
 import { getWordTagMask, IDIOM_LENGTH } from './word-tags.js';
 import type { TrieNode } from './word-trie.js';
 

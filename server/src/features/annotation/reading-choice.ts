@@ -1,4 +1,3 @@
-import { maxBy } from 'es-toolkit';
 import { pinyin } from 'pinyin-pro';
 
 import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../lexicon/readings.js';
@@ -46,7 +45,11 @@ function readCorrection(segment: Segment, scores: OutcomeScores, reading: string
 }
 
 function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Candidate): ReadSegment {
-  const word = maxBy(segment.candidates, (candidate) => getScore(candidate, segment, scores)) ?? defaultWord;
+  let word = defaultWord;
+  for (const candidate of segment.candidates) {
+    if (candidate !== word && getScore(candidate, segment, scores) > getScore(word, segment, scores))
+      word = candidate;
+  }
   const doubt = getDoubt(word, segment, scores);
   return { segment, scores, word, pronunciation: word.pronunciation, doubt };
 }

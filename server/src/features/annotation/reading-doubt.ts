@@ -9,17 +9,19 @@ const WIDE_LEAD = 12;
 
 /** Returns how likely it is that `word`, the candidate with the highest score, is the wrong reading. */
 export function getDoubt(word: Candidate, segment: Segment, scores: OutcomeScores): Doubt {
-  const rivals = segment.candidates.filter((candidate) => candidate !== word);
-  const hasConflictingRule =
-    (scores.get(SPLIT_OUTCOME) ?? -1) >= 0 ||
-    rivals.some((rival) => scores.has(rival.reading) && getScore(rival, segment, scores) >= 0);
-  if (hasConflictingRule) return 'strong';
-  if (scores.has(SETTLED_OUTCOME)) return 'none';
+  if ((scores.get(SPLIT_OUTCOME) ?? -1) >= 0) return 'strong';
 
-  const leads = rivals
-    .filter((rival) => rival.isPlausible)
-    .map((rival) => getScore(word, segment, scores) - getScore(rival, segment, scores));
-  if (leads.some((lead) => lead < WIDE_LEAD) || word.isSplittable || segment.rivalCost < CLOSE_RIVAL_COST)
-    return 'strong';
-  return leads.length > 0 || word.isUnreliableEntry || segment.rivalCost < Infinity ? 'weak' : 'none';
+  let lead = Infinity;
+  for (const rival of segment.candidates) {
+    if (rival === word) continue;
+    const rivalScore = getScore(rival, segment, scores);
+    if (scores.has(rival.reading) && rivalScore >= 0) return 'strong';
+    if (rival.isPlausible) lead = Math.min(lead, getScore(word, segment, scores) - rivalScore);
+  }
+  if (scores.has(SETTLED_OUTCOME)) return 'none';
+  if (lead < WIDE_LEAD || word.isSplittable) return 'strong';
+
+  const rivalCost = segment.getRivalCost?.() ?? Infinity;
+  if (rivalCost < CLOSE_RIVAL_COST) return 'strong';
+  return lead < Infinity || rivalCost < Infinity || word.isUnreliableEntry ? 'weak' : 'none';
 }

@@ -4,7 +4,7 @@ import { getTestLanguageData } from '../../../test/annotation-fixture.js';
 import { foldHanzi } from './character-folding.js';
 import { matchesPattern } from './pattern-matching.js';
 import { parsePattern } from './pattern-parser.js';
-import { SETTLED_OUTCOME,SPLIT_OUTCOME } from './reading-rules.js';
+import { SETTLED_OUTCOME, SPLIT_OUTCOME } from './reading-rules.js';
 import { segmentLine } from './segmentation.js';
 import { findNode } from './word-trie.js';
 

@@ -1,5 +1,5 @@
 import { isSameSyllable } from '../lexicon/readings.js';
-import { type Candidate,listNodeCandidates } from './candidates.js';
+import { type Candidate, listNodeCandidates } from './candidates.js';
 import type { LanguageData } from './language-data.js';
 import type { LatticeWord } from './word-lattice.js';
 
@@ -28,8 +28,9 @@ export function getRivalCost(
   const end = start + word.pronunciation.syllables.length;
   let lowestCost = Infinity;
   for (const rival of likelyWords) {
+    if (rival.start >= end) break;
     const isSameSpan = rival.start === start && rival.end === end;
-    if (isSameSpan || rival.end <= start || rival.start >= end) continue;
+    if (isSameSpan || rival.end <= start) continue;
     const readsDifferently = listNodeCandidates(data, rival.node).some(
       (candidate, rank) =>
         (rank === 0 || (candidate.isCommonReading && rival.extraCost < CLOSE_RIVAL_COST)) &&

@@ -11,8 +11,8 @@ export interface Segment {
   simplified: string;
   candidates: Candidate[];
   tagMask: number;
-  /** The extra cost of the best segmentation that reads one of these characters differently. Infinity if none is likely. */
-  rivalCost: number;
+  /** Returns the extra cost of the best segmentation that reads one of these characters differently. Null if none can. */
+  getRivalCost: (() => number) | null;
   correction: TokenCorrection | null;
 }
 

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import type { TokenCorrection } from './annotation-request.js';
 import { listCandidates } from './candidates.js';
 import { foldHanzi } from './character-folding.js';
@@ -5,7 +7,7 @@ import { getCorrectionEnd } from './corrections.js';
 import type { LanguageData } from './language-data.js';
 import { getRivalCost } from './rival-readings.js';
 import type { Segment } from './segment.js';
-import { findBestEdges, type LatticeWord, listLikelyWords, type SpanFilter } from './word-lattice.js';
+import { findBestEdges, listLikelyWords, type SpanFilter } from './word-lattice.js';
 import { createTagMask } from './word-tags.js';
 import { findNode } from './word-trie.js';
 
@@ -33,27 +35,33 @@ function sliceCodePoints(text: string, codePointCount: number, start: number, en
   return text.length === codePointCount ? text.slice(start, end) : [...text].slice(start, end).join('');
 }
 
+function createSpanFilter(
+  { corrections, rejectedSpans }: SegmentationConstraints,
+  runStart: number,
+): SpanFilter {
+  return (start, end) =>
+    !rejectedSpans.some((span) => span.start === runStart + start && span.end === runStart + end) &&
+    !corrections.some(
+      (correction) => correction.start > runStart + start && correction.start < runStart + end,
+    );
+}
+
 function appendHanziRun(
   segments: Segment[],
   data: LanguageData,
   text: string,
   runStart: number,
-  { corrections, rejectedSpans }: SegmentationConstraints,
+  constraints: SegmentationConstraints,
 ): number {
   const codePoints = foldHanzi(text, data.foldingTable);
-  const isAllowed: SpanFilter = (start, end) =>
-    !rejectedSpans.some((span) => span.start === runStart + start && span.end === runStart + end) &&
-    !corrections.some(
-      (correction) => correction.start > runStart + start && correction.start < runStart + end,
-    );
+  const isAllowed = createSpanFilter(constraints, runStart);
   const edges = findBestEdges(data.trie, codePoints, isAllowed);
-  let likelyWords: LatticeWord[] | undefined;
-  // Many runs have no polyphone, and need no second pass.
-  const getLikelyWords = (): LatticeWord[] =>
-    (likelyWords ??= listLikelyWords(data.trie, codePoints, isAllowed, edges));
+  // Many runs never need this second pass.
+  const getLikelyWords = once(() => listLikelyWords(data.trie, codePoints, isAllowed, edges));
 
   for (let start = 0; start < codePoints.length;) {
-    const correction = corrections.find((candidate) => candidate.start === runStart + start) ?? null;
+    const correction =
+      constraints.corrections.find((candidate) => candidate.start === runStart + start) ?? null;
     const end = correction
       ? getCorrectionEnd(correction) - runStart
       : (edges[start]?.end ?? codePoints.length);
@@ -61,6 +69,7 @@ function appendHanziRun(
     const wordText = sliceCodePoints(text, codePoints.length, start, end);
     const candidates = listCandidates(data, node, wordText);
     const word = candidates[0];
+    const wordStart = start;
     const isRepeatedCharacter = start > 0 && end === start + 1 && codePoints[start] === codePoints[start - 1];
     segments.push({
       start: runStart + start,
@@ -69,8 +78,10 @@ function appendHanziRun(
       simplified: word?.simplified ?? String.fromCodePoint(...codePoints.slice(start, end)),
       candidates,
       tagMask: (word?.tagMask ?? 0) | (isRepeatedCharacter ? DOUBLED_TAG_MASK : 0),
-      rivalCost:
-        word?.hasPolyphone && !correction ? getRivalCost(data, word, start, getLikelyWords()) : Infinity,
+      getRivalCost:
+        word?.hasPolyphone && !correction
+          ? () => getRivalCost(data, word, wordStart, getLikelyWords())
+          : null,
       correction,
     });
     start = end;
@@ -87,7 +98,7 @@ function createOtherSegment(text: string, start: number, isAlphanumeric: boolean
     simplified: text,
     candidates: [],
     tagMask: isAlphanumeric ? alphanumericTagMask : 0,
-    rivalCost: Infinity,
+    getRivalCost: null,
     correction: null,
   };
 }

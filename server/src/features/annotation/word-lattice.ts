@@ -46,7 +46,7 @@ export function findBestEdges(trie: TrieNode, codePoints: number[], isAllowed: S
   return edges;
 }
 
-/** Lists the words of every path whose cost is within RIVAL_COST_MARGIN of the best, given the result of findBestEdges. */
+/** Lists, by start, the words of every path whose cost is within RIVAL_COST_MARGIN of the best, given the result of findBestEdges. */
 export function listLikelyWords(
   trie: TrieNode,
   codePoints: number[],
