@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { DiscardGuard } from '@/components/ui/discard-guard';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { FieldError } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
@@ -42,6 +43,7 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
       {formState.isDirty && (
         <Button label={t('common.save')} isLoading={update.isPending} onPress={() => void submitForm()} />
       )}
+      <DiscardGuard hasUnsavedText={formState.isDirty && !update.isPending} />
     </YStack>
   );
 }
