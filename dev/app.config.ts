@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import { type ExpoConfig, getConfig } from 'expo/config';
 
 const { exp: appConfig } = getConfig(`${__dirname}/..`, { skipPlugins: true });
