@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { publishTestSong } from '../test/song-fixture.js';
 import { createTestServer } from '../test/test-server.js';
 
 describe('app', () => {
@@ -17,6 +18,13 @@ describe('app', () => {
     const { body } = await client.get('/health').expect(503);
 
     expect(body.error.code).toBe('service_unavailable');
+  });
+
+  it('compresses a large JSON response', async () => {
+    const server = await createTestServer();
+    await publishTestSong(server, { credit: 'Credit '.repeat(200) });
+
+    await server.client.get('/songs').expect('Content-Encoding', 'gzip');
   });
 
   it('answers an unknown path with a JSON error', async () => {

@@ -1,6 +1,5 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 
 import type { Dependencies } from './dependencies.js';
 import { ApiError } from './http/api-error.js';
@@ -14,8 +13,9 @@ export function createApp(dependencies: Dependencies, services: Services): Expre
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
   app.set('etag', false);
   app.use(createRequestLog(dependencies.logger));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.use(compression());
+  // The server sends no HTML, so it sets only the security headers that apply to data and media.
+  app.disable('x-powered-by');
+  app.use(strictTransportSecurity(), xContentTypeOptions());
   app.use(createRoutes(dependencies, services).expressRouter);
   app.use((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);

@@ -22,15 +22,15 @@ import type { Services } from './services.js';
 
 export function createRoutes(dependencies: Dependencies, services: Services): ApiRouter {
   const router = createApiRouter((token) => services.sessionService.findUserByToken(token));
+  // Express tries routes in order, so the busiest come first.
+  registerSongRoutes(router, services.songService);
+  registerWordRoutes(router, services.wordService);
+  registerMediaRoutes(router, services.mediaService);
   registerHealthRoutes(router, dependencies.database);
 
   registerAuthRoutes(router, services.authService, services.sessionService);
   registerAccountRoutes(router, services.accountService);
   registerPurchaseRoutes(router, services.purchaseService, dependencies.config.PURCHASE_WEBHOOK_SECRET);
-
-  registerSongRoutes(router, services.songService);
-  registerWordRoutes(router, services.wordService);
-  registerMediaRoutes(router, services.mediaService);
 
   registerGrammarRoutes(router, services.grammarService);
   registerTutorRoutes(router, services.tutorService);

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 
 import { pickBy } from 'es-toolkit';
+import compression from 'compression';
 import express, { type Request, type Response, type Router } from 'express';
 import { z } from 'zod';
 
@@ -23,6 +24,9 @@ const parseJsonBody = express.json({
   limit: limits.jsonBytes,
   reviver: (_key, value: unknown) => (typeof value === 'string' ? normalizeText(value) : value),
 });
+
+// Applied per response, because cached bodies are already compressed and media does not compress.
+const enableCompression = promisify(compression());
 
 export function createApiRouter(findUserByToken: ApiRouter['findUserByToken']): ApiRouter {
   return { expressRouter: express.Router(), routes: [], findUserByToken };
@@ -78,9 +82,14 @@ async function sendResult(
   result: unknown,
 ): Promise<void> {
   if (route.binaryResponseType) return;
-  if (result instanceof CachedJson) await sendCachedJson(request, response, result);
-  else if (route.response) response.status(route.status ?? 200).json(result);
-  else response.status(204).end();
+  if (result instanceof CachedJson) {
+    await sendCachedJson(request, response, result);
+  } else if (route.response) {
+    await enableCompression(request, response);
+    response.status(route.status ?? 200).json(result);
+  } else {
+    response.status(204).end();
+  }
 }
 
 /** Declares a route once: authorization, validation, handler types and `openapi.json` all follow from `route`. */
