@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 
-import { pickBy } from 'es-toolkit';
 import compression from 'compression';
+import { pickBy } from 'es-toolkit';
 import express, { type Request, type Response, type Router } from 'express';
 import { z } from 'zod';
 
