@@ -3,9 +3,11 @@ import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from '../support/fixtures';
+import { runWithFontScale } from './font-scale';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
+const LARGE_FONT_SCALE = 2;
 const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
@@ -22,18 +24,24 @@ async function listViolations(page) {
   );
 }
 
-/** Saves the current state as `name`, light and dark at each viewport, and fails the test on an axe violation. */
-export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
+async function saveScreenshot(page, name, variant) {
   const language = test.info().project.name;
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png` });
+}
+
+/**
+ * Saves the current state as `name`: light and dark at each viewport, then with large text at the last viewport.
+ * Fails the test on an axe violation.
+ */
+export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of viewports) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${name}.${language}.${colorScheme}.${viewport.width}.png`,
-      });
+      await saveScreenshot(page, name, `${colorScheme}.${viewport.width}`);
     }
     expect.soft(await listViolations(page), `axe violations in ${name} (${colorScheme})`).toEqual([]);
   }
+  await runWithFontScale(page, LARGE_FONT_SCALE, () => saveScreenshot(page, name, 'light.large-text'));
 }
