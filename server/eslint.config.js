@@ -10,10 +10,10 @@ import typescript from 'typescript-eslint';
 const FEATURE_LAYERS = [
   ['account', 'health', 'lexicon', 'lyric-files'],
   ['annotation', 'auth', 'mutations', 'purchases'],
-  ['playlists', 'settings', 'songs', 'vocab'],
-  ['dictionary', 'grammar', 'media', 'sync', 'tutor'],
-  ['examples', 'reports'],
-  ['editor'],
+  ['playlists', 'settings', 'songs'],
+  ['dictionary', 'grammar', 'media', 'tutor'],
+  ['examples', 'reports', 'vocab'],
+  ['editor', 'sync'],
   ['requests', 'song-import'],
 ];
 

@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { pick, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.js';
 import { words } from '../../db/schema/dictionary.js';
@@ -7,7 +7,7 @@ import { type LyricLineRow, lyricLines, songs } from '../../db/schema/songs.js';
 import { ApiError } from '../../http/api-error.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
 import type { EntrySnapshot } from './vocab-conflict-rules.js';
-import type { SourceLine, SourceSong, WordReference } from './vocab-schemas.js';
+import { type SourceLine, type SourceSong, vocabWordSchema, type WordReference } from './vocab-schemas.js';
 
 async function findLines(queryable: Queryable, lineIds: string[]): Promise<Map<string, LyricLineRow>> {
   if (lineIds.length === 0) return new Map();
@@ -76,18 +76,7 @@ export async function createEntrySnapshots(
     const token = publishedLine?.tokens.find((lineToken) => lineToken.wordId === wordId);
     return {
       wordId,
-      word: {
-        ...pick(wordRow, [
-          'hanzi',
-          'pinyin',
-          'tones',
-          'meaningsEn',
-          'meaningsEs',
-          'hskLevel',
-          'isDefaultReading',
-        ]),
-        traditional: token?.traditional ?? wordRow.traditional,
-      },
+      word: vocabWordSchema.parse({ ...wordRow, traditional: token?.traditional ?? wordRow.traditional }),
       sourceSongId: song && songId ? songId : null,
       sourceSong: song ?? null,
       sourceLineId: publishedLine?.id ?? null,

@@ -1,24 +1,25 @@
 import { z } from 'zod';
 
-import { hskLevelSchema, idSchema } from '../../http/common-schemas.js';
+import { idSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
-import { textTokenSchema, toneSchema } from '../annotation/token-schemas.js';
+import { textTokenSchema } from '../annotation/token-schemas.js';
+import { wordSchema } from '../dictionary/word-schemas.js';
 import { mutationSchema, timestampSchema } from '../mutations/mutation-schemas.js';
 
 const MIN_EASE = 1.3;
 const MAX_INTERVAL_DAYS = 36_500;
 const MAX_PAGE_SIZE = 500;
 
-const vocabWordSchema = z
-  .object({
-    hanzi: z.string(),
-    traditional: z.string(),
-    pinyin: z.string(),
-    tones: z.array(toneSchema),
-    meaningsEn: z.array(z.string()),
-    meaningsEs: z.array(z.string()),
-    hskLevel: hskLevelSchema.nullable(),
-    isDefaultReading: z.boolean(),
+export const vocabWordSchema = wordSchema
+  .pick({
+    hanzi: true,
+    traditional: true,
+    pinyin: true,
+    tones: true,
+    meaningsEn: true,
+    meaningsEs: true,
+    hskLevel: true,
+    isDefaultReading: true,
   })
   .meta({ id: 'VocabWord' });
 
