@@ -4,7 +4,7 @@ import { limits } from '../../limits.js';
 import { hasHanzi } from '../../text/hanzi.js';
 import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
 import { assertRowCount, assertTextLength } from './lyric-limits.js';
-import { getDuetPrefixLength, isCredit, isToneMarkedPinyin } from './row-classification.js';
+import { getDuetPrefixLength, isCredit, isMostlyHanzi, isToneMarkedPinyin } from './row-classification.js';
 import { createSegments, joinTimedTexts, type TimedRow, trimTimedText } from './timed-text.js';
 
 export interface AssembledLines {
@@ -22,6 +22,13 @@ function omitRows(rows: TimedRow[], reason: OmittedRow['reason']): OmittedRow[] 
   return rows.map(({ fileLine, text }) => ({ line: fileLine, text, reason }));
 }
 
+/** Selects the rows with hanzi or, where all have some, those that are mostly hanzi. */
+function selectLyricRows(rows: TimedRow[]): TimedRow[] {
+  const isLyric = rows.every(({ text }) => hasHanzi(text)) ? isMostlyHanzi : hasHanzi;
+  const lyricRows = rows.filter(({ text }) => isLyric(text));
+  return lyricRows.length > 0 ? lyricRows : rows;
+}
+
 /** Sorts the rows that make up one line into lyric, translation and omitted text. */
 export function assignRoles(sourceRows: TimedRow[]): RowRoles {
   // Text copied from a web page has no-break spaces, at which a line would not wrap.
@@ -34,8 +41,7 @@ export function assignRoles(sourceRows: TimedRow[]): RowRoles {
     .filter(({ text }) => text !== '');
 
   const candidates = rows.some((row) => !row.isTranslation) ? rows.filter((row) => !row.isTranslation) : rows;
-  const hanziRows = candidates.filter(({ text }) => hasHanzi(text));
-  const lyricRows = hanziRows.length > 0 ? hanziRows : candidates;
+  const lyricRows = selectLyricRows(candidates);
   const lyric = joinTimedTexts(lyricRows).text;
   assertTextLength(lyric, limits.lineLength, lyricRows[0]?.fileLine);
   const lyricRowSet = new Set(lyricRows);

@@ -26,6 +26,14 @@ describe('matchTranslations', () => {
     expect(matchText('你好\nHello').translations).toEqual(['Hello', null, 'Hello']);
   });
 
+  it('matches a translation that has a name in hanzi', () => {
+    expect(matchText('Hola\nHasta luego, 小雨\nHola').translations).toEqual(['Hola', 'Hasta luego, 小雨', 'Hola']);
+  });
+
+  it('returns a Chinese row of a translation-only text as unmatched', () => {
+    expect(matchText('[00:01.00]Hello\n[00:05.00]再见').unmatchedTexts).toEqual(['再见']);
+  });
+
   it('returns the texts that fit no line', () => {
     expect(matchText('One\nTwo\nThree\nFour').unmatchedTexts).toEqual(['Four']);
   });

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
-import { hasHanzi } from '../../text/hanzi.js';
 import type { ImportedLine } from './lyric-file-schemas.js';
+import { isMostlyHanzi } from './row-classification.js';
 
 const MAX_START_DIFFERENCE_MS = 1000;
 
@@ -18,7 +18,7 @@ interface MatchedTranslations {
 
 /** A translation-only text parses as lines whose `hanzi` holds the translation. */
 function getTranslation({ hanzi, translation }: ImportedLine): string | undefined {
-  return translation ?? (hasHanzi(hanzi) ? undefined : hanzi);
+  return translation ?? (isMostlyHanzi(hanzi) ? undefined : hanzi);
 }
 
 function findNearestIndex(targets: TranslationTarget[], startMs: number): number | undefined {
@@ -50,7 +50,11 @@ export function matchTranslations(
 
   sources.forEach((source, sourceIndex) => {
     const text = getTranslation(source);
-    if (text === undefined) return;
+    if (text === undefined) {
+      // A bilingual source may leave a lyric untranslated; a translation-only source has no lyrics.
+      if (!isBilingual) unmatchedTexts.push(source.hanzi);
+      return;
+    }
     const indexes = findIndexes(source, sourceIndex);
     const openIndexes = indexes.filter((index) => translations[index] === null);
     for (const index of openIndexes) translations[index] = text;

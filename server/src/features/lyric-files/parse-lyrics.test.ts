@@ -84,6 +84,18 @@ describe('rows that share a start time', () => {
   });
 });
 
+describe('rows that mix hanzi and Latin words', () => {
+  it.each([
+    [['我还想小雨', 'I still miss 小雨'], '我还想小雨', 'I still miss 小雨'],
+    [['Oh my love 宝贝', 'Oh my love, darling'], 'Oh my love 宝贝', 'Oh my love, darling'],
+    [['我还想你', 'Hey 朋友'], '我还想你 Hey 朋友', undefined],
+  ])('reads %j as the lyric %s', (rows, hanzi, translation) => {
+    const { lines } = parseTimedLyrics(rows.map((row) => `[00:01.00]${row}`).join('\n'));
+
+    expect(lines.map(getSummary)).toEqual([{ startMs: 1000, endMs: null, hanzi, translation }]);
+  });
+});
+
 describe('malformed files', () => {
   const cue = '1\n00:00:01,000 --> 00:00:02,000\n你好\n\n';
 

@@ -2,7 +2,7 @@ import { hasHanzi } from '../../text/hanzi.js';
 import { type AssembledLines, assignRoles } from './assemble-lines.js';
 import type { ImportedLine, OmittedRow } from './lyric-file-schemas.js';
 import { removeIdTags } from './parse-lrc.js';
-import { isCredit, isSectionLabel } from './row-classification.js';
+import { isCredit, isMostlyHanzi, isSectionLabel } from './row-classification.js';
 import { splitLines, type TimedRow } from './timed-text.js';
 
 /** A lyric, its pinyin and its translation. */
@@ -17,6 +17,7 @@ function isHanziRow(row: TimedRow | undefined): boolean {
  * them. Otherwise it is a line sung in English.
  */
 function groupRows(rows: TimedRow[]): TimedRow[][] {
+  if (!rows.some(({ text }) => isMostlyHanzi(text))) return rows.map((row) => [row]);
   const hanziRowCount = rows.filter(isHanziRow).length;
   const isLatinFirst = !isHanziRow(rows[0]) && isHanziRow(rows.at(-1));
   const orderedRows = isLatinFirst ? rows.toReversed() : rows;

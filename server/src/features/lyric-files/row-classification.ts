@@ -39,6 +39,11 @@ export function isSectionLabel(text: string): boolean {
   return SECTION_LABEL_PATTERN.test(text);
 }
 
+/** False for a translation that names someone in hanzi, such as "I still miss 小雨". */
+export function isMostlyHanzi(text: string): boolean {
+  return countHanzi(text) > getTonelessWords(text).length;
+}
+
 export function getDuetPrefixLength(text: string): number {
   return DUET_PREFIX_PATTERN.exec(text)?.[0].length ?? 0;
 }

@@ -1,5 +1,5 @@
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
@@ -66,6 +66,19 @@ describe('importSongs', () => {
     ]);
   });
 
+  it.each([
+    ['a capitalized genre', { metadata: { genre: 'Ballad ' } }],
+    [
+      'a no-break space in a line',
+      { metadata: { lines: { '你好\u00a0朋友': { en: 'Hi' } } }, files: { 'lyrics.lrc': '[00:01]你好\u00a0朋友' } },
+    ],
+  ])('accepts %s', async (_title, song) => {
+    const { writeSong, runImport } = await createImportFixture();
+    await writeSong('home', song);
+
+    expect(await runImport()).toEqual(['added']);
+  });
+
   it('converts other audio formats', async () => {
     const { server, writeSong, runImport, listSongs } = await createImportFixture();
     await writeSong('home', { files: { 'audio.m4a': null, 'audio.MP3': createAudio('mp3') } });
@@ -123,6 +136,7 @@ describe('importSongs', () => {
     ],
     [/^bad\/lyrics\.lrc: lyric line 1: startMs is past the end/, { files: { 'lyrics.lrc': '[09:00]La' } }],
     [/^bad\/song\.json: .*JSON/, { files: { 'song.json': '{' } }],
+    [/^bad\/song\.json: .*not valid JSON$/, { files: { 'song.json': '```\n{}\n```' } }],
     [/^bad\/song\.json: genre: /, { metadata: { genre: 'jazz' } }],
     [/^bad\/song\.json: lines\["在见"\] matches no line/, { metadata: { lines: { 在见: { en: 'Bye' } } } }],
     [/^bad\/song\.json: .*must be 2 syllables/, { metadata: { lines: { 再见: { pinyin: 'zàijiàn' } } } }],
@@ -204,6 +218,18 @@ describe('importing again', () => {
     await runImport();
 
     expect(listMediaFiles(server)).toHaveLength(2);
+  });
+
+  it('restores a deleted cover', async () => {
+    const { server, writeSong, runImport, listSongs } = await createImportFixture();
+    await writeSong('home');
+    await runImport();
+    const [{ artworkUrl }] = await listSongs();
+    await rm(join(server.config.MEDIA_DIRECTORY, basename(artworkUrl)));
+
+    await runImport();
+
+    await server.client.get(artworkUrl).expect(200);
   });
 
   it('fills the empty draft of an accepted request', async () => {

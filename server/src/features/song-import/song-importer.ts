@@ -111,8 +111,10 @@ export async function importSong(options: SongImportOptions, source: SongSource)
   const { files, metadata, importColumns } = source;
   const savedRow = await findSavedRow(options, source);
   const storedAudio = await findStoredAudio(mediaStore, savedRow, source);
-  if (savedRow && storedAudio && savedRow.importContentHash === importColumns.importContentHash)
+  const isSameContent = savedRow?.importContentHash === importColumns.importContentHash;
+  if (isSameContent && storedAudio && savedRow.artworkName && (await mediaStore.hasFile(savedRow.artworkName))) {
     return 'unchanged';
+  }
   if (savedRow) assertNotEdited(savedRow, source.directory);
 
   const row: DraftRow = {

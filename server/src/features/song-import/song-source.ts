@@ -29,7 +29,7 @@ const songMetadataSchema = z.strictObject({
   title: createTextSchema(1, limits.songTitleLength),
   titleHanzi: createTextSchema(1, limits.songTitleLength),
   artist: createTextSchema(1, limits.artistLength),
-  genre: genreSchema,
+  genre: z.string().trim().toLowerCase().pipe(genreSchema),
   credit: createTextSchema(0, limits.creditLength).optional(),
   lines: z
     .record(
@@ -52,7 +52,8 @@ export class SongFileError extends Error {
     readonly path: string,
     message: string,
   ) {
-    super(message);
+    // JSON.parse quotes several lines of its input, and the command prints one line per song.
+    super(message.replace(/\s*\n\s*/g, ' '));
   }
 }
 
@@ -98,7 +99,8 @@ export async function findSongFiles(songDirectory: string): Promise<SongFiles> {
 
 export function readSongMetadata(path: string): Promise<SongMetadata> {
   return attributeErrors(path, async () => {
-    const text = decodeText(await readFile(path)).normalize();
+    // The lyric parser replaces no-break spaces too, and the keys of `lines` must equal its output.
+    const text = decodeText(await readFile(path)).normalize().replaceAll('\u00a0', ' ');
     return songMetadataSchema.parse(JSON.parse(text));
   });
 }
