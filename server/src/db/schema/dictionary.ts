@@ -29,6 +29,8 @@ export const words = mysqlTable(
     /** Imports leave the meanings that an editor wrote unchanged. */
     isEnglishEdited: boolean().notNull().default(false),
     isSpanishEdited: boolean().notNull().default(false),
+    /** True from when AI writes a Spanish meaning or an example until an editor approves the word. */
+    isAiDrafted: boolean().notNull().default(false),
     hskLevel: tinyint(),
     estimatedLevel: tinyint(),
     /** 0 for the most frequent reading of `hanzi`. */

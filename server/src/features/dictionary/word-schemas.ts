@@ -15,7 +15,7 @@ const wordCharacterSchema = z
   })
   .meta({ id: 'WordCharacter' });
 
-const exampleSchema = z
+export const exampleSchema = z
   .object({
     id: z.string(),
     hanzi: z.string(),

@@ -13,7 +13,7 @@ const EXAMPLES_PER_WORD = 3;
 /** Without an excluded song, the second line serves a client that is already in the first line's song. */
 const SONG_LINES_PER_WORD = 2;
 
-function toExample({ id, hanzi, en, es, tokens, source, credit }: ExampleRow): Example {
+export function toExample({ id, hanzi, en, es, tokens, source, credit }: ExampleRow): Example {
   const pinyin = tokens.flatMap((token) => token.pinyin || []).join(' ');
   return { id, hanzi, pinyin, en, es, tokens, source, credit };
 }

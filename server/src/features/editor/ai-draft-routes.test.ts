@@ -15,6 +15,7 @@ async function createAiFixture(texts) {
     draftSpanish: (revision) => editor.post(`${path}/ai/translations`).send({ revision, language: 'es' }),
     draftWords: (cursor) => editor.post(`${path}/ai/words`).send({ cursor }),
     listWords: async () => (await editor.get(`${path}/words`)).body.words.map(({ word }) => word),
+    listAiMarks: async () => (await editor.get(`${path}/words`)).body.words.map((item) => item.isAiDrafted),
   };
 }
 
@@ -99,6 +100,30 @@ describe('drafting words', () => {
     await draftWords().expect(200);
 
     expect(await listWords()).toMatchObject([{ meaningsEs: ['amigo'] }]);
+  });
+
+  it('marks a drafted word until an editor approves it', async () => {
+    const { editor, draftWords, listWords, listAiMarks } = await createAiFixture(['朋友', '老师']);
+    await draftWords().expect(200);
+    const [{ id }] = await listWords();
+
+    await editor.post(`/editor/words/${id}/approve`).expect(204);
+
+    expect(await listAiMarks()).toEqual([false, true]);
+  });
+
+  it.each([
+    ['他是朋友。', true],
+    ['他是男朋友。', false],
+  ])('given only the example %s, sets isAiDrafted to %s', async (sentence, expectedMark) => {
+    const { editor, aiClient, draftWords, listWords, listAiMarks } = await createAiFixture(['朋友']);
+    const [{ id }] = await listWords();
+    await editor.patch(`/editor/words/${id}`).send({ meaningsEs: ['amigo'] });
+    aiClient.replyToNextRequest(() => [createWordDraft(sentence)]);
+
+    await draftWords().expect(200);
+
+    expect(await listAiMarks()).toEqual([expectedMark]);
   });
 
   it('discards an example that does not use the word', async () => {

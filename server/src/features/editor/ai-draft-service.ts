@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { uniq, zip } from 'es-toolkit';
 
 import { words } from '../../db/schema/dictionary.js';
@@ -65,21 +65,22 @@ function truncateText(text: string, maxLength: number): string {
 export function createAiDraftService(options: AiDraftServiceOptions): AiDraftService {
   const { database, annotator, aiClient, catalogue, draftService, wordEditService } = options;
 
-  /** Keeps only the sentences that use their word as a token, with its reading. */
-  async function listUsableExamples(draftedWords: DraftedWord[]): Promise<AnnotatedExample[]> {
+  /** Returns, by word id, the sentences that use their word as a token, with its reading. */
+  async function indexUsableExamples(draftedWords: DraftedWord[]): Promise<Map<string, AnnotatedExample>> {
     const wordsWithoutExample = draftedWords.filter(([{ missing }]) => missing.includes('example'));
     const examples = await annotateExamples(
       annotator,
       wordsWithoutExample.map(([, { example }]) => ({ ...example, source: 'ai', credit: null })),
       { addedWords: await listAddedWords(database) },
     );
-    return examples.filter(({ tokens }, index) =>
-      tokens.some(({ wordId }) => wordId === wordsWithoutExample[index]?.[0].word.id),
+    const wordIds = wordsWithoutExample.map(([{ word }]) => word.id);
+    return new Map(
+      zip(wordIds, examples).filter(([id, { tokens }]) => tokens.some(({ wordId }) => wordId === id)),
     );
   }
 
   async function storeDraftedWords(draftedWords: DraftedWord[]): Promise<void> {
-    const examples = await listUsableExamples(draftedWords);
+    const exampleByWordId = await indexUsableExamples(draftedWords);
     await catalogue.applyChange(async (transaction) => {
       for (const [{ word }, { meaningsEs }] of draftedWords) {
         await transaction
@@ -87,10 +88,15 @@ export function createAiDraftService(options: AiDraftServiceOptions): AiDraftSer
           .set({
             meaningsEs: meaningsEs.map((meaning) => truncateText(meaning, limits.meaningLength)),
             isSpanishEdited: true,
+            isAiDrafted: true,
           })
           .where(and(eq(words.id, word.id), sql`json_length(${words.meaningsEs}) = 0`));
       }
-      await storeExamples(transaction, examples);
+      await storeExamples(transaction, [...exampleByWordId.values()]);
+      await transaction
+        .update(words)
+        .set({ isAiDrafted: true })
+        .where(inArray(words.id, [...exampleByWordId.keys()]));
     });
   }
 

@@ -67,9 +67,9 @@ describe('editing the dictionary', () => {
   });
 
   it.each([
-    [[true, true], 0],
-    [[true, false], 1],
-  ])('after isHidden %j, shows %i examples', async (values, expectedCount) => {
+    [[true, true], { visibleCount: 0, hiddenCount: 1 }],
+    [[true, false], { visibleCount: 1, hiddenCount: 0 }],
+  ])('after isHidden %j, lists the example as %j', async (values, expectedCounts) => {
     const { server, editor } = await createEditorFixture();
     const [{ id }] = await insertWords(server.database, ['朋友']);
     const sentence = {
@@ -86,7 +86,32 @@ describe('editing the dictionary', () => {
     for (const isHidden of values)
       await editor.patch(`/editor/examples/${example.id}`).send({ isHidden }).expect(204);
 
-    expect((await server.client.get(`/words/${id}`)).body.examples).toHaveLength(expectedCount);
+    expect({
+      visibleCount: (await server.client.get(`/words/${id}`)).body.examples.length,
+      hiddenCount: (await editor.get(`/editor/words/${id}/hidden-examples`)).body.examples.length,
+    }).toEqual(expectedCounts);
+  });
+
+  it('answers 404 for approving an unknown word', async () => {
+    const { editor } = await createEditorFixture();
+
+    await editor.post('/editor/words/unknown/approve').expect(404);
+  });
+
+  it('publishes a character without a reading once an editor has added it', async () => {
+    const { editor, saveDraft, completeDraft } = await createEditorFixture();
+    const { lines, problems } = await completeDraft(createDraftLines(['你𲎯']));
+    expect(problems).toMatchObject([{ code: 'invalid_pinyin' }]);
+
+    await editor
+      .post('/editor/words')
+      .send({ hanzi: '𲎯', traditional: '𲎯', pinyin: 'hao3', meaningsEn: ['good'] })
+      .expect(201);
+    const { body } = await editor
+      .post('/editor/lyrics/annotate')
+      .send({ lines: ['你𲎯'], corrections: [[{ start: 1, text: '𲎯', pinyin: 'hǎo' }]] });
+
+    expect((await saveDraft({ lines: [{ ...lines[0], ...body.lines[0] }] })).problems).toEqual([]);
   });
 
   it("lists the draft's words with what they lack", async () => {

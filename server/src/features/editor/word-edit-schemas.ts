@@ -41,7 +41,13 @@ export const draftWordsSchema = z
     words: z
       .array(
         z
-          .object({ word: wordSchema, missing: z.array(z.enum(['meaningsEs', 'example'])) })
+          .object({
+            word: wordSchema,
+            missing: z.array(z.enum(['meaningsEs', 'example'])),
+            isAiDrafted: z
+              .boolean()
+              .describe('AI wrote a meaning or an example that no editor has approved.'),
+          })
           .meta({ id: 'DraftWord' }),
       )
       .describe('In order of first use.'),

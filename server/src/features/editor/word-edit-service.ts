@@ -1,14 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
-import { examples, words } from '../../db/schema/dictionary.js';
+import { examples, exampleWords, words } from '../../db/schema/dictionary.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/api-error.js';
 import { isHanziText } from '../../text/hanzi.js';
 import { removeSandhi } from '../annotation/tone-sandhi.js';
 import { createAddedWordRow, listWordAlternatives } from '../dictionary/word-editing.js';
-import type { Word, WordAlternative } from '../dictionary/word-schemas.js';
+import type { Example, Word, WordAlternative } from '../dictionary/word-schemas.js';
 import type { WordService } from '../dictionary/word-service.js';
+import { toExample } from '../dictionary/word-usages.js';
 import { parsePinyin } from '../lexicon/readings.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { listLineWords } from './draft-lines.js';
@@ -21,12 +22,18 @@ export interface WordEditService {
   listDraftWords(draftId: string): Promise<DraftWords>;
   addWord(newWord: NewWord): Promise<Word>;
   editMeanings(wordId: string, edit: MeaningEdit): Promise<Word>;
+  approveWord(wordId: string): Promise<void>;
+  listHiddenExamples(wordId: string): Promise<Example[]>;
   setExampleHidden(exampleId: string, isHidden: boolean): Promise<void>;
 }
 
 interface WordEditServiceOptions extends Pick<Dependencies, 'database'> {
   catalogue: Catalogue;
   wordService: WordService;
+}
+
+function createUnknownWordError(wordId: string): ApiError {
+  return new ApiError('not_found', `No word has id "${wordId}"`);
 }
 
 function parseWordReading({ hanzi, pinyin }: NewWord): string {
@@ -51,8 +58,16 @@ export function createWordEditService({
 }: WordEditServiceOptions): WordEditService {
   async function getWord(wordId: string): Promise<Word> {
     const [word] = await wordService.listWords([wordId]);
-    if (!word) throw new ApiError('not_found', `No word has id "${wordId}"`);
+    if (!word) throw createUnknownWordError(wordId);
     return word;
+  }
+
+  async function listAiDraftedIds(wordIds: string[]): Promise<string[]> {
+    const rows = await database
+      .select({ id: words.id })
+      .from(words)
+      .where(and(inArray(words.id, wordIds), eq(words.isAiDrafted, true)));
+    return rows.map(({ id }) => id);
   }
 
   return {
@@ -66,8 +81,13 @@ export function createWordEditService({
         ),
       );
       const draftWords = await listLineWords(wordService, lines);
+      const aiDraftedIds = new Set(await listAiDraftedIds(draftWords.map(({ id }) => id)));
       return {
-        words: draftWords.map((word) => ({ word, missing: listMissingContent(word) })),
+        words: draftWords.map((word) => ({
+          word,
+          missing: listMissingContent(word),
+          isAiDrafted: aiDraftedIds.has(word.id),
+        })),
         unknownTokens: uniqBy(unknownTokens, ({ text }) => text),
       };
     },
@@ -100,6 +120,24 @@ export function createWordEditService({
           .where(eq(words.id, wordId)),
       );
       return getWord(wordId);
+    },
+
+    async approveWord(wordId) {
+      const [{ affectedRows }] = await database
+        .update(words)
+        .set({ isAiDrafted: false })
+        .where(eq(words.id, wordId));
+      if (affectedRows === 0) throw createUnknownWordError(wordId);
+    },
+
+    async listHiddenExamples(wordId) {
+      const rows = await database
+        .select({ example: examples })
+        .from(exampleWords)
+        .innerJoin(examples, eq(examples.id, exampleWords.exampleId))
+        .where(and(eq(exampleWords.wordId, wordId), eq(examples.isHidden, true)))
+        .orderBy(exampleWords.sortOrder, exampleWords.exampleId);
+      return rows.map(({ example }) => toExample(example));
     },
 
     async setExampleHidden(exampleId, isHidden) {

@@ -27,7 +27,11 @@ describe('matchTranslations', () => {
   });
 
   it('matches a translation that has a name in hanzi', () => {
-    expect(matchText('Hola\nHasta luego, 小雨\nHola').translations).toEqual(['Hola', 'Hasta luego, 小雨', 'Hola']);
+    expect(matchText('Hola\nHasta luego, 小雨\nHola').translations).toEqual([
+      'Hola',
+      'Hasta luego, 小雨',
+      'Hola',
+    ]);
   });
 
   it('returns a Chinese row of a translation-only text as unmatched', () => {

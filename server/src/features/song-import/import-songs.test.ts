@@ -70,7 +70,10 @@ describe('importSongs', () => {
     ['a capitalized genre', { metadata: { genre: 'Ballad ' } }],
     [
       'a no-break space in a line',
-      { metadata: { lines: { '你好\u00a0朋友': { en: 'Hi' } } }, files: { 'lyrics.lrc': '[00:01]你好\u00a0朋友' } },
+      {
+        metadata: { lines: { '你好\u00a0朋友': { en: 'Hi' } } },
+        files: { 'lyrics.lrc': '[00:01]你好\u00a0朋友' },
+      },
     ],
   ])('accepts %s', async (_title, song) => {
     const { writeSong, runImport } = await createImportFixture();

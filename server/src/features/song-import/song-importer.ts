@@ -112,7 +112,12 @@ export async function importSong(options: SongImportOptions, source: SongSource)
   const savedRow = await findSavedRow(options, source);
   const storedAudio = await findStoredAudio(mediaStore, savedRow, source);
   const isSameContent = savedRow?.importContentHash === importColumns.importContentHash;
-  if (isSameContent && storedAudio && savedRow.artworkName && (await mediaStore.hasFile(savedRow.artworkName))) {
+  if (
+    isSameContent &&
+    storedAudio &&
+    savedRow.artworkName &&
+    (await mediaStore.hasFile(savedRow.artworkName))
+  ) {
     return 'unchanged';
   }
   if (savedRow) assertNotEdited(savedRow, source.directory);

@@ -100,7 +100,9 @@ export async function findSongFiles(songDirectory: string): Promise<SongFiles> {
 export function readSongMetadata(path: string): Promise<SongMetadata> {
   return attributeErrors(path, async () => {
     // The lyric parser replaces no-break spaces too, and the keys of `lines` must equal its output.
-    const text = decodeText(await readFile(path)).normalize().replaceAll('\u00a0', ' ');
+    const text = decodeText(await readFile(path))
+      .normalize()
+      .replaceAll('\u00a0', ' ');
     return songMetadataSchema.parse(JSON.parse(text));
   });
 }

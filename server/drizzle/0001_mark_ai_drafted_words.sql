@@ -1,0 +1,1 @@
+ALTER TABLE `words` ADD `is_ai_drafted` boolean DEFAULT false NOT NULL;
