@@ -3,15 +3,12 @@ import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from '../support/fixtures';
+import { emulateDevice, HOME_INDICATOR_STYLE, PHONE, SMALL_PHONE } from './devices';
 import { runWithFontScale } from './font-scale';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
 const LARGE_FONT_SCALE = 2;
-const PHONE_VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
 
 async function listViolations(page) {
   // The app has no frames, so axe needs no second page to merge their results.
@@ -27,19 +24,19 @@ async function listViolations(page) {
 async function saveScreenshot(page, name, variant) {
   const language = test.info().project.name;
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png` });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png`, style: HOME_INDICATOR_STYLE });
 }
 
 /**
- * Saves the current state as `name`: light and dark at each viewport, then with large text at the last viewport.
+ * Saves the current state as `name`: light and dark on both phones and on `extraDevices`, then with large text.
  * Fails the test on an axe violation.
  */
-export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
+export async function captureScreen(page, name, extraDevices = []) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    for (const viewport of viewports) {
-      await page.setViewportSize(viewport);
-      await saveScreenshot(page, name, `${colorScheme}.${viewport.width}`);
+    for (const device of [...extraDevices, SMALL_PHONE, PHONE]) {
+      await emulateDevice(page, device);
+      await saveScreenshot(page, name, `${colorScheme}.${device.width}`);
     }
     expect.soft(await listViolations(page), `axe violations in ${name} (${colorScheme})`).toEqual([]);
   }

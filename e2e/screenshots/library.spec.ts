@@ -1,9 +1,9 @@
 import { apiUrl } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture-screen';
+import { LANDSCAPE_PHONE, TABLET } from './devices';
 
 const SONG_LIST_URL = `${apiUrl}/songs?*`;
-const TABLET_VIEWPORT = { width: 820, height: 1180 };
 
 async function openLibrary(page) {
   await page.goto('/');
@@ -12,8 +12,7 @@ async function openLibrary(page) {
 
 test('library', async ({ page }) => {
   await openLibrary(page);
-  await captureScreen(page, 'library');
-  await captureScreen(page, 'library', [TABLET_VIEWPORT]);
+  await captureScreen(page, 'library', [TABLET, LANDSCAPE_PHONE]);
 });
 
 test('library with a level and a song playing', async ({ page, t }) => {

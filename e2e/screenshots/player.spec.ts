@@ -3,6 +3,7 @@ import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
 import { closeSheet, openSong, scrubTo, tapWord } from '../support/player';
 import { captureScreen } from './capture-screen';
+import { LANDSCAPE_PHONE, TABLET } from './devices';
 
 test('player and Word Sheet', async ({ page, api, t }) => {
   const song = await findSong(api);
@@ -21,12 +22,7 @@ test('player and Word Sheet', async ({ page, api, t }) => {
   const line = song.lines[2];
   await page.waitForTimeout(3600);
   await scrubTo(page, song, (line.startMs + line.endMs) / 2, t);
-  await captureScreen(page, 'player', [
-    { width: 820, height: 1180 },
-    { width: 844, height: 390 },
-    { width: 320, height: 640 },
-    { width: 390, height: 844 },
-  ]);
+  await captureScreen(page, 'player', [TABLET, LANDSCAPE_PHONE]);
 
   await page.getByRole('button', { name: t('player.options') }).click();
   await captureScreen(page, 'player-options');

@@ -4,6 +4,7 @@ import { expect, findSong, test } from '../support/fixtures';
 import { waitForPause } from '../support/player';
 import { finishRound, getContinueButton, getOptions, readQuestion, startPractice } from '../support/practice';
 import { captureScreen } from './capture-screen';
+import { LANDSCAPE_PHONE } from './devices';
 
 test('listening practice', async ({ page, api, t }) => {
   test.slow();
@@ -20,11 +21,7 @@ test('listening practice', async ({ page, api, t }) => {
   await getContinueButton(page, t).click();
   await (await readQuestion(page, song, t)).correctOption.click();
   await getContinueButton(page, t).click();
-  await captureScreen(page, 'practice-question', [
-    { width: 844, height: 390 },
-    { width: 320, height: 640 },
-    { width: 390, height: 844 },
-  ]);
+  await captureScreen(page, 'practice-question', [LANDSCAPE_PHONE]);
 
   await waitForPause(page);
   await (await readQuestion(page, song, t)).correctOption.click();
