@@ -30,19 +30,23 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these; the app only reads files through the system pickers.
+    // Libraries declare these for features that the app does not use. It reads files through the system pickers.
     blockedPermissions: [
       'android.permission.CAMERA',
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-video', { supportsBackgroundPlayback: true }],
     [

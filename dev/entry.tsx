@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
 import { createNativeUploadBody } from '@/lib/api/upload-file';
@@ -44,6 +44,7 @@ const services: Services = {
   adSlot: fakeAdSlot,
   requestTrackingConsent,
   shareTextFile: isBrowser ? downloadTextFile : shareTextFile,
+  setNativeColorScheme: isBrowser ? () => undefined : Appearance.setColorScheme,
 };
 
 registerRootComponent(() => (

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Appearance } from 'react-native';
 
 import { startCrashReports } from '@/features/crash-reports/start-crash-reports';
 import { createNativeUploadBody } from '@/lib/api/upload-file';
@@ -21,6 +22,7 @@ const services: Services = {
   adSlot: null,
   requestTrackingConsent: requestSystemTrackingConsent,
   shareTextFile,
+  setNativeColorScheme: Appearance.setColorScheme,
 };
 
 registerRootComponent(() => <Root services={services} />);

@@ -1,6 +1,6 @@
 import { TamaguiProvider } from '@tamagui/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,6 +18,11 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const theme = useSettingsStore((settings) => settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  useEffect(
+    () => services.setNativeColorScheme(theme === 'system' ? 'unspecified' : theme),
+    [services, theme],
+  );
 
   return (
     <ServicesContext value={services}>

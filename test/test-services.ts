@@ -26,6 +26,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     adSlot: null,
     requestTrackingConsent: async () => false,
     shareTextFile: async () => undefined,
+    setNativeColorScheme: () => undefined,
     ...overrides,
   };
 }

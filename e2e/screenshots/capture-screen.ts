@@ -24,7 +24,10 @@ async function listViolations(page) {
 async function saveScreenshot(page, name, variant) {
   const language = test.info().project.name;
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png`, style: HOME_INDICATOR_STYLE });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png`,
+    style: HOME_INDICATOR_STYLE,
+  });
 }
 
 /**

@@ -1,16 +1,16 @@
 import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/sheet-host';
+import { SystemBars } from '@/components/ui/system-bars';
 import { ToastOverlay } from '@/components/ui/toast';
 import { useUserRefresh } from '@/features/account/use-user-refresh';
 import { CrashBoundary } from '@/features/crash-reports/crash-boundary';
 import { PlaybackHost } from '@/features/playback/playback-host';
-import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/use-colors';
 import { navigateBack } from '@/lib/navigate-back';
 
 /** Puts the tabs beneath a deep-linked screen, so that going back stays in the app. */
@@ -29,7 +29,6 @@ function ScreenLayout({ isModal, children }: { isModal: boolean; children: React
 
 export default function RootLayout(): ReactElement {
   const colors = useColors();
-  const colorScheme = useActiveColorScheme();
   useUserRefresh();
 
   // The native root view shows at the edges during rotation and screen transitions.
@@ -39,7 +38,7 @@ export default function RootLayout(): ReactElement {
 
   return (
     <>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       <Stack
         screenLayout={({ options, children }) => (
           <ScreenLayout isModal={options.presentation === 'fullScreenModal'}>{children}</ScreenLayout>

@@ -1,4 +1,5 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { Schemas } from './api/types';
 import type { CreateUploadBody } from './api/upload-file';
@@ -40,6 +41,8 @@ export interface Services {
   requestTrackingConsent: () => Promise<boolean>;
   /** Opens the share sheet with a UTF-8 file. */
   shareTextFile: (file: TextFile) => Promise<void>;
+  /** Themes what the system draws inside the app, such as scroll indicators, pickers and the share sheet. */
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -11,7 +11,7 @@ const DISABLED_OPACITY = 0.4;
 
 interface ScalePressableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress?: () => void;
-  /** Full-width rows pass 1, and then only dim. */
+  /** Full-width rows pass a value at or near 1, so that they mostly dim. */
   pressedScale?: number;
   hasHaptics?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { IconButton } from './icon-button';
-import { Row } from './row';
 import { LiveText } from './live-text';
+import { Row } from './row';
 
 interface StepperRowProps {
   title: string;
