@@ -10,7 +10,7 @@ export const purchaseStatuses = ['pending', 'completed', 'refunded'] as const;
 
 export const purchases = mysqlTable('purchases', {
   providerRef: keyText({ length: PROVIDER_REF_LENGTH }).primaryKey(),
-  /** Null after the account is deleted, or when the refund arrived before any account claimed the purchase. */
+  /** Null from the account's deletion until another account claims the purchase, or if it was refunded unclaimed. */
   userId: identifier().references(() => users.id, { onDelete: 'set null' }),
   productId: mysqlEnum(['remove_ads']).notNull(),
   status: mysqlEnum(purchaseStatuses).notNull(),

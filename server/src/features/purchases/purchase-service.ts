@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { uniqBy, withTimeout } from 'es-toolkit';
 
 import { type PurchaseRow, purchases, purchaseStatuses } from '../../db/schema/purchases.js';
@@ -36,6 +36,16 @@ export function createPurchaseService({
       .onDuplicateKeyUpdate({ set: { providerRef: purchase.providerRef } });
   }
 
+  /** The store does not sell the product twice, so a deleted account's purchase passes to the next claimant. */
+  async function attachIfDetached(providerRef: string, userId: string): Promise<void> {
+    await database
+      .update(purchases)
+      .set({ userId })
+      .where(
+        and(eq(purchases.providerRef, providerRef), isNull(purchases.userId), ne(purchases.status, 'refunded')),
+      );
+  }
+
   /** A status never moves backward, so repeated and out-of-order reports change nothing. */
   async function advanceStatus(
     providerRef: string,
@@ -67,6 +77,7 @@ export function createPurchaseService({
     if (!status) return undefined;
 
     await insertIfAbsent({ productId, providerRef, userId, status });
+    await attachIfDetached(providerRef, userId);
     return advanceStatus(providerRef, status);
   }
 

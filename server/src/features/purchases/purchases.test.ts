@@ -88,6 +88,27 @@ describe('POST /purchases', () => {
 
     expect(await server.database.select().from(purchases)).toMatchObject([{ ...CLAIM, userId: null }]);
   });
+
+  it("passes a deleted account's purchase to one of several accounts that claim it in parallel", async () => {
+    const { server, client, claimPurchase } = await createPurchaseFixture();
+    await claimPurchase().expect(200);
+    await client.delete('/me').expect(204);
+    const clients = await Promise.all(range(6).map(async () => (await server.signIn()).client));
+
+    const responses = await Promise.all(clients.map((claimant) => claimPurchase(claimant)));
+
+    expect(countBy(responses, ({ status }) => status)).toEqual({ 200: 1, 409: 5 });
+  });
+
+  it("refuses a deleted account's purchase after its refund", async () => {
+    const { server, client, claimPurchase, sendEvent } = await createPurchaseFixture();
+    await claimPurchase().expect(200);
+    await client.delete('/me').expect(204);
+
+    await sendEvent('refunded').expect(204);
+
+    await claimPurchase((await server.signIn()).client).expect(422);
+  });
 });
 
 describe('POST /purchases/restore', () => {
@@ -119,6 +140,20 @@ describe('POST /purchases/restore', () => {
     await client.post('/purchases/restore').send({}).expect(200);
 
     expect(await getAdsRemoved()).toBe(true);
+  });
+
+  it('restores the purchase of a deleted account to a new one', async () => {
+    const { server, client, claimPurchase } = await createPurchaseFixture();
+    await claimPurchase().expect(200);
+    await client.delete('/me').expect(204);
+    const { client: newClient } = await server.signIn();
+
+    const { body } = await newClient
+      .post('/purchases/restore')
+      .send({ purchases: [CLAIM] })
+      .expect(200);
+
+    expect(body.adsRemoved).toBe(true);
   });
 
   it("does not restore another account's purchase", async () => {
