@@ -52,6 +52,14 @@ describe('reports', () => {
     await sendReport({ kind: 'tutor_answer', messageId: 'message-1' }).expect(404);
   });
 
+  it('names the missing messageId in a report of an answer', async () => {
+    const { sendReport } = await createReportFixture();
+
+    const { body } = await sendReport({ kind: 'tutor_answer' }).expect(400);
+
+    expect(body.error.message).toContain('body.messageId');
+  });
+
   it('removes a resolved report from the list', async () => {
     const { editorClient, sendReport, listReports } = await createReportFixture();
     await sendReport({ kind: 'timing' });

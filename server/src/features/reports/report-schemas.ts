@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { reports } from '../../db/schema/reports.js';
 import { createPageSchema, createTextSchema, idSchema, languageSchema } from '../../http/common-schemas.js';
 import { limits } from '../../limits.js';
 
-const reportKindSchema = z
-  .enum(['pinyin', 'translation', 'timing', 'grammar', 'tutor_answer'])
-  .meta({ id: 'ReportKind' });
+const reportKindSchema = z.enum(reports.kind.enumValues).meta({ id: 'ReportKind' });
 
 export const newReportSchema = z.object({
   kind: reportKindSchema,

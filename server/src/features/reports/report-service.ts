@@ -44,9 +44,11 @@ export function createReportService({
   async function describeSubject(
     user: UserRow,
     line: LyricLine,
-    { kind, language, wordId, messageId = '' }: NewReport,
+    { kind, language, wordId, messageId }: NewReport,
   ): Promise<string | null> {
     if (kind === 'tutor_answer') {
+      if (!messageId) throw new ApiError('invalid_request', 'body.messageId is required when kind is "tutor_answer"');
+
       const exchange = await tutorService.findExchange(user, messageId);
       if (exchange?.lineId !== line.id) {
         throw new ApiError(

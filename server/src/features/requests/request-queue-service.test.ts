@@ -43,9 +43,9 @@ describe('the request queue', () => {
   it('gives parallel accepts the same draft', async () => {
     const { acceptRequest } = await createQueueFixture();
 
-    const [left, right] = await Promise.all([acceptRequest().expect(200), acceptRequest().expect(200)]);
+    const [firstResponse, secondResponse] = await Promise.all([acceptRequest().expect(200), acceptRequest().expect(200)]);
 
-    expect(left.body.songId).toBe(right.body.songId);
+    expect(firstResponse.body.songId).toBe(secondResponse.body.songId);
   });
 
   it('opens a new draft when the first was deleted', async () => {

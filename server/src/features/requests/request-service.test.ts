@@ -173,15 +173,15 @@ describe("a learner's own requests", () => {
 describe('account deletion', () => {
   it('passes a request to its earliest other voter, with nothing of the deleted user', async () => {
     const { server, firstLearner, secondLearner, requestSong, listQueue } = await createRequestFixture();
-    const third = await server.signIn();
+    const thirdLearner = await server.signIn();
     await requestSong(firstLearner, { note: 'Private' });
     await requestSong(secondLearner, { note: 'Me too' });
-    await requestSong(third);
+    await requestSong(thirdLearner);
 
     await firstLearner.client.delete('/me').expect(204);
 
     expect(await listQueue()).toMatchObject([
-      { userId: secondLearner.user.id, voters: [secondLearner.user.id, third.user.id], notes: ['Me too'] },
+      { userId: secondLearner.user.id, voters: [secondLearner.user.id, thirdLearner.user.id], notes: ['Me too'] },
     ]);
   });
 
