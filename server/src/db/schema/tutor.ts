@@ -16,6 +16,17 @@ export const grammarBreakdowns = mysqlTable(
   (table) => [primaryKey({ columns: [table.lineId, table.language] })],
 );
 
+/** Until `expiresAt`, one request is generating this breakdown, and the others wait for it. */
+export const grammarLeases = mysqlTable(
+  'grammar_leases',
+  {
+    lineId: identifier().notNull(),
+    language: mysqlEnum(['en', 'es']).notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lineId, table.language] })],
+);
+
 /** A question with its answer. While `answer` is null, the row reserves one question of the quota. */
 export const tutorExchanges = mysqlTable(
   'tutor_exchanges',

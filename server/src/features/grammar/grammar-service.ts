@@ -1,9 +1,12 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { createRateLimiter } from '../../db/rate-limiter.js';
 import { grammarBreakdowns } from '../../db/schema/tutor.js';
 import type { UserRow } from '../../db/schema/users.js';
 import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/api-error.js';
 import { type AiClient, requireAiClient } from '../../integrations/ai/ai-client.js';
 import { hashText } from '../../text/hash-text.js';
 import { textTokenSchema } from '../annotation/token-schemas.js';
@@ -11,9 +14,13 @@ import { joinPinyin } from '../annotation/token-text.js';
 import { toLineContext } from '../songs/line-context.js';
 import type { LineInSong, SongService } from '../songs/song-service.js';
 import { alignParts } from './align-parts.js';
+import { acquireLease, releaseLease } from './grammar-lease.js';
 import type { GrammarBreakdown, GrammarRequestBody } from './grammar-schemas.js';
 
 const MISS_LIMIT = { name: 'grammar-misses', maxCount: 60, windowSeconds: 3600 };
+const POLL_INTERVAL_MS = 250;
+/** Covers the AI deadline of the request that holds the lease. */
+const MAX_POLL_COUNT = 50;
 
 export interface GrammarService {
   getBreakdown(user: UserRow, request: GrammarRequestBody): Promise<GrammarBreakdown>;
@@ -21,7 +28,10 @@ export interface GrammarService {
   discardBreakdown(request: GrammarRequestBody): Promise<void>;
 }
 
-interface GrammarServiceOptions extends Pick<Dependencies, 'database' | 'aiClient' | 'annotator'> {
+interface GrammarServiceOptions extends Pick<
+  Dependencies,
+  'database' | 'aiClient' | 'annotator' | 'getCurrentTime'
+> {
   songService: SongService;
 }
 
@@ -38,10 +48,10 @@ export function createGrammarService({
   database,
   aiClient,
   annotator,
+  getCurrentTime,
   songService,
 }: GrammarServiceOptions): GrammarService {
   const missLimiter = createRateLimiter(database, MISS_LIMIT);
-  const pendingBreakdowns = new Map<string, Promise<GrammarBreakdown>>();
 
   async function generateBreakdown(
     client: AiClient,
@@ -65,22 +75,45 @@ export function createGrammarService({
     return row;
   }
 
-  async function loadBreakdown(
-    client: AiClient,
-    lineInSong: LineInSong,
+  async function findCurrentBreakdown(
     request: GrammarRequestBody,
-  ): Promise<GrammarBreakdown> {
-    const sourceHash = hashSource(client, lineInSong);
-    // Another request may have stored the breakdown while this one's miss was being counted.
+    sourceHash: string,
+  ): Promise<GrammarBreakdown | null> {
     const row = await findRow(request);
-    if (row?.sourceHash === sourceHash) return row.breakdown;
+    return row?.sourceHash === sourceHash ? row.breakdown : null;
+  }
 
-    const values = { sourceHash, breakdown: await generateBreakdown(client, lineInSong, request) };
+  /** Of concurrent misses, the one that holds the lease calls `generate`, and the others poll for its result. */
+  async function generateOnce(
+    request: GrammarRequestBody,
+    sourceHash: string,
+    generate: () => Promise<GrammarBreakdown>,
+  ): Promise<GrammarBreakdown> {
+    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
+      const lease = await acquireLease(database, request, getCurrentTime());
+      try {
+        // Read after acquiring, because the previous holder may just have stored the breakdown.
+        const storedBreakdown = await findCurrentBreakdown(request, sourceHash);
+        if (storedBreakdown) return storedBreakdown;
+        if (lease) return await saveBreakdown(await generate(), sourceHash);
+      } finally {
+        if (lease) await releaseLease(database, lease);
+      }
+      await delay(POLL_INTERVAL_MS);
+    }
+    throw new ApiError(
+      'ai_failed',
+      `The concurrent request for line "${request.lineId}" stored no breakdown`,
+    );
+  }
+
+  async function saveBreakdown(breakdown: GrammarBreakdown, sourceHash: string): Promise<GrammarBreakdown> {
+    const { lineId, language } = breakdown;
     await database
       .insert(grammarBreakdowns)
-      .values({ ...request, ...values })
-      .onDuplicateKeyUpdate({ set: values });
-    return values.breakdown;
+      .values({ lineId, language, sourceHash, breakdown })
+      .onDuplicateKeyUpdate({ set: { sourceHash, breakdown } });
+    return breakdown;
   }
 
   return {
@@ -88,17 +121,11 @@ export function createGrammarService({
       const client = requireAiClient(aiClient);
       const lineInSong = await songService.getLineInSong(request.lineId);
       const sourceHash = hashSource(client, lineInSong);
-      const row = await findRow(request);
-      if (row?.sourceHash === sourceHash) return row.breakdown;
+      const storedBreakdown = await findCurrentBreakdown(request, sourceHash);
+      if (storedBreakdown) return storedBreakdown;
 
-      // The miss is counted outside the shared promise, so that one user's limit never fails another's request.
       await missLimiter.consumeUse(user.id);
-      const key = `${request.lineId}:${request.language}:${sourceHash}`;
-      const breakdown =
-        pendingBreakdowns.get(key) ??
-        loadBreakdown(client, lineInSong, request).finally(() => pendingBreakdowns.delete(key));
-      pendingBreakdowns.set(key, breakdown);
-      return breakdown;
+      return generateOnce(request, sourceHash, () => generateBreakdown(client, lineInSong, request));
     },
 
     async findCachedBreakdown(request) {

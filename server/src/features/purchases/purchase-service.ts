@@ -42,7 +42,11 @@ export function createPurchaseService({
       .update(purchases)
       .set({ userId })
       .where(
-        and(eq(purchases.providerRef, providerRef), isNull(purchases.userId), ne(purchases.status, 'refunded')),
+        and(
+          eq(purchases.providerRef, providerRef),
+          isNull(purchases.userId),
+          ne(purchases.status, 'refunded'),
+        ),
       );
   }
 

@@ -47,7 +47,8 @@ export function createReportService({
     { kind, language, wordId, messageId }: NewReport,
   ): Promise<string | null> {
     if (kind === 'tutor_answer') {
-      if (!messageId) throw new ApiError('invalid_request', 'body.messageId is required when kind is "tutor_answer"');
+      if (!messageId)
+        throw new ApiError('invalid_request', 'body.messageId is required when kind is "tutor_answer"');
 
       const exchange = await tutorService.findExchange(user, messageId);
       if (exchange?.lineId !== line.id) {

@@ -43,7 +43,10 @@ describe('the request queue', () => {
   it('gives parallel accepts the same draft', async () => {
     const { acceptRequest } = await createQueueFixture();
 
-    const [firstResponse, secondResponse] = await Promise.all([acceptRequest().expect(200), acceptRequest().expect(200)]);
+    const [firstResponse, secondResponse] = await Promise.all([
+      acceptRequest().expect(200),
+      acceptRequest().expect(200),
+    ]);
 
     expect(firstResponse.body.songId).toBe(secondResponse.body.songId);
   });

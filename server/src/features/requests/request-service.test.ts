@@ -181,7 +181,11 @@ describe('account deletion', () => {
     await firstLearner.client.delete('/me').expect(204);
 
     expect(await listQueue()).toMatchObject([
-      { userId: secondLearner.user.id, voters: [secondLearner.user.id, thirdLearner.user.id], notes: ['Me too'] },
+      {
+        userId: secondLearner.user.id,
+        voters: [secondLearner.user.id, thirdLearner.user.id],
+        notes: ['Me too'],
+      },
     ]);
   });
 
