@@ -5,13 +5,13 @@ import { joinSyllables } from '@/lib/pinyin';
 import { createExportCard, type ExportSettings } from './export-card';
 
 // https://docs.ankiweb.net/importing/text-files.html
+// No #columns header: Anki would map fields by name, and leave the back empty where it is called "Reverso".
 // Without a GUID Anki identifies a note by its front, and would merge 还 hái with 还 huán.
 const HEADER_LINES = [
   '#separator:Tab',
   '#html:true',
   '#notetype:Basic',
   '#deck:Tonelark',
-  '#columns:Front\tBack\tTags\tGUID',
   '#tags column:3',
   '#guid column:4',
 ];

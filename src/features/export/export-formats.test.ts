@@ -27,7 +27,6 @@ describe('Anki', () => {
       '#html:true',
       '#notetype:Basic',
       '#deck:Tonelark',
-      '#columns:Front\tBack\tTags\tGUID',
       '#tags column:3',
       '#guid column:4',
       "<span lang='zh-Hans'>时间</span>\t" +
@@ -36,6 +35,10 @@ describe('Anki', () => {
         'Tonelark HSK2\ttonelark-word-时间',
       '',
     ]);
+  });
+
+  it('names no columns, so that Anki maps them by position in any language', () => {
+    expect(formatAnkiFile([sourcedEntry], settings)).not.toContain('#columns');
   });
 
   it('follows the script, language and tone colour settings', () => {
