@@ -1,6 +1,6 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useLayoutEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Badge } from '@/components/ui/badge';
@@ -44,10 +44,14 @@ export function Flashcard({ card, onReveal }: { card: ReviewCard; onReveal: () =
     rotationDegrees.set(withTiming(0, { duration: FLIP_DURATION_MS }));
   }, [isRevealed, rotationDegrees]);
 
+  // iOS sorts sibling views by depth. View flattening would make the screen's background a sibling of the card, and
+  // hide the half of the card that rotates away.
   return (
-    <Animated.View testID="flashcard" style={[styles.card, { backgroundColor: colors.surface }, flipStyle]}>
-      {isRevealed ? <CardBack entry={entry} /> : <CardFront entry={entry} onPress={onReveal} />}
-    </Animated.View>
+    <View collapsable={false} style={styles.container}>
+      <Animated.View testID="flashcard" style={[styles.card, { backgroundColor: colors.surface }, flipStyle]}>
+        {isRevealed ? <CardBack entry={entry} /> : <CardFront entry={entry} onPress={onReveal} />}
+      </Animated.View>
+    </View>
   );
 }
 
@@ -110,7 +114,8 @@ function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: spacing.lg, borderRadius: radii.xl, overflow: 'hidden' },
+  container: { flex: 1, paddingHorizontal: spacing.lg },
+  card: { flex: 1, borderRadius: radii.xl, overflow: 'hidden' },
   front: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.xl },
   back: { flexGrow: 1, padding: spacing.lg },
 });

@@ -12,6 +12,9 @@ import { ReviewScreen } from './review-screen';
 
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
 
+// AnswerControls enables itself from a timer, which then fires only inside act().
+jest.useFakeTimers();
+
 const laterEntry = createWordEntry('夏', 'xià', { createdAt: '2026-01-02T00:00:00.000Z' });
 const getEntry = (wordId: string) => useSyncStore.getState().entriesByWordId.get(wordId);
 const findEnabledButton = (name: string | RegExp) => screen.findByRole('button', { name, disabled: false });
