@@ -14,6 +14,7 @@ export const library = defineStrings({
     noMatch: {
       title: 'No songs match',
       message: 'Try a title, an artist, pinyin or a few characters of the lyrics.',
+      offlineMessage: 'Without a connection, search covers only titles and artists.',
       clear: 'Show all songs',
     },
     empty: { title: 'No songs yet', message: 'New songs appear here as soon as they are published.' },
@@ -31,6 +32,7 @@ export const library = defineStrings({
     noMatch: {
       title: 'Ninguna canción coincide',
       message: 'Prueba con un título, un artista, pinyin o unos caracteres de la letra.',
+      offlineMessage: 'Sin conexión, solo se busca por título y artista.',
       clear: 'Ver todas las canciones',
     },
     empty: {

@@ -11,9 +11,9 @@ import { useTranslation } from '@/hooks/use-translation';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { limits } from '@/lib/api/limits.generated';
 
+import { CARD_MARGIN } from './cover-grid';
 import { LevelControls } from './level-controls';
 import { RecentSongs } from './recent-songs';
-import { CARD_MARGIN } from './song-card';
 import { isFilterActive, type SongFilter } from './song-filter';
 import type { SongList } from './use-song-list';
 

@@ -9,7 +9,6 @@ import type { SongList } from './use-song-list';
 
 interface LibraryPlaceholderProps {
   songList: SongList;
-  columnCount: number;
   isFiltered: boolean;
   onClearFilter: () => void;
   onRequestPress: () => void;
@@ -18,20 +17,15 @@ interface LibraryPlaceholderProps {
 /** What the grid shows when it has no songs. */
 export function LibraryPlaceholder({
   songList,
-  columnCount,
   isFiltered,
   onClearFilter,
   onRequestPress,
 }: LibraryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const { songs, error, reload } = songList;
+  const { songs, error, isOffline, reload } = songList;
 
   if (songs === null) {
-    return error ? (
-      <ErrorState error={error} onRetry={reload} />
-    ) : (
-      <SongGridSkeleton columnCount={columnCount} rowCount={3} />
-    );
+    return error ? <ErrorState error={error} onRetry={reload} /> : <SongGridSkeleton rowCount={3} />;
   }
 
   if (!isFiltered) {
@@ -49,7 +43,7 @@ export function LibraryPlaceholder({
     <EmptyState
       icon="search"
       title={t('library.noMatch.title')}
-      message={t('library.noMatch.message')}
+      message={t(isOffline ? 'library.noMatch.offlineMessage' : 'library.noMatch.message')}
       action={{ label: t('requests.libraryButton'), onPress: onRequestPress }}
     >
       <Button label={t('library.noMatch.clear')} variant="link" size="small" onPress={onClearFilter} />

@@ -1,32 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { MAX_CONTENT_WIDTH, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Song } from '@/lib/api/types';
 
+import { CARD_MARGIN, useColumnCount } from './cover-grid';
+import { LibraryFooter } from './library-footer';
 import { LibraryHeader } from './library-header';
 import { LibraryPlaceholder } from './library-placeholder';
-import { CARD_MARGIN, SongCard } from './song-card';
+import { SongCard } from './song-card';
 import { isFilterActive, type SongFilter } from './song-filter';
-import { SongGridSkeleton } from './song-grid-skeleton';
 import { useSongList } from './use-song-list';
 
 const SEARCH_DEBOUNCE_MS = 250;
-const TARGET_COLUMN_WIDTH = 190;
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
-  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const columnCount = Math.max(2, Math.floor(contentWidth / TARGET_COLUMN_WIDTH));
+  const columnCount = useColumnCount();
 
   const [filter, setFilter] = useState<SongFilter>({ query: '', genre: null, sort: 'newest' });
   const appliedFilter = { ...filter, query: useDebouncedValue(filter.query.trim(), SEARCH_DEBOUNCE_MS) };
@@ -64,15 +62,12 @@ export function LibraryScreen(): ReactElement {
         ListEmptyComponent={
           <LibraryPlaceholder
             songList={songList}
-            columnCount={columnCount}
             isFiltered={isFilterActive(appliedFilter)}
             onRequestPress={openRequestForm}
             onClearFilter={() => updateFilter({ query: '', genre: null })}
           />
         }
-        ListFooterComponent={
-          songList.isLoadingNextPage ? <SongGridSkeleton columnCount={columnCount} rowCount={1} /> : null
-        }
+        ListFooterComponent={<LibraryFooter songList={songList} />}
         onEndReached={songList.loadNextPage}
         onEndReachedThreshold={1}
         {...refreshProps}

@@ -48,13 +48,15 @@ function RecentSongTile({ song }: { song: Song }): ReactElement {
       <XStack
         alignItems="center"
         gap={10}
-        width={200}
+        minWidth={200}
+        maxWidth={280}
         padding="$sm"
+        paddingRight="$md"
         borderRadius="$lg"
         backgroundColor="$surface"
       >
         <CoverImage url={song.artworkUrl} size={48} />
-        <YStack flex={1}>
+        <YStack flexShrink={1}>
           <Text numberOfLines={1}>{titleHanzi}</Text>
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
             {song.title}

@@ -14,8 +14,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { Song } from '@/lib/api/types';
 import type { Translate } from '@/lib/i18n';
 
-/** Half of the gap between cards; the grid's own padding supplies the rest of the screen margin. */
-export const CARD_MARGIN = 7;
+import { CARD_MARGIN } from './cover-grid';
 
 export function SongCard({ song }: { song: Song }): ReactElement {
   const { t } = useTranslation();
@@ -42,10 +41,10 @@ export function SongCard({ song }: { song: Song }): ReactElement {
           </XStack>
         )}
       </YStack>
-      <Text variant="headline" numberOfLines={1}>
+      <Text variant="headline" numberOfLines={2}>
         {titleHanzi}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
         {song.title}
       </Text>
       <Text variant="footnote" color="textMuted" numberOfLines={1}>

@@ -5,15 +5,11 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
 import { radii } from '@/constants/layout';
 
-import { CARD_MARGIN } from './song-card';
+import { CARD_MARGIN, useColumnCount } from './cover-grid';
 
-export function SongGridSkeleton({
-  columnCount,
-  rowCount,
-}: {
-  columnCount: number;
-  rowCount: number;
-}): ReactElement {
+export function SongGridSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+  const columnCount = useColumnCount();
+
   return (
     <LoadingState>
       <XStack flexWrap="wrap">

@@ -17,6 +17,7 @@ export interface SongList {
   error: Error | null;
   isOffline: boolean;
   isLoadingNextPage: boolean;
+  nextPageError: Error | null;
   loadNextPage: () => void;
   reload: () => Promise<unknown>;
 }
@@ -38,16 +39,18 @@ export function useSongList(filter: SongFilter): SongList {
     placeholderData: keepPreviousData,
     select: selectSongs,
   });
-  const { data: songs, error, isPlaceholderData } = listQuery;
+  const { data: songs, isPlaceholderData, isFetchNextPageError } = listQuery;
+  const error = isFetchNextPageError ? null : listQuery.error;
 
+  const knownPercentScope = `${userId}/${hskLevel}`;
   const isFullCatalogue = !isFilterActive(filter) && !isPlaceholderData;
   useEffect(() => {
-    if (songs && isFullCatalogue) void writeCachedSongs(songs);
-  }, [songs, isFullCatalogue]);
+    if (songs && isFullCatalogue) void writeCachedSongs(songs, knownPercentScope);
+  }, [songs, isFullCatalogue, knownPercentScope]);
 
   const { data: cachedSongs = [] } = useQuery({
-    queryKey: ['cached-song-list'],
-    queryFn: readCachedSongs,
+    queryKey: ['cached-song-list', knownPercentScope],
+    queryFn: () => readCachedSongs(knownPercentScope),
     enabled: songs === undefined,
     staleTime: 0,
   });
@@ -57,6 +60,7 @@ export function useSongList(filter: SongFilter): SongList {
     error,
     isOffline: !isOnline || isConnectionError(error),
     isLoadingNextPage: listQuery.isFetchingNextPage,
+    nextPageError: isFetchNextPageError ? listQuery.error : null,
     loadNextPage: () => {
       if (listQuery.hasNextPage && !listQuery.isFetching) void listQuery.fetchNextPage();
     },

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
 
 import { spacing } from '@/constants/layout';
-import { CARD_MARGIN } from '@/features/library/song-card';
+import { CARD_MARGIN, useColumnCount } from '@/features/library/cover-grid';
 import { SongGridSkeleton } from '@/features/library/song-grid-skeleton';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { syncEngine } from '@/features/sync/sync-store';
@@ -13,19 +13,16 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 import { PlaylistTile } from './playlist-tile';
 
-const WIDE_WINDOW_WIDTH = 600;
-
-function useColumnCount(): number {
-  return useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 2 : 4;
-}
-
 export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactElement {
   const columnCount = useColumnCount();
   const paddingBottom = useBottomInset();
   const refreshProps = usePullToRefresh(() => syncEngine.synchronize());
+  const listRef = useRef<FlashListRef<Playlist>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={playlists}
       numColumns={columnCount}
       keyExtractor={(playlist) => playlist.id}
@@ -49,7 +46,7 @@ export function PlaylistGrid({ playlists }: { playlists: Playlist[] }): ReactEle
 export function PlaylistGridSkeleton(): ReactElement {
   return (
     <YStack marginHorizontal={-CARD_MARGIN}>
-      <SongGridSkeleton columnCount={useColumnCount()} rowCount={2} />
+      <SongGridSkeleton rowCount={2} />
     </YStack>
   );
 }
