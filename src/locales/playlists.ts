@@ -11,8 +11,8 @@ export const playlists = defineStrings({
     deleteMessage: 'It will be removed from all your devices. Its songs stay in the Library.',
     options: 'Playlist options',
     play: 'Play',
-    songCount: { one: '1 song', other: '%{count} songs' },
-    summary: '%{songCount} · %{minutes} min',
+    songCount: { one: '1 song', other: '%{value} songs' },
+    duration: { minutes: '%{minutes} min', hours: '%{hours} h %{minutes} min' },
     name: {
       label: 'Name',
       placeholder: 'Ballads for the commute',
@@ -45,8 +45,9 @@ export const playlists = defineStrings({
       removed: 'Removed from “%{name}”',
       unknown: 'Song',
       unavailable: 'No longer available',
+      notLoaded: 'Not loaded yet',
     },
-    add: { title: 'Add to playlist', added: 'Added to “%{name}”' },
+    add: { title: 'Add to playlist', added: 'Added to “%{name}”', full: 'Full' },
   },
   es: {
     title: 'Lista',
@@ -58,8 +59,8 @@ export const playlists = defineStrings({
     deleteMessage: 'Se quitará de todos tus dispositivos. Sus canciones seguirán en la Biblioteca.',
     options: 'Opciones de la lista',
     play: 'Reproducir',
-    songCount: { one: '1 canción', other: '%{count} canciones' },
-    summary: '%{songCount} · %{minutes} min',
+    songCount: { one: '1 canción', other: '%{value} canciones' },
+    duration: { minutes: '%{minutes} min', hours: '%{hours} h %{minutes} min' },
     name: {
       label: 'Nombre',
       placeholder: 'Baladas para el camino',
@@ -92,7 +93,8 @@ export const playlists = defineStrings({
       removed: 'Se quitó de «%{name}»',
       unknown: 'Canción',
       unavailable: 'Ya no está disponible',
+      notLoaded: 'Aún no se ha cargado',
     },
-    add: { title: 'Añadir a una lista', added: 'Se añadió a «%{name}»' },
+    add: { title: 'Añadir a una lista', added: 'Se añadió a «%{name}»', full: 'Llena' },
   },
 });

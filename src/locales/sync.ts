@@ -16,9 +16,13 @@ export const sync = defineStrings({
     },
     unreadable: 'A change made offline was damaged on this phone and couldn’t be sent.',
     limits: {
-      savedWords: 'You can save up to %{limit} words. Delete some to save more.',
+      savedWords: 'You can save up to %{limit} words. Delete some in Vocabulary to save more.',
       playlists: 'You can have up to %{limit} playlists. Delete one to add another.',
-      songsPerPlaylist: 'A playlist holds up to %{limit} songs.',
+      songsPerPlaylist: 'A playlist holds up to %{limit} songs. Remove one or choose another playlist.',
+    },
+    unsent: {
+      one: '1 change hasn’t synced yet. It’s kept on this phone.',
+      other: '%{count} changes haven’t synced yet. They’re kept on this phone.',
     },
     offline: 'You’re offline. Changes sync when you reconnect.',
     offlinePending: {
@@ -41,9 +45,13 @@ export const sync = defineStrings({
     },
     unreadable: 'Un cambio hecho sin conexión se dañó en este teléfono y no se pudo enviar.',
     limits: {
-      savedWords: 'Puedes guardar hasta %{limit} palabras. Elimina algunas para guardar más.',
+      savedWords: 'Puedes guardar hasta %{limit} palabras. Elimina algunas en Vocabulario para guardar más.',
       playlists: 'Puedes tener hasta %{limit} listas. Elimina una para añadir otra.',
-      songsPerPlaylist: 'Una lista admite hasta %{limit} canciones.',
+      songsPerPlaylist: 'Una lista admite hasta %{limit} canciones. Quita una o elige otra lista.',
+    },
+    unsent: {
+      one: '1 cambio sin sincronizar. Sigue en este teléfono.',
+      other: '%{count} cambios sin sincronizar. Siguen en este teléfono.',
     },
     offline: 'Sin conexión. Los cambios se sincronizarán al reconectar.',
     offlinePending: {

@@ -9,6 +9,7 @@ export const vocabulary = defineStrings({
     levelChip: 'HSK',
     levelTitle: 'HSK level',
     allLevels: 'All levels',
+    full: 'Your vocabulary is full. To save more, swipe left on words you no longer need.',
     empty: {
       title: 'Tap a word in any song to save it',
       message: 'Words you look up three times are saved for you too.',
@@ -38,6 +39,7 @@ export const vocabulary = defineStrings({
     levelChip: 'HSK',
     levelTitle: 'Nivel HSK',
     allLevels: 'Todos los niveles',
+    full: 'Tu vocabulario está lleno. Para guardar más, desliza a la izquierda las palabras que ya no necesites.',
     empty: {
       title: 'Toca una palabra en cualquier canción para guardarla',
       message: 'Las que consultes tres veces se guardan solas.',

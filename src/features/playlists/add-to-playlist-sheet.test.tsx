@@ -36,7 +36,19 @@ it('removes the song from a playlist that has it', async () => {
 it('explains a full playlist', async () => {
   await togglePlaylist(Array.from({ length: limits.songsPerPlaylist }, (_, index) => `other-${index}`));
 
-  expect(screen.getByText(/A playlist holds up to/)).toBeOnTheScreen();
+  expect(screen.getByText(/A playlist holds up to 1,000 songs/)).toBeOnTheScreen();
+});
+
+it('explains the limit on playlists in place of "New playlist"', async () => {
+  const playlists = Array.from({ length: limits.playlists }, (_, index) =>
+    createPlaylistRecord({ id: `playlist-${index}` }),
+  );
+  await signInWithRecords({ playlists });
+
+  renderScreen(<AddToPlaylistSheet song={song} onClose={jest.fn()} />);
+
+  expect(screen.getByText(/up to 200 playlists/)).toBeOnTheScreen();
+  expect(screen.queryByText('New playlist')).toBeNull();
 });
 
 it('creates the first playlist with the song in it', async () => {

@@ -1,6 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CardGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -11,11 +12,14 @@ import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { radii } from '@/constants/layout';
 import type { Playlist } from '@/features/sync/engine/sync-types';
+import { getLimitMessage } from '@/features/sync/limit-message';
 import { changePlaylist, createPlaylist } from '@/features/sync/playlist-actions';
 import { useSyncStore } from '@/features/sync/sync-store';
 import { useTranslation } from '@/hooks/use-translation';
+import { limits } from '@/lib/api/limits.generated';
 import type { Song } from '@/lib/api/types';
 
+import { formatSongCount } from './format-playlist';
 import { PlaylistCover } from './playlist-cover';
 import { usePlayableSongs, usePlaylists } from './playlist-hooks';
 import { PlaylistNameForm } from './playlist-name-form';
@@ -30,11 +34,12 @@ interface AddToPlaylistSheetProps {
 
 /** Open while mounted. */
 export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const status = useSyncStore((state) => state.status);
   const playlists = usePlaylists();
   const [isCreating, setIsCreating] = useState(false);
   const showsForm = status === 'ready' && (isCreating || playlists.length === 0);
+  const canCreate = playlists.length < limits.playlists;
 
   function confirmCreation(name: string): void {
     onClose();
@@ -58,12 +63,21 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
       )}
       {status === 'ready' && !showsForm && (
         <>
-          <CardGroup>
-            <Row
-              title={t('playlists.create')}
-              leading={<NewPlaylistTile />}
-              onPress={() => setIsCreating(true)}
+          {!canCreate && (
+            <Banner
+              icon="alert-circle-outline"
+              variant="warning"
+              message={getLimitMessage('playlists', language)}
             />
+          )}
+          <CardGroup>
+            {canCreate && (
+              <Row
+                title={t('playlists.create')}
+                leading={<NewPlaylistTile />}
+                onPress={() => setIsCreating(true)}
+              />
+            )}
             {playlists.map((playlist) => (
               <PlaylistOption key={playlist.id} playlist={playlist} song={song} />
             ))}
@@ -91,9 +105,11 @@ function NewPlaylistTile(): ReactElement {
 }
 
 function PlaylistOption({ playlist, song }: { playlist: Playlist; song: Song }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const songs = usePlayableSongs(playlist);
   const hasSong = playlist.songIds.includes(song.id);
+  const songCount = formatSongCount(playlist.songIds.length, language);
+  const isFull = playlist.songIds.length >= limits.songsPerPlaylist;
 
   return (
     <ScalePressable
@@ -110,7 +126,7 @@ function PlaylistOption({ playlist, song }: { playlist: Playlist; song: Song }):
     >
       <Row
         title={playlist.name}
-        subtitle={t('playlists.songCount', { count: playlist.songIds.length })}
+        subtitle={isFull ? `${songCount} · ${t('playlists.add.full')}` : songCount}
         leading={<PlaylistCover songs={songs} size={COVER_SIZE} borderRadius={radii.sm} />}
         trailing={<SelectionMark isSelected={hasSong} />}
       />

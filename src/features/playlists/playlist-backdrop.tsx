@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import type { Playlist } from '@/features/sync/engine/sync-types';
 
@@ -10,18 +9,11 @@ import { usePlayableSongs } from './playlist-hooks';
 /** Tints the top of the screen, status bar included, with the colour of the first song's artwork. */
 export function PlaylistBackdrop({ playlist }: { playlist: Playlist }): ReactElement | null {
   const color = usePlayableSongs(playlist)[0]?.ambientColor;
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   if (!color) return null;
 
-  return (
-    <LinearGradient
-      colors={[`${color}4D`, `${color}00`]}
-      style={[styles.gradient, { top: -insets.top, width }]}
-    />
-  );
+  return <LinearGradient colors={[`${color}4D`, `${color}00`]} style={styles.gradient} />;
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', alignSelf: 'center', height: 220, pointerEvents: 'none' },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 220, pointerEvents: 'none' },
 });

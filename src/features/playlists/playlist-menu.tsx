@@ -17,9 +17,11 @@ export function PlaylistMenu({ playlist }: { playlist: Playlist }): ReactElement
   const [openSheet, setOpenSheet] = useState<'actions' | 'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  async function confirmDelete(): Promise<void> {
+  function confirmDelete(): void {
     closeSheet();
-    if (await deletePlaylist(playlist.id)) navigateBack();
+    // In the other order, the screen would show "Playlist not found" while it closes.
+    navigateBack();
+    void deletePlaylist(playlist.id);
   }
 
   return (
@@ -57,7 +59,7 @@ export function PlaylistMenu({ playlist }: { playlist: Playlist }): ReactElement
         title={t('playlists.deleteTitle', { name: playlist.name })}
         message={t('playlists.deleteMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => void confirmDelete()}
+        onConfirm={confirmDelete}
       />
     </>
   );

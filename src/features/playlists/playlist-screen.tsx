@@ -25,8 +25,7 @@ export function PlaylistScreen(): ReactElement {
   }, [id, status]);
 
   return (
-    <Screen>
-      {playlist && <PlaylistBackdrop playlist={playlist} />}
+    <Screen backdrop={playlist && <PlaylistBackdrop playlist={playlist} />}>
       <ScreenHeader
         title={t('playlists.title')}
         trailing={playlist && <PlaylistMenu playlist={playlist} />}

@@ -4,6 +4,7 @@ import type { SheetAction } from '@/components/ui/action-sheet';
 import { showToast } from '@/components/ui/toast';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { changePlaylist } from '@/features/sync/playlist-actions';
+import { useSyncStore } from '@/features/sync/sync-store';
 import { translate } from '@/lib/i18n';
 
 export async function moveSong(playlist: Playlist, songId: string, index: number): Promise<void> {
@@ -14,12 +15,14 @@ export async function moveSong(playlist: Playlist, songId: string, index: number
 }
 
 async function removeSong({ id, name, songIds }: Playlist, songId: string): Promise<void> {
+  const song = useSyncStore.getState().songsById.get(songId);
+  const index = songIds.indexOf(songId);
   if (!(await changePlaylist(id, { type: 'removeSong', songId }))) return;
   showToast({
     message: translate('playlists.song.removed', { name }),
     action: {
       label: translate('common.undo'),
-      onPress: () => void changePlaylist(id, { type: 'insertSong', songId, index: songIds.indexOf(songId) }),
+      onPress: () => void changePlaylist(id, { type: 'insertSong', songId, index, song }),
     },
   });
 }

@@ -47,7 +47,7 @@ export function PlaylistSongRow({
   const title = song?.titleScripts[script] ?? t('playlists.song.unknown');
   const subtitles = playableSong
     ? [playableSong.title, playableSong.artistScripts[script]]
-    : [t('playlists.song.unavailable')];
+    : [t(song === undefined ? 'playlists.song.notLoaded' : 'playlists.song.unavailable')];
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: t('playlists.song.moveUp') }] : []),
     ...(index < songCount - 1 ? [{ name: 'moveDown', label: t('playlists.song.moveDown') }] : []),
@@ -79,7 +79,7 @@ export function PlaylistSongRow({
             <Text
               variant="headline"
               color={isCurrent ? 'accentText' : playableSong ? 'text' : 'textMuted'}
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.title}
             >
               {title}
@@ -90,7 +90,7 @@ export function PlaylistSongRow({
               key={lineIndex}
               variant={lineIndex === 0 ? 'caption' : 'footnote'}
               color="textMuted"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {subtitle}
             </Text>

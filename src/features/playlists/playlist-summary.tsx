@@ -1,5 +1,4 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -9,26 +8,27 @@ import { playSong } from '@/features/playback/song-actions';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { useTranslation } from '@/hooks/use-translation';
 
+import { formatPlayingTime, formatSongCount } from './format-playlist';
 import { PlaylistCover } from './playlist-cover';
 import { usePlayableSongs } from './playlist-hooks';
 
 export function PlaylistSummary({ playlist }: { playlist: Playlist }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const songs = usePlayableSongs(playlist);
   const [firstSong] = songs;
-  const songCount = t('playlists.songCount', { count: playlist.songIds.length });
-  const minutes = Math.ceil(songs.reduce((total, song) => total + song.durationMs, 0) / millisecondsInMinute);
+  const songCount = formatSongCount(playlist.songIds.length, language);
+  const durationMs = songs.reduce((total, song) => total + song.durationMs, 0);
 
   return (
     <YStack gap="$lg" paddingTop="$sm" paddingBottom="$lg">
       <XStack alignItems="center" gap="$lg">
         <PlaylistCover songs={songs} size={120} borderRadius={radii.lg} />
         <YStack flex={1} gap="$xs">
-          <Text role="heading" variant="section" weight="extrabold">
+          <Text role="heading" variant="section" weight="extrabold" maxFontSizeMultiplier={1.5}>
             {playlist.name}
           </Text>
           <Text color="textMuted">
-            {firstSong ? t('playlists.summary', { songCount, minutes }) : songCount}
+            {firstSong ? `${songCount} · ${formatPlayingTime(durationMs, language)}` : songCount}
           </Text>
         </YStack>
       </XStack>

@@ -8,13 +8,14 @@ import { radii } from '@/constants/layout';
 import type { Playlist } from '@/features/sync/engine/sync-types';
 import { useTranslation } from '@/hooks/use-translation';
 
+import { formatSongCount } from './format-playlist';
 import { PlaylistCover } from './playlist-cover';
 import { usePlayableSongs } from './playlist-hooks';
 
 export function PlaylistTile({ playlist }: { playlist: Playlist }): ReactElement {
-  const { t } = useTranslation();
+  const { language } = useTranslation();
   const songs = usePlayableSongs(playlist);
-  const songCount = t('playlists.songCount', { count: playlist.songIds.length });
+  const songCount = formatSongCount(playlist.songIds.length, language);
 
   return (
     <ScalePressable
@@ -23,7 +24,7 @@ export function PlaylistTile({ playlist }: { playlist: Playlist }): ReactElement
     >
       <PlaylistCover songs={songs} borderRadius={radii.lg} />
       <YStack gap={1} paddingTop="$sm">
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={3}>
           {playlist.name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -61,16 +61,17 @@ it('keeps the typed name when it cannot be stored', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ballads');
 });
 
-it('explains the limit on playlists', async () => {
+it('explains the limit on playlists before asking for a name', async () => {
   const playlists = Array.from({ length: limits.playlists }, (_, index) =>
     createPlaylistRecord({ id: `playlist-${index}` }),
   );
   await signInWithRecords({ playlists });
   renderScreen(<PlaylistsScreen />);
 
-  await submitName('One more');
+  fireEvent.press(screen.getByRole('button', { name: 'New playlist' }));
 
   expect(await screen.findByText(/up to 200 playlists/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
 it('opens a playlist', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { useSessionStore } from '@/features/account/session-store';
@@ -113,6 +113,18 @@ it('counts offline edits and sends them on reconnect', async () => {
   act(() => onlineManager.setOnline(true));
 
   await waitFor(() => expect(saveRoute).toHaveBeenCalledTimes(1));
+});
+
+it('counts the edits that a failed sync left unsent, until Retry sends them', async () => {
+  await signInAndSync();
+  mockApiRoute('POST /vocab/batch', () => createErrorResponse(500, 'internal_error'));
+  await act(() => saveWords([{ word }]).then(() => syncEngine.synchronize()));
+  expect(screen.getByText('1 change hasn’t synced yet. It’s kept on this phone.')).toBeOnTheScreen();
+  mockApiRoute('POST /vocab/batch', () => ({}));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(screen.queryByText(/hasn’t synced yet/)).toBeNull());
 });
 
 it('hides the records as soon as the session ends', async () => {

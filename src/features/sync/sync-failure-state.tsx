@@ -4,11 +4,7 @@ import { EmptyState, OfflineState } from '@/components/ui/states';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTranslation } from '@/hooks/use-translation';
 
-import { syncEngine } from './sync-store';
-
-function retrySync(): void {
-  void syncEngine.synchronize();
-}
+import { retrySync } from './sync-store';
 
 /** For the status `failed`: the device has no copy of the account's records and could not download one. */
 export function SyncFailureState(): ReactElement {

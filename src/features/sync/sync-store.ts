@@ -19,6 +19,10 @@ export const syncEngine: SyncEngine = new SyncEngine({
 /** The signed-in account's records. A collection keeps its identity until it changes. */
 export const useSyncStore = create<SyncState>(() => syncEngine.getState());
 
+export function retrySync(): void {
+  void syncEngine.synchronize();
+}
+
 export function isWordLearned(
   { entriesByWordId }: Pick<SyncState, 'entriesByWordId'>,
   wordId: string | null,

@@ -1,10 +1,10 @@
 import { showToast } from '@/components/ui/toast';
 import { useSettingsStore } from '@/features/settings/settings-store';
-import { limits } from '@/lib/api/limits.generated';
-import { translate } from '@/lib/i18n';
+import { getLanguage, translate } from '@/lib/i18n';
 
 import { LimitError } from './engine/limit-error';
 import type { Edit, SyncEvent, VocabEntry } from './engine/sync-types';
+import { getLimitMessage } from './limit-message';
 
 function getAutoSaveMessage(entries: VocabEntry[]): string {
   const { script } = useSettingsStore.getState();
@@ -37,7 +37,7 @@ export function showSyncEvent(event: SyncEvent): void {
 export function showEditFailure(error: unknown): void {
   const message =
     error instanceof LimitError
-      ? translate(`sync.limits.${error.limitName}`, { limit: limits[error.limitName] })
+      ? getLimitMessage(error.limitName, getLanguage())
       : translate('common.storageFull');
   showToast({ message, type: 'error' });
 }

@@ -15,6 +15,7 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { FilterControls } from './filter-controls';
 import { EMPTY_FILTER, findEntries, type VocabFilter } from './vocab-filter';
+import { VocabLimitBanner } from './vocab-limit-banner';
 import { VocabRow } from './vocab-row';
 
 const SEARCH_DEBOUNCE_MS = 150;
@@ -63,6 +64,7 @@ export function VocabList({ onEntryPress }: { onEntryPress: (entry: VocabEntry) 
       ListHeaderComponent={
         <YStack gap="$md" paddingBottom="$sm">
           <DueCard />
+          <VocabLimitBanner />
           <FilterControls filter={filter} onChange={updateFilter} />
         </YStack>
       }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { updateSettings } from '@/features/settings/settings-store';
 import { useSyncStore } from '@/features/sync/sync-store';
+import { limits } from '@/lib/api/limits.generated';
 import type { Services } from '@/lib/services';
 import { renderScreen } from '@test/render-screen';
 import { signInWithRecords } from '@test/sync-fixture';
@@ -144,6 +145,18 @@ it('reports an export that fails', async () => {
   await pressControl('button', /For Anki/);
 
   expect(screen.getByText(/Couldn’t share the file/)).toBeOnTheScreen();
+});
+
+it('explains how to make room in a full vocabulary', async () => {
+  await renderVocabulary(
+    Array.from({ length: limits.savedWords }, (_, index) => ({
+      ...autoEntry,
+      id: `word-${index}`,
+      wordId: `word-${index}`,
+    })),
+  );
+
+  expect(screen.getByText(/Your vocabulary is full/)).toBeOnTheScreen();
 });
 
 it('explains how to save a first word', async () => {

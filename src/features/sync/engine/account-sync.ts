@@ -25,6 +25,7 @@ export interface Account {
 export class AccountSync {
   isLoaded = false;
   private hasFailed = false;
+  private isRetrying = false;
   private prediction: Prediction | null = null;
   private readonly signal = { aborted: false };
   private readonly queue: MutationQueue;
@@ -64,6 +65,7 @@ export class AccountSync {
       ...this.prediction.predictedRecords,
       status: this.getStatus(),
       pendingEditCount: pendingEdits.length,
+      hasFailed: this.hasFailed,
     };
   }
 
@@ -118,20 +120,22 @@ export class AccountSync {
   private getStatus(): SyncState['status'] {
     if (!this.account) return 'signedOut';
     if (this.isLoaded && this.replica.checkpoint.isComplete) return 'ready';
-    return this.hasFailed ? 'failed' : 'loading';
+    return this.hasFailed && !this.isRetrying ? 'failed' : 'loading';
   }
 
   private async trackFailure(task: () => Promise<void>): Promise<void> {
     if (this.hasFailed) {
-      this.hasFailed = false;
+      this.isRetrying = true;
       this.onChange();
     }
     try {
       await task();
+      this.hasFailed = false;
     } catch (error) {
       this.hasFailed = true;
       throw error;
     } finally {
+      this.isRetrying = false;
       this.onChange();
     }
   }

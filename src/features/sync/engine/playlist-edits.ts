@@ -9,8 +9,8 @@ export type PlaylistChange =
   /** A song that is already in the playlist stays where it is. */
   | { type: 'addSong'; song: Song }
   | { type: 'removeSong'; songId: string }
-  /** Moves a song, or puts back a removed one. */
-  | { type: 'insertSong'; songId: string; index: number };
+  /** Moves a song, or puts back a removed one. That needs `song`, because a sync discards songs that are in no playlist. */
+  | { type: 'insertSong'; songId: string; index: number; song?: Song | null };
 
 function applyChange(playlist: PlaylistContent, change: PlaylistChange): PlaylistContent {
   const { id, name, songIds } = playlist;
@@ -50,5 +50,6 @@ export function createPlaylistChangeEdits(
   if (playlist.songIds.length > limits.songsPerPlaylist) {
     throw new LimitError('songsPerPlaylist', playlist.songIds.length);
   }
-  return [{ type: 'updatePlaylist', playlist, addedSongs: change.type === 'addSong' ? [change.song] : [] }];
+  const addedSongs = 'song' in change && change.song ? [change.song] : [];
+  return [{ type: 'updatePlaylist', playlist, addedSongs }];
 }

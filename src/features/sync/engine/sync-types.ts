@@ -43,6 +43,8 @@ export interface SyncState extends SyncedRecords {
   /** `loading` lasts until the device has a complete copy, from its storage or from the server. */
   status: 'signedOut' | 'loading' | 'failed' | 'ready';
   pendingEditCount: number;
+  /** The last attempt to load or synchronize failed. It stays true during the next attempt. */
+  hasFailed: boolean;
 }
 
 export type SyncEvent =
