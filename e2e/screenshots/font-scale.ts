@@ -22,8 +22,13 @@ function scaleFonts(fontScale) {
     };
   }
 
+  function isTextElement(element) {
+    const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+    return hasText || element.matches('input, textarea');
+  }
+
   // Measure every element before changing any, because nested text inherits its size.
-  const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
+  const elements = [...document.body.querySelectorAll('*')].filter(isTextElement);
   const metrics = elements.map(getScaledMetrics);
   return elements.map((element, index) => element.animate(metrics[index], { fill: 'forwards' }));
 }

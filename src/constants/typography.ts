@@ -9,17 +9,21 @@ export const fontFamilies = {
 
 export type FontWeight = Exclude<keyof typeof fontFamilies, 'hanzi'>;
 
-interface TextVariantStyle {
+export const MAX_FONT_SCALE = 2;
+
+export interface TextVariantStyle {
   fontSize: number;
   lineHeight: number;
   weight: FontWeight;
   letterSpacing?: number;
+  /** As in the systems' own text styles, large text grows less with the font size setting. */
+  maxFontScale?: number;
 }
 
 export const textVariants = {
-  title: { fontSize: 34, lineHeight: 42, weight: 'extrabold', letterSpacing: -0.6 },
-  section: { fontSize: 20, lineHeight: 27, weight: 'bold', letterSpacing: -0.2 },
-  headline: { fontSize: 17, lineHeight: 24, weight: 'semibold' },
+  title: { fontSize: 34, lineHeight: 42, weight: 'extrabold', letterSpacing: -0.6, maxFontScale: 1.3 },
+  section: { fontSize: 20, lineHeight: 27, weight: 'bold', letterSpacing: -0.2, maxFontScale: 1.65 },
+  headline: { fontSize: 17, lineHeight: 24, weight: 'semibold', maxFontScale: 1.8 },
   bodyLarge: { fontSize: 17, lineHeight: 24, weight: 'regular' },
   body: { fontSize: 15, lineHeight: 21, weight: 'regular' },
   label: { fontSize: 14, lineHeight: 20, weight: 'semibold' },

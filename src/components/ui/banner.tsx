@@ -37,7 +37,13 @@ export function Banner({ icon, message, variant = 'neutral', action }: BannerPro
     >
       <Icon name={icon} size={18} color={foreground} />
       <YStack flex={1} paddingVertical={10}>
-        <LiveText role="alert" variant="caption" weight="semibold" color={foreground}>
+        <LiveText
+          role="alert"
+          variant="caption"
+          weight="semibold"
+          color={foreground}
+          maxFontSizeMultiplier={1.6}
+        >
           {message}
         </LiveText>
       </YStack>

@@ -55,6 +55,7 @@ export function Button({
         variant={size === 'small' ? 'label' : 'headline'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={1.6}
         style={styles.label}
       >
         {label}
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minWidth: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: radii.xl,
   },
   regular: { minHeight: 52, paddingHorizontal: spacing.xl },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },

@@ -42,13 +42,14 @@ export function Chip({
         gap="$xs"
         minHeight={36}
         paddingHorizontal={14}
-        borderRadius="$pill"
+        paddingVertical="$xs"
+        borderRadius="$xl"
         borderWidth={1}
         borderColor={isSelected ? '$accentText' : '$separator'}
         backgroundColor={isSelected ? '$accentTint' : '$surface'}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -73,7 +74,8 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', flexShrink: 1 },
+  label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

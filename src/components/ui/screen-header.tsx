@@ -36,7 +36,7 @@ export function ScreenHeader({
         paddingBottom="$sm"
       >
         <YStack flex={1}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="title">
             {title}
           </Text>
         </YStack>

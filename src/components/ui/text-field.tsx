@@ -82,7 +82,7 @@ export function FieldError({ message, isSilent = false }: FieldErrorProps): Reac
   const MessageText = isSilent ? Text : LiveText;
 
   return (
-    <XStack gap={6} paddingHorizontal="$xs">
+    <XStack alignItems="center" gap={6} paddingHorizontal="$xs">
       <Icon name="alert-circle" size={16} color="accentText" />
       <MessageText role="alert" variant="caption" color="accentText" style={styles.shrinkable}>
         {message}
@@ -102,7 +102,13 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }): Rea
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 52, paddingHorizontal: spacing.lg, borderWidth: 1, borderRadius: radii.md },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.md,
+  },
   multiline: { minHeight: 104, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
   hint: { paddingHorizontal: spacing.xs },
   shrinkable: { flexShrink: 1 },

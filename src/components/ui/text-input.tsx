@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import { fontFamilies } from '@/constants/typography';
+import { fontFamilies, MAX_FONT_SCALE } from '@/constants/typography';
 import { useActiveColorScheme, useColors } from '@/hooks/use-colors';
 import { splitScriptRuns } from '@/lib/script-runs';
 
@@ -26,7 +26,7 @@ export function TextInput({ onFocus, onBlur, style, ...inputProps }: TextInputPr
   return (
     <NativeTextInput
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accentText}
       {...inputProps}

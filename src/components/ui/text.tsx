@@ -6,13 +6,13 @@ import {
   CHINESE_LANGUAGE_PROPS,
   fontFamilies,
   type FontWeight,
+  MAX_FONT_SCALE,
   type TextVariant,
+  type TextVariantStyle,
   textVariants,
 } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { splitScriptRuns } from '@/lib/script-runs';
-
-const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -32,13 +32,17 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
-  const { weight: variantWeight, ...metrics } = textVariants[variant];
+  const {
+    weight: variantWeight,
+    maxFontScale = MAX_FONT_SCALE,
+    ...metrics
+  }: TextVariantStyle = textVariants[variant];
   const isChinese = typeof children === 'string' && isOnlyHanzi(children);
   const fontFamily = fontFamilies[isChinese ? 'hanzi' : (weight ?? variantWeight)];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...(isChinese && CHINESE_LANGUAGE_PROPS)}
       {...textProps}
       style={[styles.text, metrics, { fontFamily, color: colors[color], textAlign: align }, style]}
