@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { findFreePort } from '../test/free-port.js';
 import { publishTestSong } from '../test/song-fixture.js';
 import { createTestServer } from '../test/test-server.js';
 
@@ -12,7 +13,7 @@ describe('app', () => {
 
   it('answers 503 while the database is unreachable', async () => {
     const { client } = await createTestServer({
-      variables: { DATABASE_URL: 'mysql://root@127.0.0.1:1/none' },
+      variables: { DATABASE_URL: `mysql://root@127.0.0.1:${await findFreePort()}/none` },
     });
 
     const { body } = await client.get('/health').expect(503);

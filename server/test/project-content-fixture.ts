@@ -1,4 +1,4 @@
-import { countBy, once, uniq } from 'es-toolkit';
+import { countBy, difference, once, uniq } from 'es-toolkit';
 
 import { loadProjectExamples, readSpanishMeanings } from '../src/features/examples/project-content.js';
 import { testAnnotator } from './dictionary-fixture.js';
@@ -19,4 +19,10 @@ export async function listWordsLackingExamples(words, minimumCount) {
 export function listWordsLackingSpanish(words) {
   const translatedIds = new Set(readSpanishMeanings().map(({ wordId }) => wordId));
   return uniq(words.filter(({ wordId }) => !translatedIds.has(wordId)).map(({ label }) => label));
+}
+
+/** Returns the characters of the `simplifiedWords` that have no Spanish meaning in any reading. */
+export function listCharactersLackingSpanish(simplifiedWords) {
+  const translatedWords = readSpanishMeanings().map(({ simplified }) => simplified);
+  return difference(uniq([...simplifiedWords.join('')]), translatedWords);
 }

@@ -6,7 +6,11 @@ import { describe, expect, it } from 'vitest';
 
 import { readSongLines } from '../../src/features/song-import/song-lines.js';
 import { findSongFiles, readSongMetadata } from '../../src/features/song-import/song-source.js';
-import { listWordsLackingExamples, listWordsLackingSpanish } from '../../test/project-content-fixture.js';
+import {
+  listCharactersLackingSpanish,
+  listWordsLackingExamples,
+  listWordsLackingSpanish,
+} from '../../test/project-content-fixture.js';
 import { createTestServer } from '../../test/test-server.js';
 
 const SONGS_DIRECTORY = fileURLToPath(new URL('songs', import.meta.url));
@@ -19,7 +23,7 @@ async function listSongWords(songName) {
   return lines
     .flatMap((line) => line.tokens)
     .filter((token) => token.pinyin !== '')
-    .map((token) => ({ wordId: token.wordId, label: `${token.simplified} ${token.pinyin}` }));
+    .map((token) => ({ ...token, label: `${token.simplified} ${token.pinyin}` }));
 }
 
 describe.each(await readdir(SONGS_DIRECTORY))('starter song %s', (songName) => {
@@ -29,5 +33,11 @@ describe.each(await readdir(SONGS_DIRECTORY))('starter song %s', (songName) => {
 
   it('has a Spanish meaning for every word', async () => {
     expect(listWordsLackingSpanish(await listSongWords(songName))).toEqual([]);
+  });
+
+  it('has a Spanish meaning for every character', async () => {
+    const words = await listSongWords(songName);
+
+    expect(listCharactersLackingSpanish(words.map((word) => word.simplified))).toEqual([]);
   });
 });

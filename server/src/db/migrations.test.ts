@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createConnection } from 'mysql2/promise';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { findFreePort } from '../../test/free-port.js';
 import { getTestDatabaseUrl } from '../../test/test-database-url.js';
 import { createTemporaryDirectory } from '../../test/test-server.js';
 import { dropDatabase } from './database-server.js';
@@ -62,8 +63,10 @@ describe('migrations', () => {
   });
 
   it('tells the operator what to do when MySQL is unreachable', async () => {
-    await expect(migrateDatabase('mysql://root:secret@127.0.0.1:1/none')).rejects.toThrow(
-      'Cannot connect to MySQL at 127.0.0.1:1 (ECONNREFUSED): start MySQL 8.4',
+    const port = await findFreePort();
+
+    await expect(migrateDatabase(`mysql://root:secret@127.0.0.1:${port}/none`)).rejects.toThrow(
+      `Cannot connect to MySQL at 127.0.0.1:${port} (ECONNREFUSED): start MySQL 8.4`,
     );
   });
 });

@@ -11,7 +11,7 @@ import { importIfChanged } from './import-if-changed.js';
 import { createWordRows } from './word-rows.js';
 
 /** Increment it when `createWordRows` changes its output, so that the next import rewrites the rows. */
-const ROW_FORMAT_VERSION = '1';
+const ROW_FORMAT_VERSION = '2';
 const BATCH_SIZE = 1000;
 const BATCHES_PER_PROGRESS_REPORT = 25;
 
@@ -59,7 +59,7 @@ async function writeWords({ database, catalogue, reportProgress }: DictionaryImp
 
 /** Imports CC-CEDICT with HSK levels. Returns false if the database was already up to date. */
 export function importDictionary(options: DictionaryImportOptions): Promise<boolean> {
-  const dataTexts = listDataFiles('dictionary/').map(readDataText);
+  const dataTexts = ['dictionary/', 'meanings-en/'].flatMap(listDataFiles).map(readDataText);
   const contents = [ROW_FORMAT_VERSION, readCedictText(), ...dataTexts];
   return importIfChanged(options.database, { name: 'cedict', contents }, () => writeWords(options));
 }

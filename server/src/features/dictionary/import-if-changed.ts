@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/database.js';
 import { dataImports } from '../../db/schema/dictionary.js';
+import { hashText } from '../../text/hash-text.js';
 
 /**
  * Runs `importData` unless the data set `name` was completely imported with the same `contents`.
@@ -14,7 +13,7 @@ export async function importIfChanged(
   { name, contents }: { name: string; contents: string[] },
   importData: () => Promise<void>,
 ): Promise<boolean> {
-  const contentHash = createHash('sha256').update(contents.join('\0')).digest('hex');
+  const contentHash = hashText(contents.join('\0'));
   const [lastImport] = await database.select().from(dataImports).where(eq(dataImports.name, name));
   if (lastImport?.contentHash === contentHash) return false;
 

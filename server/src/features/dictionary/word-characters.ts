@@ -8,11 +8,14 @@ import type { WordCharacter } from './word-schemas.js';
 
 const MEANINGS_PER_CHARACTER = 2;
 
-function selectReading(readings: WordRow[], pinyin: string): WordRow | undefined {
+/** A neutral syllable can stand for several readings, and then the traditional form tells which: 髮 in 头发 is fà. */
+function selectReading(readings: WordRow[], pinyin: string, traditional: string): WordRow | undefined {
   const syllable = parsePinyin(pinyin) ?? '';
+  const similarReadings = readings.filter((row) => isSameSyllable(parsePinyin(row.pinyin) ?? '', syllable));
   return (
     readings.find((row) => row.pinyin === pinyin) ??
-    readings.find((row) => isSameSyllable(parsePinyin(row.pinyin) ?? '', syllable)) ??
+    similarReadings.find((row) => row.senses.some((sense) => sense.traditional === traditional)) ??
+    similarReadings[0] ??
     readings[0]
   );
 }
@@ -27,7 +30,7 @@ function describeCharacters(word: WordRow, readingsByCharacter: Record<string, W
   return characters.map((hanzi, index) => {
     const traditional = traditionalCharacters[index] ?? hanzi;
     const pinyin = syllables[index] ?? '';
-    const row = selectReading(readingsByCharacter[hanzi] ?? [], pinyin);
+    const row = selectReading(readingsByCharacter[hanzi] ?? [], pinyin, traditional);
     const sense = row?.isEnglishEdited
       ? undefined
       : row?.senses.find((candidate) => candidate.traditional === traditional);

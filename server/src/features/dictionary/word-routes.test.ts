@@ -46,6 +46,15 @@ describe('GET /words/{id}', () => {
     expect(responses[1].body.characters[0].meaningEn).toContain('noodles');
   });
 
+  it('explains a neutral-tone character by the reading of its traditional form', async () => {
+    const { client, database } = await createTestServer();
+    const [{ id }] = await insertWords(database, ['头发']);
+
+    const { body } = await client.get(`/words/${id}`);
+
+    expect(body.characters[1]).toMatchObject({ pinyin: 'fa', meaningEn: 'hair' });
+  });
+
   it('returns the first three visible examples in order', async () => {
     const { client, database } = await createTestServer();
     await insertCatExample(database, { hanzi: '猫在哪里', sortOrder: 0, isHidden: true });

@@ -3,7 +3,7 @@ import { pinyin } from 'pinyin-pro';
 import type { NewWordRow } from '../../db/schema/dictionary.js';
 import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
 import { formatPinyin, getTones } from '../lexicon/readings.js';
-import { getSenses, moveEverydayMeaningFirst } from '../lexicon/senses.js';
+import { getSenses, listWordMeanings } from '../lexicon/senses.js';
 import { createWordId } from '../lexicon/word-id.js';
 
 /**
@@ -28,10 +28,7 @@ export function createWordRows(simplified: string, lexicon: Lexicon): NewWordRow
       pinyin: formatPinyin(word.reading),
       tones: getTones(word.reading),
       senses,
-      meaningsEn: moveEverydayMeaningFirst(
-        word,
-        senses.flatMap((sense) => sense.meanings),
-      ),
+      meaningsEn: listWordMeanings(word, senses),
       meaningsEs: [],
       hskLevel: lexicon.hskLevels.getLevel(simplified, word.reading),
       estimatedLevel: lexicon.hskLevels.estimateLevel(simplified, word.reading),

@@ -4,6 +4,7 @@ import { groupBy, mapValues } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import { type ExampleRow, examples, exampleWords, words } from '../../db/schema/dictionary.js';
 import { lyricLines, songWords } from '../../db/schema/songs.js';
+import { joinPinyin } from '../annotation/token-text.js';
 import type { CatalogueIndex } from '../songs/catalogue-index.js';
 import { toLyricLine } from '../songs/song-rows.js';
 import type { Example, SongLine } from './word-schemas.js';
@@ -14,8 +15,7 @@ const EXAMPLES_PER_WORD = 3;
 const SONG_LINES_PER_WORD = 2;
 
 export function toExample({ id, hanzi, en, es, tokens, source, credit }: ExampleRow): Example {
-  const pinyin = tokens.flatMap((token) => token.pinyin || []).join(' ');
-  return { id, hanzi, pinyin, en, es, tokens, source, credit };
+  return { id, hanzi, pinyin: joinPinyin(tokens), en, es, tokens, source, credit };
 }
 
 /** Returns the best visible examples, by word id. */

@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import { and, eq, inArray, notInArray } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../../db/database.js';
@@ -7,7 +5,7 @@ import { examples, exampleWords, words } from '../../db/schema/dictionary.js';
 import type { Annotator } from '../annotation/annotator.js';
 import { importIfChanged } from '../dictionary/import-if-changed.js';
 import { readCedictText } from '../lexicon/cedict.js';
-import { dataDirectory, readDataText } from '../lexicon/data-files.js';
+import { listDataFiles, readDataText } from '../lexicon/data-files.js';
 import type { Catalogue } from '../songs/catalogue.js';
 import { createExampleId, storeExamples } from './example-store.js';
 import { loadProjectExamples, readSpanishMeanings, type SpanishMeanings } from './project-content.js';
@@ -61,10 +59,7 @@ async function writeContent({ catalogue, annotator, reportProgress }: ExampleImp
  */
 export function importProjectContent(options: ExampleImportOptions): Promise<boolean> {
   // The stored tokens depend on the annotator's data too, so the hash covers every data file.
-  const dataPaths = readdirSync(dataDirectory, { recursive: true, encoding: 'utf8' })
-    .filter((path) => /\.(tsv|txt)$/.test(path))
-    .sort();
-  const contents = [ROW_FORMAT_VERSION, readCedictText(), ...dataPaths.map(readDataText)];
+  const contents = [ROW_FORMAT_VERSION, readCedictText(), ...listDataFiles('./').map(readDataText)];
   return importIfChanged(options.database, { name: 'project-content', contents }, () =>
     writeContent(options),
   );

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { getTestLexicon } from '../../../test/dictionary-fixture.js';
 import {
   getProjectExamples,
+  listCharactersLackingSpanish,
   listWordsLackingExamples,
   listWordsLackingSpanish,
 } from '../../../test/project-content-fixture.js';
@@ -15,6 +16,7 @@ function listDictionaryWords() {
   const { wordsBySimplified, hskLevels } = getTestLexicon();
   return [...wordsBySimplified.values()].flat().map(({ simplified, reading }) => ({
     wordId: createWordId(simplified, reading),
+    simplified,
     label: `${simplified} ${reading}`,
     hskLevel: hskLevels.getLevel(simplified, reading),
   }));
@@ -34,6 +36,10 @@ describe('project content', () => {
 
   it('has a Spanish meaning for every HSK 1-3 word', () => {
     expect(listWordsLackingSpanish(listHsk1To3Words())).toEqual([]);
+  });
+
+  it('has a Spanish meaning for every character of an HSK 1-3 word', () => {
+    expect(listCharactersLackingSpanish(listHsk1To3Words().map((word) => word.simplified))).toEqual([]);
   });
 
   it('has Spanish meanings only for dictionary words', () => {

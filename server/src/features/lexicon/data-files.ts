@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-export const dataDirectory = new URL('../../../data/', import.meta.url);
+const dataDirectory = new URL('../../../data/', import.meta.url);
 
-/** Returns the relative paths of the text files in a data directory, in name order. */
+/** Returns the relative paths of the TXT and TSV files under a data directory, in name order. */
 export function listDataFiles(relativeDirectory: string): string[] {
-  return readdirSync(new URL(relativeDirectory, dataDirectory))
-    .filter((name) => name.endsWith('.txt'))
+  return readdirSync(new URL(relativeDirectory, dataDirectory), { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.(?:txt|tsv)$/.test(name))
     .sort()
     .map((name) => relativeDirectory + name);
 }

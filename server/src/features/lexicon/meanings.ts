@@ -9,7 +9,28 @@ const CROSS_REFERENCE =
   /^(?:\([^)]*\) )?(?:(?:[\w-]+ ){0,2}variant of|see(?: also)?|used in|same as) [^\sa-z]/;
 const NAME_ONLY = /^(?:(?:[\w-]+ ){0,2}surname \S+$|used in (?:\w+ )?names|used in transliteration)/;
 const OBSCURE_OR_VULGAR = /\((?:archaic|old|vulgar|classical)\)/;
+/** Definitions that only distract from a word's other meanings: radical names, digits and bare pointers. */
+const MARGINAL = /Kangxi radical|^\d+$|^abbr\. for [^\s,]+$/;
 const REFERENCED_WORD = /(?:variant of|see|same as) (?:[^\s|[]+\|)?([^\s|[,]+)(?:\[([^\]]+)\])?/;
+
+const EXPANSIONS: [pattern: RegExp, replacement: string][] = [
+  [/\bsb\b/g, 'someone'],
+  [/\bsth\b/g, 'something'],
+  [/\babbr\. (?:for|of) /g, 'short for '],
+  [/\bcoll\./g, 'informal'],
+  [/\bderog\./g, 'derogatory'],
+  [/\besp\./g, 'especially'],
+  [/\busu\./g, 'usually'],
+  [/(?<=^|; )(?:fig|lit)\.(?= )/g, '($&)'],
+  [/\bfig\./g, 'figuratively'],
+  [/\blit\./g, 'literally'],
+  [/\(onom\.\)/g, '(sound)'],
+  [/\(Tw\)/g, '(Taiwan)'],
+];
+
+function expandAbbreviations(definition: string): string {
+  return EXPANSIONS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), definition);
+}
 
 function removeMarkup(definition: string): string {
   return definition
@@ -21,9 +42,7 @@ function removeMarkup(definition: string): string {
         ? previous + formatPinyin(reading.toLowerCase().replace(/(\d)(?=[a-z])/g, '$1 '))
         : previous,
     )
-    .replace(/\(bound form\) ?/g, '')
-    .replace(/\bsb\b/g, 'someone')
-    .replace(/\bsth\b/g, 'something')
+    .replace(/\((?:bound form|loanword)\) ?/g, '')
     .trim();
 }
 
@@ -53,11 +72,14 @@ export function findReferencedWord(entry: CedictEntry): { simplified: string; re
   return simplified === undefined ? null : { simplified, reading: reading?.toLowerCase() };
 }
 
-/** Returns the first non-empty tier: everyday definitions, then obscure ones, then names and pointers. */
+/** Returns the first non-empty tier: everyday definitions, then marginal ones, then obscure ones, then names and pointers. */
 export function getMeanings(entry: CedictEntry): string[] {
   const definitions = splitDefinitions(entry);
   const ordinary = definitions.filter(isOrdinaryDefinition);
   const everyday = ordinary.filter((definition) => !OBSCURE_OR_VULGAR.test(definition));
-  const tier = [everyday, ordinary, definitions].find((candidates) => candidates.length > 0);
-  return uniq((tier ?? entry.definitions.split('/')).map(removeMarkup)).filter((meaning) => meaning !== '');
+  const central = everyday.filter((definition) => !MARGINAL.test(definition));
+  const tier = [central, everyday, ordinary, definitions].find((candidates) => candidates.length > 0);
+  return uniq((tier ?? entry.definitions.split('/')).map(removeMarkup).map(expandAbbreviations)).filter(
+    (meaning) => meaning !== '',
+  );
 }

@@ -2,7 +2,8 @@ import { groupBy, once, sortBy, uniq } from 'es-toolkit';
 import { Converter } from 'opencc-js/cn2t';
 
 import type { CedictEntry } from './cedict.js';
-import { parseReadingField, readDataRows } from './data-files.js';
+import { readDataRows } from './data-files.js';
+import { listLearnerSenses } from './learner-senses.js';
 import type { Lexicon, LexiconWord } from './lexicon.js';
 import { findReferencedWord, getMeanings, hasOrdinaryDefinition, isVariantSpelling } from './meanings.js';
 
@@ -28,15 +29,6 @@ const getUsualForms = once(
       ]),
     ),
 );
-const getFirstMeanings = once(
-  () =>
-    new Map(
-      readDataRows('dictionary/first-meanings.txt').map(([simplified, reading = '', ...text]) => [
-        `${simplified} ${parseReadingField(reading)}`,
-        text.join(' '),
-      ]),
-    ),
-);
 
 /** Returns the entries worth showing to a learner, the most common first. */
 export function selectEntries({ simplified, entries }: LexiconWord): CedictEntry[] {
@@ -52,12 +44,6 @@ export function selectEntries({ simplified, entries }: LexiconWord): CedictEntry
   ]);
 }
 
-export function moveEverydayMeaningFirst({ simplified, reading }: LexiconWord, meanings: string[]): string[] {
-  const text = getFirstMeanings().get(`${simplified} ${reading}`);
-  const everydayMeaning = text && meanings.find((meaning) => meaning.includes(text));
-  return uniq(everydayMeaning ? [everydayMeaning, ...meanings] : meanings);
-}
-
 /** Replaces a bare pointer ("erhua variant of 玩") with the meanings of the word that it points to. */
 function resolveMeanings(entry: CedictEntry, lexicon: Lexicon): string[] {
   const reference = hasOrdinaryDefinition(entry) ? null : findReferencedWord(entry);
@@ -67,13 +53,17 @@ function resolveMeanings(entry: CedictEntry, lexicon: Lexicon): string[] {
 }
 
 export function getSenses(word: LexiconWord, lexicon: Lexicon): WordSense[] {
-  const entries = selectEntries(word);
-  const entriesByTraditional = groupBy(entries, (entry) => entry.traditional);
-  return uniq(entries.map((entry) => entry.traditional)).map((traditional) => ({
+  const entriesByTraditional = groupBy(selectEntries(word), (entry) => entry.traditional);
+  return Object.entries(entriesByTraditional).map(([traditional, entries]) => ({
     traditional,
-    meanings: moveEverydayMeaningFirst(
-      word,
-      (entriesByTraditional[traditional] ?? []).flatMap((entry) => resolveMeanings(entry, lexicon)),
-    ),
+    meanings:
+      listLearnerSenses(word).find((sense) => sense.traditional === traditional)?.meanings ??
+      uniq(entries.flatMap((entry) => resolveMeanings(entry, lexicon))),
   }));
+}
+
+/** The project lists only the senses that a learner meets, so its list excludes the word's other `senses`. */
+export function listWordMeanings(word: LexiconWord, senses: WordSense[]): string[] {
+  const learnerSenses = listLearnerSenses(word);
+  return uniq((learnerSenses.length > 0 ? learnerSenses : senses).flatMap((sense) => sense.meanings));
 }

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
+import { hashText } from '../../text/hash-text.js';
 
 const WORD_ID_LENGTH = 14;
 
 /** Derives the id from the word's identity, so it needs no database and is stable across imports. */
 export function createWordId(simplified: string, reading: string): string {
-  return createHash('sha256').update(`${simplified} ${reading}`).digest('hex').slice(0, WORD_ID_LENGTH);
+  return hashText(`${simplified} ${reading}`).slice(0, WORD_ID_LENGTH);
 }
