@@ -16,7 +16,8 @@ import { browserTokenStorage } from './browser-token-storage';
 import { createBrowserUploadBody } from './browser-upload-body';
 import { downloadTextFile } from './download-text-file';
 import { fakeAdSlot } from './fake-ad-slot';
-import { fakeBilling, FakeStoreDialog } from './fake-billing';
+import { fakeBilling } from './fake-billing';
+import { FakeStoreDialog } from './fake-store-dialog';
 
 const DEFAULT_API_PORT = '3000';
 /** Set by the end-to-end tests, so that one exported preview works on any port. */

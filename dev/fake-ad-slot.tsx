@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
 import type { AdSlot } from '@/lib/services';
 
+import { useDevelopmentStrings } from './strings';
+
 function SampleBanner({ isPersonalized }: { isPersonalized: boolean }): ReactElement {
+  const { ad } = useDevelopmentStrings();
+
   return (
     <YStack
       testID="ad-banner"
@@ -17,7 +21,7 @@ function SampleBanner({ isPersonalized }: { isPersonalized: boolean }): ReactEle
       backgroundColor="$surface"
     >
       <Text variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
-        {`Sample ad · ${isPersonalized ? 'personalised' : 'not personalised'}`}
+        {isPersonalized ? ad.personalized : ad.generic}
       </Text>
     </YStack>
   );
