@@ -24,7 +24,7 @@ export const account = defineStrings({
     deleteMessage:
       'Your vocabulary, playlists, tutor messages and song requests will be erased. This can’t be undone.',
     deleteMessageWithPurchase:
-      'Your vocabulary, playlists, tutor messages and song requests will be erased, and you will lose your ad removal. This can’t be undone.',
+      'Your vocabulary, playlists, tutor messages and song requests will be erased. This can’t be undone. Ads return until you restore your purchase in another account.',
     deleteConfirm: 'Delete permanently',
     deleted: 'Your account was deleted',
   },
@@ -51,7 +51,7 @@ export const account = defineStrings({
     deleteMessage:
       'Se borrarán tu vocabulario, tus listas, tus mensajes con el tutor y tus solicitudes. No se puede deshacer.',
     deleteMessageWithPurchase:
-      'Se borrarán tu vocabulario, tus listas, tus mensajes con el tutor y tus solicitudes, y volverás a ver anuncios. No se puede deshacer.',
+      'Se borrarán tu vocabulario, tus listas, tus mensajes con el tutor y tus solicitudes. No se puede deshacer. Verás anuncios hasta que restaures tu compra en otra cuenta.',
     deleteConfirm: 'Eliminar definitivamente',
     deleted: 'Tu cuenta se eliminó',
   },

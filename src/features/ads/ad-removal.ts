@@ -4,17 +4,37 @@ import { updateSessionUser } from '@/features/account/session-store';
 import { getErrorCode } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
-import { translate } from '@/lib/i18n';
+import { translate, type TranslationKey } from '@/lib/i18n';
 import type { Billing } from '@/lib/services';
 
 const PRODUCT_ID = 'remove_ads';
 
-function applyEntitlement(userId: string, { adsRemoved, purchases }: Schemas['Entitlement']): void {
+type PurchaseClaim = Schemas['PurchaseClaim'];
+
+function getOutcomeKey(
+  { adsRemoved, purchases }: Schemas['Entitlement'],
+  storeClaims: PurchaseClaim[],
+): TranslationKey {
+  if (adsRemoved) return 'ads.removedToast';
+  if (purchases.some(({ status }) => status === 'pending')) return 'ads.pending';
+
+  const ownRefs = purchases.map(({ providerRef }) => providerRef);
+  const hasUnlinkedClaim = storeClaims.some(({ providerRef }) => !ownRefs.includes(providerRef));
+  return hasUnlinkedClaim ? 'ads.notLinked' : 'ads.nothingToRestore';
+}
+
+/** `storeClaims` are the purchases that the device's store reported. */
+function applyEntitlement(
+  userId: string,
+  entitlement: Schemas['Entitlement'],
+  storeClaims: PurchaseClaim[] = [],
+): void {
+  const { adsRemoved } = entitlement;
   updateSessionUser({ id: userId, adsRemoved });
-  if (adsRemoved) showToast({ message: translate('ads.removedToast') });
-  else if (purchases.some(({ status }) => status === 'pending'))
-    showToast({ message: translate('ads.pending'), type: 'info' });
-  else showToast({ message: translate('ads.nothingToRestore'), type: 'info' });
+  showToast({
+    message: translate(getOutcomeKey(entitlement, storeClaims)),
+    type: adsRemoved ? 'success' : 'info',
+  });
 }
 
 async function claimPurchase(providerRef: string): Promise<void> {
@@ -48,9 +68,7 @@ export async function restoreAdRemoval(billing: Billing): Promise<void> {
   await runSignedIn(async (user) => {
     // The account's own records apply even on a device whose store is unavailable.
     const purchases = await billing.restore().catch(() => []);
-    applyEntitlement(
-      user.id,
-      await callApi((api) => api.POST('/purchases/restore', { body: { purchases } })),
-    );
+    const entitlement = await callApi((api) => api.POST('/purchases/restore', { body: { purchases } }));
+    applyEntitlement(user.id, entitlement, purchases);
   });
 }

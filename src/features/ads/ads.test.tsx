@@ -139,8 +139,17 @@ describe('AdRemovalSection', () => {
     expect(restoreRoute.mock.calls[0][0].body).toEqual({ purchases: [CLAIM] });
   });
 
-  it('says so when there is nothing to restore', async () => {
+  it('explains a store purchase that the server did not link to the account', async () => {
     await renderPurchaseRows();
+
+    pressButton('Restore purchase');
+
+    expect(await screen.findByText(/Sign in with the account that bought it/)).toBeOnTheScreen();
+  });
+
+  it('says so when there is nothing to restore', async () => {
+    const { billing } = await renderPurchaseRows();
+    billing.restore.mockResolvedValue([]);
 
     pressButton('Restore purchase');
 
