@@ -20,19 +20,27 @@ export function BreakdownSections({ breakdown, onWordPress }: BreakdownSectionsP
   const script = useSettingsStore((settings) => settings.script);
   const { pattern, summary, parts, reuse } = breakdown;
   const quotedTokens = [...reuse, ...parts].flatMap(({ tokens }) => tokens);
+  const convertText = (text: string): string => convertQuotedWords(text, quotedTokens, script);
+
   return (
     <>
       <CardGroup title={t('grammar.structure')}>
         <YStack gap="$xs" padding="$lg">
           <Text variant="headline" color="accentText">
-            {convertQuotedWords(pattern, quotedTokens, script)}
+            {convertText(pattern)}
           </Text>
-          <Text>{convertQuotedWords(summary, quotedTokens, script)}</Text>
+          <Text>{convertText(summary)}</Text>
         </YStack>
       </CardGroup>
       <CardGroup title={t('grammar.parts')}>
-        {parts.map((part, index) => (
-          <PartRow key={index} part={part} />
+        {parts.map(({ tokens, pinyin, gloss, role }, index) => (
+          <PartRow
+            key={index}
+            segment={joinTokenText(tokens, script)}
+            pinyin={pinyin}
+            gloss={convertText(gloss)}
+            role={convertText(role)}
+          />
         ))}
       </CardGroup>
       <CardGroup title={t('grammar.reuse')} footer={t('grammar.aiNotice')}>
@@ -55,20 +63,37 @@ export function BreakdownSections({ breakdown, onWordPress }: BreakdownSectionsP
   );
 }
 
-function PartRow({ part }: { part: Schemas['GrammarPart'] }): ReactElement {
-  const script = useSettingsStore((settings) => settings.script);
+/** A table row. When the segment needs the width, as with large text, the gloss moves below it. */
+function PartRow({ segment, pinyin, gloss, role }: Omit<Schemas['GrammarPart'], 'tokens'>): ReactElement {
   return (
-    <XStack testID="grammar-part" alignItems="center" gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
-      <YStack width="32%">
-        <Text variant="section">{joinTokenText(part.tokens, script)}</Text>
-        <Text variant="caption" color="textMuted">
-          {part.pinyin}
-        </Text>
+    <XStack
+      testID="grammar-part"
+      flexWrap="wrap"
+      alignItems="center"
+      columnGap="$md"
+      rowGap="$xs"
+      paddingHorizontal="$lg"
+      paddingVertical="$md"
+    >
+      <YStack minWidth="32%" maxWidth="100%">
+        <Text variant="section">{segment}</Text>
+        {pinyin !== '' && (
+          <Text variant="caption" color="textMuted">
+            {pinyin}
+          </Text>
+        )}
       </YStack>
-      <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
-        <Text style={{ flexShrink: 1 }}>{part.gloss}</Text>
+      <XStack
+        flexGrow={1}
+        flexBasis="60%"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        gap="$xs"
+      >
+        <Text style={{ flexShrink: 1 }}>{gloss}</Text>
         <YStack flexShrink={1}>
-          <Badge label={part.role} />
+          <Badge label={role} />
         </YStack>
       </XStack>
     </XStack>

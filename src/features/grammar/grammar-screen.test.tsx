@@ -60,7 +60,19 @@ describe('GrammarScreen', () => {
     expect(await screen.findByText('Verb + 過')).toBeOnTheScreen();
   });
 
-  it('counts a word of the pinned line as a lookup in the open song session', async () => {
+  it("quotes a word in a part's role in the learner's script", async () => {
+    updateSettings({ script: 'traditional' });
+    const tokens = [createToken('过', 'guo', { traditional: '過' })];
+
+    await renderBreakdown(() => ({
+      ...breakdown,
+      parts: [{ ...breakdown.parts[0], role: 'Verb + 过', tokens }],
+    }));
+
+    expect(await screen.findByText('Verb + 過')).toBeOnTheScreen();
+  });
+
+  it('counts a word of the line as a lookup in the open song session', async () => {
     useSongStore.setState({ song: createSong(), songSessionId: 'session-1' });
     await signInWithRecords();
     const lookupRoute = mockApiRoute('POST /lookups', () => ({}));

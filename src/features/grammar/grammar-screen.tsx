@@ -8,6 +8,7 @@ import { ErrorState, LoadingState } from '@/components/ui/states';
 import { radii } from '@/constants/layout';
 import { ReportLink } from '@/features/reports/report-link';
 import { LINE_REPORT_KINDS } from '@/features/reports/report-sheet';
+import { LineCard } from '@/features/tutor/line-card';
 import { openLineScreen } from '@/features/tutor/line-navigation';
 import { LineScreen, type LineScreenContentProps } from '@/features/tutor/line-screen';
 import { useTranslation } from '@/hooks/use-translation';
@@ -28,13 +29,14 @@ export function GrammarScreen(): ReactElement {
   );
 }
 
-function GrammarContent({ line, onWordPress }: LineScreenContentProps): ReactElement {
+function GrammarContent({ line, onLineTokenPress, onWordPress }: LineScreenContentProps): ReactElement {
   const { t, language } = useTranslation();
   const { data: breakdown, error, isFetching, refetch } = useGrammarBreakdown(line, language);
 
   return (
     <>
       <ScreenScrollView>
+        <LineCard line={line} onTokenPress={onLineTokenPress} />
         {breakdown && (
           <>
             <BreakdownSections breakdown={breakdown} onWordPress={onWordPress} />

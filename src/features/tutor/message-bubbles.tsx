@@ -1,14 +1,14 @@
 import { styled } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { parseAnswer } from './parse-answer';
+import { TypingDots } from './typing-dots';
 
 const TAIL_RADIUS = 6;
 
@@ -70,11 +70,10 @@ export function AnswerBubble({ text, onReport }: { text: string; onReport: () =>
 
 export function PendingAnswerBubble(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
     <View accessible role="progressbar" aria-label={t('tutor.thinking')} style={styles.pendingAnswer}>
       <TutorBubble>
-        <ActivityIndicator aria-hidden color={colors.textMuted} />
+        <TypingDots />
       </TutorBubble>
     </View>
   );

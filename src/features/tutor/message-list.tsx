@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
-import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorState, LoadingState } from '@/components/ui/states';
@@ -11,6 +11,7 @@ import { useTranslation } from '@/hooks/use-translation';
 
 import { AnswerBubble, PendingAnswerBubble, QuestionBubble } from './message-bubbles';
 import { useTutorMessages } from './tutor-queries';
+import { useAnswerScroll } from './use-answer-scroll';
 
 const SUGGESTION_KEYS = ['wordOrder', 'everyday', 'practice'] as const;
 
@@ -30,16 +31,8 @@ export function MessageList({
   const { t } = useTranslation();
   const history = useTutorMessages(lineId);
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const scrolledToRef = useRef<string>(undefined);
-  const newestMessageKey = pendingQuestion ?? history.data?.at(-1)?.messageId;
-
-  // Earlier pages change the content size too, and must not scroll the list.
-  function scrollToNewMessage(): void {
-    if (scrolledToRef.current === newestMessageKey) return;
-    scrollViewRef.current?.scrollToEnd({ animated: scrolledToRef.current !== undefined });
-    scrolledToRef.current = newestMessageKey;
-  }
+  const { scrollViewRef, onScrollViewLayout, onNewestAnswerLayout } = useAnswerScroll();
+  const newestMessageId = pendingQuestion === null ? history.data?.at(-1)?.messageId : undefined;
 
   return (
     <>
@@ -48,8 +41,7 @@ export function MessageList({
         contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={scrollToNewMessage}
-        onLayout={() => newestMessageKey && scrollViewRef.current?.scrollToEnd({ animated: false })}
+        onLayout={onScrollViewLayout}
       >
         {history.isPending && <LoadingState />}
         {history.isLoadingError && <ErrorState error={history.error} onRetry={history.refetch} />}
@@ -69,17 +61,23 @@ export function MessageList({
           role === 'user' ? (
             <QuestionBubble key={`${messageId}:${role}`} text={text} />
           ) : (
-            <AnswerBubble
+            <View
               key={`${messageId}:${role}`}
-              text={text}
-              onReport={() => setReportTarget({ lineId, messageId, kinds: ['tutor_answer'] })}
-            />
+              onLayout={(event) => messageId === newestMessageId && onNewestAnswerLayout(event, messageId)}
+            >
+              <AnswerBubble
+                text={text}
+                onReport={() => setReportTarget({ lineId, messageId, kinds: ['tutor_answer'] })}
+              />
+            </View>
           ),
         )}
         {pendingQuestion !== null && (
           <>
             <QuestionBubble text={pendingQuestion} />
-            <PendingAnswerBubble />
+            <View onLayout={(event) => onNewestAnswerLayout(event, null)}>
+              <PendingAnswerBubble />
+            </View>
           </>
         )}
       </ScrollView>

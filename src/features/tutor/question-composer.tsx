@@ -1,10 +1,11 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
+import { spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 import { limits } from '@/lib/api/limits.generated';
 import { countCharacters } from '@/lib/count-characters';
@@ -33,14 +34,13 @@ export function QuestionComposer({
   const limit = limits.tutorQuestionLength;
   const isTooLong = characterCount > limit;
   const isLimitReached = remainingCount === 0;
-  const emptyHeight = INPUT_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
 
   return (
     <>
       <XStack flexWrap="wrap" justifyContent="center" columnGap="$lg">
         {remainingCount !== undefined && (
           <Text variant="caption" color="textMuted">
-            {t('tutor.remaining', { remainingCount, limit: limits.tutorQuestionsPerDay })}
+            {t('tutor.remaining', { count: remainingCount, limit: limits.tutorQuestionsPerDay })}
           </Text>
         )}
         {characterCount >= COUNTER_THRESHOLD && (
@@ -53,19 +53,26 @@ export function QuestionComposer({
       </XStack>
       <XStack alignItems="flex-end" gap="$sm">
         <YStack
+          position="relative"
           flex={1}
-          paddingHorizontal="$lg"
           borderRadius={INPUT_HEIGHT / 2}
           backgroundColor="$surfaceInset"
+          opacity={isLimitReached ? 0.5 : 1}
+          aria-disabled={isLimitReached}
         >
+          {/* While the input is empty this text sets its height, which a native placeholder does not when it wraps. */}
+          {text === '' && (
+            <Text aria-hidden color="textMuted" style={styles.text}>
+              {t('tutor.placeholder')}
+            </Text>
+          )}
           <TextInput
             aria-label={t('tutor.placeholder')}
-            placeholder={t('tutor.placeholder')}
             value={text}
             onChangeText={onChangeText}
             editable={!isLimitReached}
             multiline
-            style={[styles.input, text === '' && { height: emptyHeight }]}
+            style={[styles.text, text === '' ? StyleSheet.absoluteFill : styles.filledInput]}
           />
         </YStack>
         <IconButton
@@ -82,5 +89,13 @@ export function QuestionComposer({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: INPUT_HEIGHT, maxHeight: 120, paddingTop: 13, paddingBottom: 13, lineHeight: 22 },
+  text: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: 13,
+    paddingBottom: 13,
+    fontSize: 16,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
+  filledInput: { minHeight: INPUT_HEIGHT, maxHeight: 120 },
 });

@@ -84,16 +84,19 @@ export function useSendQuestion(
   const userId = useUserId();
   const script = useSettingsStore((settings) => settings.script);
   const quotaKey = ['tutor-quota', userId];
+  const messagesKey = ['tutor-messages', userId, lineId];
   return useMutation({
     mutationFn: (question: Question) =>
       callApi((api) =>
         api.POST('/tutor', { body: { ...question, lineId, language, script, timeZone: getTimeZone() } }),
       ),
-    onSuccess: ({ answer, remainingCount, resetsAt }, question) => {
+    onSuccess: async ({ answer, remainingCount, resetsAt }, question) => {
       AccessibilityInfo.announceForAccessibility(getPlainText(answer));
+      // A refetch that began before the answer was stored would overwrite it.
+      await Promise.all([quotaKey, messagesKey].map((queryKey) => queryClient.cancelQueries({ queryKey })));
       queryClient.setQueryData(quotaKey, { remainingCount, resetsAt });
       queryClient.setQueryData<InfiniteData<MessagePage>>(
-        ['tutor-messages', userId, lineId],
+        messagesKey,
         (history) => history && prependExchange(history, question, answer),
       );
     },

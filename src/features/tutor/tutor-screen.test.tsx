@@ -1,9 +1,11 @@
 import { createErrorResponse, mockApiRoute } from '@test/fake-api';
 import { renderLineScreen } from '@test/line-screen-fixture';
 import { signInTestUser } from '@test/test-session';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { updateSettings } from '@/features/settings/settings-store';
+import { queryClient } from '@/lib/query-client';
 
 import { TutorScreen } from './tutor-screen';
 
@@ -71,6 +73,29 @@ describe('TutorScreen', () => {
     });
 
     expect(screen.getAllByText(/Earlier/)[0]).toHaveTextContent('Earlier question');
+  });
+
+  it('keeps an answer when an earlier refetch of the history ends after it', async () => {
+    await renderTutor();
+    let resolveHistory;
+    mockApiRoute('GET /tutor/messages', () => new Promise((resolve) => (resolveHistory = resolve)));
+    const refetch = queryClient.refetchQueries({ queryKey: ['tutor-messages'] });
+    sendQuestion('Why?');
+    await screen.findByText(answer.answer);
+
+    resolveHistory({ items: [], nextCursor: null });
+    await act(() => refetch);
+
+    expect(queryClient.getQueriesData({ queryKey: ['tutor-messages'] })[0][1].pages[0].items).toHaveLength(2);
+  });
+
+  it('scrolls to the start of a new answer', async () => {
+    await renderTutor();
+    sendQuestion('Why?');
+
+    fireEvent(await screen.findByTestId('tutor-answer'), 'layout', { nativeEvent: { layout: { y: 456 } } });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 400 }));
   });
 
   it('keeps the text and the counter when a question fails', async () => {

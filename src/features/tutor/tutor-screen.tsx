@@ -11,6 +11,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode } from '@/lib/api/api-error';
 import { limits } from '@/lib/api/limits.generated';
 
+import { PinnedLineCard } from './line-card';
 import { LineScreen } from './line-screen';
 import { MessageList } from './message-list';
 import { QuestionComposer } from './question-composer';
@@ -28,7 +29,12 @@ export function TutorScreen(): ReactElement {
       <LineScreen
         title={t('tutor.title')}
         signedOutMessage={t('tutor.signedOut', { limit: limits.tutorQuestionsPerDay })}
-        renderContent={({ line }) => <Conversation lineId={line.id} text={text} setText={setText} />}
+        renderContent={({ line, onLineTokenPress }) => (
+          <>
+            <PinnedLineCard line={line} onTokenPress={onLineTokenPress} />
+            <Conversation lineId={line.id} text={text} setText={setText} />
+          </>
+        )}
       />
       <DiscardGuard hasUnsavedText={text.trim() !== ''} />
     </KeyboardAvoidingView>
