@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { limits } from '../../src/lib/api/limits.generated';
 import { createAccount, signIn } from '../support/accounts';
+import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
 import { captureScreen } from './capture-screen';
 
@@ -16,8 +17,10 @@ test('request form', async ({ page, context, t }) => {
 
   await page.getByRole('button', { name: '月亮代表我的心' }).click();
   await expect(page.getByText(t('requests.matchConfirmed'))).toBeVisible();
+  await captureScreen(page, 'request-confirmed');
+
   await context.setOffline(true);
-  await captureScreen(page, 'request-confirmed-offline');
+  await captureScreen(page, 'request-offline');
 });
 
 test('past requests', async ({ page, t }) => {
@@ -35,6 +38,21 @@ test('past requests', async ({ page, t }) => {
   await page.goto('/request');
   await page.getByText('晴天').scrollIntoViewIfNeeded();
   await captureScreen(page, 'request-history');
+
+  await page.getByRole('button', { name: t('requests.withdrawLabel', { title: '晴天' }) }).click();
+  await captureScreen(page, 'request-withdraw');
+});
+
+test('past requests, loading and failed', async ({ page, t }) => {
+  await signIn(page);
+  const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/requests?*`, resolve, { times: 1 }));
+  await page.goto('/request');
+  const route = await pendingRoute;
+  await captureScreen(page, 'request-loading');
+
+  await route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } });
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'request-error');
 });
 
 test('request limit', async ({ page, t }) => {

@@ -25,6 +25,9 @@ test('grammar', async ({ page, context, api, t }) => {
   await expect(page.getByTestId('reuse-example')).toHaveCount(2);
   await captureScreen(page, 'grammar');
 
+  await page.getByTestId('reuse-example').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'grammar-parts');
+
   await page.getByRole('button', { name: t('reports.title') }).click();
   await captureScreen(page, 'report-sheet');
 });
@@ -37,9 +40,21 @@ test('tutor', async ({ page, context, api, t }) => {
   await expect(page.getByText(t('tutor.introduction'))).toBeVisible();
   await captureScreen(page, 'tutor-empty');
 
+  const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/tutor`, resolve, { times: 1 }));
   await page.getByRole('button', { name: t('tutor.suggestions.wordOrder') }).click();
+  const route = await pendingRoute;
+  await captureScreen(page, 'tutor-pending');
+
+  await route.continue();
   await expect(page.getByTestId('tutor-answer')).toHaveCount(1);
   await captureScreen(page, 'tutor');
+
+  await page.getByRole('button', { name: t('reports.reportAnswer') }).click();
+  await captureScreen(page, 'report-answer-sheet');
+  await page.reload();
+
+  await page.getByLabel(t('tutor.placeholder')).fill('为什么？'.repeat(130));
+  await captureScreen(page, 'tutor-too-long');
 
   await askQuestion(page, '还 [fail]', t);
   await expect(page.getByText(t('errors.ai_failed'))).toBeVisible();
@@ -52,6 +67,12 @@ test('tutor', async ({ page, context, api, t }) => {
   await askQuestion(page, '还?', t);
   await expect(page.getByText(t('errors.tutor_limit_reached'))).toBeVisible();
   await captureScreen(page, 'tutor-limit');
+});
+
+test('tutor, on a removed line', async ({ page, api, t }) => {
+  await openLinePage(page, 'tutor', { ...(await findSong(api)).lines[0], id: 'removed-line' });
+  await expect(page.getByText(t('tutor.lineMissing'))).toBeVisible();
+  await captureScreen(page, 'tutor-line-missing');
 });
 
 for (const screenName of ['grammar', 'tutor']) {

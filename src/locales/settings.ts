@@ -40,7 +40,7 @@ export const settings = defineStrings({
     language: 'Idioma',
     lyrics: 'Letra',
     pinyin: {
-      label: 'Pinyin',
+      label: 'Palabras con pinyin',
       all: 'Todas',
       unknown: 'Nuevas',
       off: 'Ninguna',
@@ -50,7 +50,7 @@ export const settings = defineStrings({
     script: { label: 'Caracteres', simplified: 'Simplificados', traditional: 'Tradicionales' },
     lyricSize: { label: 'Tamaño de la letra', small: 'Pequeño', medium: 'Mediano', large: 'Grande' },
     translation: 'Traducción',
-    toneColors: { label: 'Colores de tono', hint: 'Un color para cada uno de los cuatro tonos' },
+    toneColors: { label: 'Colores de tono', hint: 'Un color para cada tono' },
     lyricDelay: { label: 'Retardo', hint: 'Para auriculares Bluetooth', value: '%{delayMs} ms' },
     learning: 'Aprendizaje',
     newCards: { label: 'Tarjetas nuevas', hint: 'Cada día, en Repaso' },

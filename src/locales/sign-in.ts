@@ -16,7 +16,7 @@ export const signIn = defineStrings({
     },
     sessionExpired: 'You were signed out. Sign in again to carry on.',
     codeTitle: 'Check your email',
-    codeMessage: 'Enter the 6-digit code we sent to %{email}',
+    codeMessage: 'Enter the 6-digit code we sent to',
     code: '6-digit code',
     codeInvalid: {
       one: 'That code isn’t right. 1 try left.',
@@ -42,7 +42,7 @@ export const signIn = defineStrings({
     },
     sessionExpired: 'Tu sesión se cerró. Vuelve a iniciarla para continuar.',
     codeTitle: 'Revisa tu correo',
-    codeMessage: 'Escribe el código de 6 dígitos que enviamos a %{email}',
+    codeMessage: 'Escribe el código de 6 dígitos que enviamos a',
     code: 'Código de 6 dígitos',
     codeInvalid: {
       one: 'El código no es correcto. Queda 1 intento.',

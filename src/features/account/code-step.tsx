@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { FieldError } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 import { type ApiErrorCode, getErrorCode } from '@/lib/api/api-error';
 import { callApi } from '@/lib/api/client';
@@ -59,7 +60,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
 
   return (
     <>
-      <SignInHeading icon="mail" title={t('signIn.codeTitle')} message={t('signIn.codeMessage', { email })} />
+      <SignInHeading title={t('signIn.codeTitle')} message={t('signIn.codeMessage')} email={email} />
       <YStack gap="$lg">
         <YStack gap="$sm">
           <CodeInput
@@ -79,7 +80,7 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
         />
         <YStack>
           {codeRequest.secondsUntilResend > 0 ? (
-            <YStack justifyContent="center" minHeight={44}>
+            <YStack justifyContent="center" minHeight={MIN_TOUCH_SIZE}>
               <Text
                 variant="label"
                 color="textMuted"

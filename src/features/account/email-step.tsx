@@ -34,7 +34,7 @@ export function EmailStep({ initialEmail, codeRequest, onContinue }: EmailStepPr
 
   return (
     <>
-      <SignInHeading icon="musical-notes" title={t('signIn.emailTitle')} message={t('signIn.emailMessage')} />
+      <SignInHeading title={t('signIn.emailTitle')} message={t('signIn.emailMessage')} />
       <YStack gap="$lg">
         <TextField
           label={t('signIn.email')}

@@ -22,14 +22,14 @@ async function createStoredSession() {
   return tokenStorage;
 }
 
-async function relaunch(tokenStorage) {
+async function relaunchApp(tokenStorage) {
   useSessionStore.setState({ user: null, token: null });
   await loadSession(tokenStorage);
 }
 
 describe('the session store', () => {
   it('restores the session at launch without a connection', async () => {
-    await relaunch(await createStoredSession());
+    await relaunchApp(await createStoredSession());
 
     expect(useSessionStore.getState()).toEqual(SESSION);
   });
@@ -46,7 +46,7 @@ describe('the session store', () => {
     const tokenStorage = await createStoredSession();
     await AsyncStorage.clear();
 
-    await relaunch(tokenStorage);
+    await relaunchApp(tokenStorage);
 
     expect(useSessionStore.getState().user).toBeNull();
   });

@@ -1,33 +1,29 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { AppIcon } from '@/components/ui/app-icon';
 import { Text } from '@/components/ui/text';
 
 interface SignInHeadingProps {
-  icon: IconName;
   title: string;
   message: string;
+  /** Shown on a line of its own after `message`, so that a typing mistake stands out. */
+  email?: string;
 }
 
-export function SignInHeading({ icon, title, message }: SignInHeadingProps): ReactElement {
+export function SignInHeading({ title, message, email }: SignInHeadingProps): ReactElement {
   return (
-    <YStack gap="$sm" paddingHorizontal="$xs">
-      <YStack
-        alignItems="center"
-        justifyContent="center"
-        width={56}
-        height={56}
-        marginBottom="$sm"
-        borderRadius="$md"
-        backgroundColor="$accentFill"
-      >
-        <Icon name={icon} size={28} color="onFill" />
+    <YStack gap="$lg" paddingHorizontal="$xs">
+      <AppIcon size={56} />
+      <YStack gap="$sm">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <YStack>
+          <Text color="textMuted">{message}</Text>
+          {email !== undefined && <Text weight="semibold">{email}</Text>}
+        </YStack>
       </YStack>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
-        {title}
-      </Text>
-      <Text color="textMuted">{message}</Text>
     </YStack>
   );
 }

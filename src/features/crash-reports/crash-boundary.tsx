@@ -1,9 +1,10 @@
 import { ErrorBoundary } from '@sentry/react-native';
-import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
+import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 
 interface CrashBoundaryProps {
@@ -15,11 +16,13 @@ interface CrashBoundaryProps {
 /** Reports a rendering error and replaces `children` with a way to go on. */
 export function CrashBoundary({ onBack, children }: CrashBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
 
   return (
     <ErrorBoundary
       fallback={({ resetError }) => (
-        <YStack flex={1} backgroundColor="$background">
+        // Not a Screen: the boundary at the root is above the safe area provider.
+        <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={{ flexGrow: 1 }}>
           <EmptyState
             icon="bandage-outline"
             title={t('crash.title')}
@@ -37,7 +40,7 @@ export function CrashBoundary({ onBack, children }: CrashBoundaryProps): ReactEl
               />
             )}
           </EmptyState>
-        </YStack>
+        </ScrollView>
       )}
     >
       {children}

@@ -64,7 +64,7 @@ export function RequestForm({ initialTitle }: { initialTitle: string }): ReactEl
         control={control}
         name="title"
         label={t('requests.songTitle')}
-        placeholder={t('requests.titlePlaceholder')}
+        hint={t('requests.titleHint')}
         requiredMessage={t('requests.titleRequired')}
         characterLimit={limits.songTitleLength}
         autoCorrect={false}

@@ -1,10 +1,9 @@
 import { YStack } from '@tamagui/stacks';
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { AppIcon } from '@/components/ui/app-icon';
 import { Card, CardGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -12,7 +11,6 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
-import { radii, spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 
 const CREDITS = [
@@ -33,11 +31,9 @@ export function AboutScreen(): ReactElement {
       <ScreenHeader title={t('about.title')} />
       <ScreenScrollView>
         <YStack alignItems="center" gap="$xs" paddingTop="$lg">
-          <Image
-            accessibilityLabel="Tonelark"
-            source={require('../../../assets/images/icon.png')}
-            style={styles.appIcon}
-          />
+          <YStack paddingBottom="$sm">
+            <AppIcon size={88} />
+          </YStack>
           <Text variant="title">Tonelark</Text>
           <Text align="center">{t('about.tagline')}</Text>
           <Text variant="caption" color="textMuted">
@@ -64,7 +60,3 @@ export function AboutScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  appIcon: { width: 88, height: 88, marginBottom: spacing.sm, borderRadius: radii.lg },
-});
