@@ -6,7 +6,8 @@ export const lyricImport = defineStrings({
     modeLabel: 'What to import',
     modes: { lyrics: 'Lyrics', translations: 'Translations only' },
     modeHints: {
-      lyrics: 'Replaces all lines. Those that match keep their corrections and translations.',
+      lyrics:
+        'Replaces all lines. Those that match keep their corrections, and any translations and times that the import lacks.',
       translations: 'Adds translations to the lines you have.',
     },
     language: 'Language of the translations',
@@ -33,7 +34,8 @@ export const lyricImport = defineStrings({
     modeLabel: 'Qué importar',
     modes: { lyrics: 'Letra', translations: 'Solo traducciones' },
     modeHints: {
-      lyrics: 'Sustituye todas las líneas. Las que coinciden conservan sus correcciones y traducciones.',
+      lyrics:
+        'Sustituye todas las líneas. Las que coinciden conservan sus correcciones, y las traducciones y los tiempos que falten al importar.',
       translations: 'Añade traducciones a las líneas que ya tienes.',
     },
     language: 'Idioma de las traducciones',

@@ -31,7 +31,9 @@ export const wordEditor = defineStrings({
     meaningLimits: 'Use at most %{meaningsPerWord} meanings of %{meaningLength} characters',
     examples: 'Examples',
     hideExample: 'Hide example %{text}',
-    exampleHidden: 'Example hidden',
+    hiddenExamples: 'Hidden from learners',
+    showExample: 'Show example %{text}',
+    approvalTitle: { one: '1 word to check', other: '%{count} words to check' },
   },
   es: {
     title: 'Revisar palabra',
@@ -63,6 +65,8 @@ export const wordEditor = defineStrings({
     meaningLimits: 'Usa como máximo %{meaningsPerWord} significados de %{meaningLength} caracteres',
     examples: 'Ejemplos',
     hideExample: 'Ocultar el ejemplo %{text}',
-    exampleHidden: 'Ejemplo oculto',
+    hiddenExamples: 'Ocultos para los estudiantes',
+    showExample: 'Mostrar el ejemplo %{text}',
+    approvalTitle: { one: '1 palabra por revisar', other: '%{count} palabras por revisar' },
   },
 });

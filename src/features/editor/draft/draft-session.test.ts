@@ -1,4 +1,5 @@
 import { createDraftLine, mockDraftServer } from '@test/draft-fixtures';
+import { mockApiRoute } from '@test/fake-api';
 
 import { fetchDraft } from './draft-api';
 import { readBackup } from './draft-backup';
@@ -106,6 +107,61 @@ it('restores the changes of a failed save in the next session', async () => {
   expect(await readBackup(BACKUP_KEY)).toBeNull();
 });
 
+it('sends the undoing of a correction whose response was lost', async () => {
+  const line = createDraftLine('a');
+  const server = mockDraftServer({ lines: [line] });
+  const session = await openSession();
+  session.editLines(() => [
+    { ...line, tokens: line.tokens.map((token) => ({ ...token, isCorrected: true })) },
+  ]);
+  server.isReachable = false;
+  await session.saveChanges();
+  server.isReachable = true;
+
+  session.undoEdit();
+  await session.saveChanges();
+
+  expect(server.saveRoute.mock.calls[1]?.[0].body).toHaveProperty('lines.0.tokens', line.tokens);
+});
+
+it('reports a conflict when another editor saved after the backup was written', async () => {
+  const server = mockDraftServer();
+  const session = await openSession();
+  server.isReachable = false;
+  session.editDetails({ artist: 'Mine' });
+  await session.saveChanges();
+  Object.assign(server, { isReachable: true, draft: { ...server.draft, revision: 2, artist: 'Theirs' } });
+
+  const nextSession = await openSession();
+  await nextSession.saveChanges();
+
+  expect(selectHasConflict(nextSession.store.getState())).toBe(true);
+  expect(nextSession.store.getState().content.details.artist).toBe('Mine');
+});
+
+it('publishes the revision that holds the last edit', async () => {
+  const server = mockDraftServer();
+  const publishRoute = mockApiRoute('POST /editor/songs/draft-1/publish', () => server.draft);
+  const session = await openSession();
+  session.editDetails({ artist: '陈晨' });
+
+  await session.publishSong();
+
+  expect(publishRoute.mock.calls[0]?.[0].body).toEqual({ revision: 2 });
+});
+
+it('publishes nothing when the last edit cannot be saved', async () => {
+  const server = mockDraftServer();
+  const publishRoute = mockApiRoute('POST /editor/songs/draft-1/publish', () => server.draft);
+  const session = await openSession();
+  session.editDetails({ artist: '陈晨' });
+  server.isReachable = false;
+
+  await expect(session.publishSong()).rejects.toMatchObject({ code: 'offline' });
+
+  expect(publishRoute).not.toHaveBeenCalled();
+});
+
 it('undoes the keystrokes in one field together', async () => {
   mockDraftServer();
   const session = await openSession();
@@ -162,6 +218,19 @@ describe('after another editor has saved', () => {
     await session.saveChanges();
 
     expect(server.draft).toMatchObject({ title: 'Theirs', artist: 'Mine' });
+  });
+
+  it.each([
+    ['merge', '林小雨'],
+    ['discard', 'Mine'],
+  ] as const)('keeps their changes on an undo after %s', async (resolution, expectedArtist) => {
+    const { server, session } = await createConflict();
+    await session.resolveConflict(resolution);
+
+    session.undoEdit();
+    await session.saveChanges();
+
+    expect(server.draft).toMatchObject({ title: 'Theirs', artist: expectedArtist });
   });
 
   it('takes their version on discarding', async () => {

@@ -126,7 +126,8 @@ export class DraftSession {
   ): Promise<Result> {
     return this.runAfterSave(async () => {
       const result = await sendEdit(this.revision, this.store.getState().savedContent);
-      this.adoptRevision(result.draft, 'merge', undoGroup);
+      this.pushUndoStep(undoGroup);
+      this.adoptRevision(result.draft, 'merge');
       return result;
     });
   }
@@ -143,7 +144,18 @@ export class DraftSession {
   }
 
   resolveConflict(resolution: 'merge' | 'discard'): Promise<void> {
-    return enqueueRequest(async () => this.adoptRevision(await fetchDraft(this.draftId), resolution));
+    return enqueueRequest(async () => {
+      const draft = await fetchDraft(this.draftId);
+      // Undo can bring discarded changes back.
+      if (resolution === 'discard') this.pushUndoStep();
+      // A step that lacked the other editor's changes would remove them when it is undone.
+      this.store.setState(({ undoStack, savedContent }) => ({
+        undoStack: undoStack.map((step) =>
+          applyPatch(toDraftContent(draft), createPatch(savedContent, step)),
+        ),
+      }));
+      this.adoptRevision(draft, resolution);
+    });
   }
 
   private commitEdit(nextContent: DraftContent, undoGroup?: string): void {
@@ -161,14 +173,13 @@ export class DraftSession {
     }));
   }
 
-  private adoptRevision(draft: Draft, resolution: 'merge' | 'discard', undoGroup?: string): void {
+  private adoptRevision(draft: Draft, resolution: 'merge' | 'discard'): void {
     const state = this.store.getState();
     const savedContent = toDraftContent(draft);
     const patch = createPatch(state.savedContent, state.content);
     const content = resolution === 'merge' ? applyPatch(savedContent, patch) : savedContent;
     this.revision = draft.revision;
     this.unconfirmedLineIds.clear();
-    this.pushUndoStep(undoGroup);
     this.store.setState({ draft, content, savedContent, saveError: null });
     void this.saveChanges();
   }

@@ -38,3 +38,32 @@ it('imports translations into the chosen language and keeps the other', () => {
     { hanzi: '我还', startMs: 0, endMs: null, translationEn: 'Still me', translationEs: 'Aún yo' },
   ]);
 });
+
+describe('importing a repeated line again', () => {
+  const currentLines = [
+    createDraftLine('a', { startMs: 1000, endMs: 2000, translationEn: 'First' }),
+    createDraftLine('b', { startMs: 5000, translationEn: 'Second' }),
+  ];
+
+  function importRepeats(startTimes: (number | null)[]) {
+    const importedLines = startTimes.map((startMs) => ({ hanzi: '我还', startMs, endMs: null }));
+    return createImportedLineInputs(importedLines, currentLines, 'en');
+  }
+
+  it('keeps the times of each repeat when the import has none', () => {
+    expect(importRepeats([null, null, null])).toMatchObject([
+      { startMs: 1000, endMs: 2000 },
+      { startMs: 5000, endMs: null },
+      { startMs: null, endMs: null },
+    ]);
+  });
+
+  it('takes the times of a timed import', () => {
+    expect(importRepeats([300])).toMatchObject([{ startMs: 300, endMs: null }]);
+  });
+
+  it('keeps the translation of each repeat, and gives a new repeat the first', () => {
+    const translations = importRepeats([0, 1000, 2000]).map(({ translationEn }) => translationEn);
+    expect(translations).toEqual(['First', 'Second', 'First']);
+  });
+});

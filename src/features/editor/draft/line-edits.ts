@@ -82,21 +82,29 @@ export function applyTranslations(
   });
 }
 
-/** Omits ids and tokens, so that the server keeps those of matching lines. Known translations carry over. */
+/**
+ * Omits ids and tokens, so that the server keeps those of matching lines. The nth repeat of a text takes from
+ * its nth current line whatever the import lacks: translations, and times if the import has none.
+ */
 export function createImportedLineInputs(
   importedLines: Schemas['ImportedLine'][],
   currentLines: DraftLine[],
   language: Language,
 ): Schemas['DraftLineInput'][] {
-  const currentLineByHanzi = new Map(currentLines.map((line) => [line.hanzi, line]));
-  return importedLines.map(({ translation, ...line }) => {
-    const currentLine = currentLineByHanzi.get(line.hanzi);
+  return importedLines.map(({ translation, ...line }, index) => {
+    const repeatIndex = importedLines.slice(0, index).filter(({ hanzi }) => hanzi === line.hanzi).length;
+    const matchingLines = currentLines.filter(({ hanzi }) => hanzi === line.hanzi);
+    const { startMs, endMs, segments } = (line.startMs === null && matchingLines[repeatIndex]) || line;
+    const translatedLine = matchingLines[repeatIndex] ?? matchingLines[0];
     return {
-      ...line,
-      translationEn: currentLine?.translationEn ?? '',
-      translationEs: currentLine?.translationEs ?? '',
+      hanzi: line.hanzi,
+      startMs,
+      endMs,
+      segments,
+      translationEn: translatedLine?.translationEn ?? '',
+      translationEs: translatedLine?.translationEs ?? '',
       ...(translation && { [translationFieldByLanguage[language]]: translation }),
-      aiDraftedLanguages: currentLine?.aiDraftedLanguages?.filter(
+      aiDraftedLanguages: translatedLine?.aiDraftedLanguages?.filter(
         (draftedLanguage) => !translation || draftedLanguage !== language,
       ),
     };

@@ -105,7 +105,14 @@ export function adoptGeneratedTokens(lines: DraftLine[], savedLines: DraftLine[]
   return replaceTokens(lines, new Map(generatedLines.map(({ id, tokens }) => [id, tokens])));
 }
 
-/** Makes AnnotatedText draw the line as it was typed, whichever script that is in. */
+/**
+ * Makes AnnotatedText draw the line as it was typed, whichever script that is in. A character with no known
+ * reading gets "?", because only a token with pinyin can be pressed.
+ */
 export function toWrittenTokens({ tokens }: DraftLine): EditorToken[] {
-  return tokens.map((token) => ({ ...token, simplified: token.text }));
+  return tokens.map((token) => ({
+    ...token,
+    simplified: token.text,
+    pinyin: token.pinyin || (token.isLowConfidence ? '?' : ''),
+  }));
 }

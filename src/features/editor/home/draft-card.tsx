@@ -21,7 +21,7 @@ export function DraftCard({ draft }: { draft: Schemas['DraftSummary'] }): ReactE
   const { t } = useTranslation();
   const { id, status, hasUnpublishedChanges } = draft;
   const title = draft.titleHanzi || draft.title || t('editor.songs.untitled');
-  const subtitle = [draft.titleHanzi && draft.title, draft.artist].filter(Boolean).join(' · ');
+  const subtitle = [draft.title !== title && draft.title, draft.artist].filter(Boolean).join(' · ');
   const isPublished = status === 'published';
 
   return (
@@ -29,11 +29,11 @@ export function DraftCard({ draft }: { draft: Schemas['DraftSummary'] }): ReactE
       <ScalePressable pressedScale={0.99} style={styles.link} onPress={() => openSongEditor(id)}>
         <CoverImage url={draft.artworkUrl} size={64} />
         <YStack flex={1} gap={2}>
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={2}>
             {title}
           </Text>
           {subtitle !== '' && (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {subtitle}
             </Text>
           )}

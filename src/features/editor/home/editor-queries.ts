@@ -36,6 +36,6 @@ export function useListAction(runAction: () => Promise<unknown>): UseMutationRes
   return useMutation({ mutationFn: runAction, onError: showErrorToast, onSettled: invalidateEditorLists });
 }
 
-export function openSongEditor(id: string, lineId?: string): void {
-  router.navigate({ pathname: '/editor/song/[id]', params: lineId === undefined ? { id } : { id, lineId } });
+export function openSongEditor(id: string, target?: { lineId: string; tab: 'lyrics' | 'timing' }): void {
+  router.navigate({ pathname: '/editor/song/[id]', params: { id, ...target } });
 }

@@ -1,6 +1,7 @@
 import { createDraft } from '@test/draft-fixtures';
 import { mockApiRoute } from '@test/fake-api';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/song-editor-fixture';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -17,10 +18,6 @@ const request = {
 
 function mockList(path: string, items: unknown[]) {
   mockApiRoute(`GET /editor/${path}`, () => ({ items, nextCursor: null }));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function renderSection(name: string) {
@@ -59,7 +56,7 @@ it('rejects a request only with a reason', async () => {
   expect(rejectRoute.mock.calls.map(([{ body }]) => body)).toEqual([{ reason: 'No licence' }]);
 });
 
-it('opens the line of a report', async () => {
+it('opens the line of a timing report in the timing tab', async () => {
   mockList('reports', [
     {
       id: 'report-1',
@@ -79,7 +76,7 @@ it('opens the line of a report', async () => {
 
   expect(router.navigate).toHaveBeenCalledWith({
     pathname: '/editor/song/[id]',
-    params: { id: 'song-1', lineId: 'line-3' },
+    params: { id: 'song-1', lineId: 'line-3', tab: 'timing' },
   });
 });
 

@@ -59,7 +59,7 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactElement {
         </YStack>
       )}
       {note !== '' && <Text>{`“${note}”`}</Text>}
-      <XStack gap="$sm">
+      <XStack flexWrap="wrap" gap="$sm">
         <Button
           label={t('editor.reports.resolve')}
           variant="neutral"
@@ -72,8 +72,8 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactElement {
           label={t('editor.reports.openLine')}
           variant="tinted"
           size="small"
-          style={{ flexGrow: 1, flexShrink: 1 }}
-          onPress={() => openSongEditor(songId, lineId)}
+          style={{ flexGrow: 1 }}
+          onPress={() => openSongEditor(songId, { lineId, tab: kind === 'timing' ? 'timing' : 'lyrics' })}
         />
       </XStack>
     </Card>

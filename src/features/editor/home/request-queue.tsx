@@ -65,7 +65,7 @@ function RequestCard({ request }: { request: Schemas['QueuedRequest'] }): ReactE
       {notes.slice(0, MAX_SHOWN_NOTE_COUNT).map((note, index) => (
         <Text key={index}>{`“${note}”`}</Text>
       ))}
-      <XStack gap="$sm">
+      <XStack flexWrap="wrap" gap="$sm">
         <Button
           label={t('editor.requests.reject')}
           variant="neutral"
@@ -77,7 +77,7 @@ function RequestCard({ request }: { request: Schemas['QueuedRequest'] }): ReactE
           label={t(isAccepted ? 'editor.requests.openDraft' : 'editor.requests.accept')}
           variant="tinted"
           size="small"
-          style={{ flexGrow: 1, flexShrink: 1 }}
+          style={{ flexGrow: 1 }}
           isLoading={acceptance.isPending}
           onPress={() => acceptance.mutate()}
         />

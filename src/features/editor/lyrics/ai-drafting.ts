@@ -1,9 +1,9 @@
 import { callApi } from '@/lib/api/client';
-import type { Word } from '@/lib/api/types';
 import type { Language } from '@/lib/i18n';
 
 import type { DraftSession } from '../draft/draft-session';
 import { countUntranslatedTexts } from '../draft/line-edits';
+import { countIncompleteWords, fetchDraftWords } from '../words/draft-words';
 
 export const AI_TASKS = ['en', 'es', 'words'] as const;
 
@@ -20,14 +20,6 @@ interface AiRun {
   /** Stops the run after the current batch. */
   signal: AbortSignal;
   onProgress: (progress: AiProgress) => void;
-}
-
-/** The song's words that lack a Spanish meaning or an example. */
-export async function fetchIncompleteWords(session: DraftSession): Promise<Word[]> {
-  const { words } = await session.runAfterSave(() =>
-    callApi((api) => api.GET('/editor/songs/{id}/words', { params: { path: { id: session.draftId } } })),
-  );
-  return words.filter(({ missing }) => missing.length > 0).map(({ word }) => word);
 }
 
 export async function draftTranslations(
@@ -52,21 +44,16 @@ export async function draftTranslations(
   }
 }
 
-/** Calls `onDrafted` with the words that the batches so far have covered. */
-export async function draftWords(
-  { session, signal, onProgress }: AiRun,
-  onDrafted: (words: Word[]) => void,
-): Promise<void> {
+export async function draftWords({ session, signal, onProgress }: AiRun): Promise<void> {
   const params = { path: { id: session.draftId } };
-  const words = await fetchIncompleteWords(session);
-  let completedCount = 0;
-  let cursor: string | null | undefined;
-  while (cursor !== null && words.length > 0 && !signal.aborted) {
-    onProgress({ task: 'words', completedCount, totalCount: words.length });
+  const totalCount = countIncompleteWords(await fetchDraftWords(session));
+  let remainingCount = totalCount;
+  let cursor: string | undefined;
+  while (remainingCount > 0 && !signal.aborted) {
+    onProgress({ task: 'words', completedCount: Math.max(0, totalCount - remainingCount), totalCount });
     const body: { cursor?: string } = { cursor };
     const batch = await callApi((api) => api.POST('/editor/songs/{id}/ai/words', { params, body }));
-    cursor = batch.nextCursor;
-    completedCount = Math.max(0, words.length - batch.remainingCount);
-    onDrafted(words.slice(0, completedCount));
+    cursor = batch.nextCursor ?? undefined;
+    remainingCount = batch.remainingCount;
   }
 }

@@ -1,11 +1,10 @@
-import { XStack, YStack } from '@tamagui/stacks';
-import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card, CardGroup, SectionLabel } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { Card, CardGroup } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
@@ -14,45 +13,24 @@ import { getErrorMessage } from '@/lib/api/api-error';
 
 import type { DraftSession } from '../draft/draft-session';
 import { countUntranslatedTexts } from '../draft/line-edits';
-import { listTokenLocations, type TokenLocation } from '../draft/token-edits';
 import { useDraftLines } from '../draft/use-draft-session';
-import { AI_TASKS, type AiTask, fetchIncompleteWords } from './ai-drafting';
+import { countIncompleteWords, useDraftWords } from '../words/draft-words';
+import { AI_TASKS } from './ai-drafting';
 import type { AiDrafting } from './use-ai-drafting';
 
 interface AiSheetProps {
   session: DraftSession;
   aiDrafting: AiDrafting;
-  onOpenToken: (location: TokenLocation) => void;
   onClose: () => void;
 }
 
-export function AiSheet({ session, aiDrafting, onOpenToken, onClose }: AiSheetProps): ReactElement {
+export function AiSheet(props: AiSheetProps): ReactElement {
+  const { aiDrafting, onClose } = props;
   const { t } = useTranslation();
-  const lines = useDraftLines(session);
-  const { isRunning, draftedWords, startDrafting } = aiDrafting;
-
-  function openWord(id: string): void {
-    const [location] = listTokenLocations(lines, ({ wordId }) => wordId === id);
-    if (location) onOpenToken(location);
-  }
 
   return (
     <Sheet isOpen onClose={onClose} title={t('lyricEditor.ai.title')}>
-      {isRunning ? (
-        <RunProgress aiDrafting={aiDrafting} />
-      ) : (
-        <TaskPicker session={session} onStart={startDrafting} />
-      )}
-      {!isRunning && draftedWords.length > 0 && (
-        <YStack gap="$xs">
-          <SectionLabel>{t('lyricEditor.ai.draftedWords')}</SectionLabel>
-          <XStack flexWrap="wrap" columnGap="$sm">
-            {draftedWords.map(({ id, hanzi }) => (
-              <Chip key={id} role="button" label={hanzi} onPress={() => openWord(id)} />
-            ))}
-          </XStack>
-        </YStack>
-      )}
+      {aiDrafting.isRunning ? <RunProgress aiDrafting={aiDrafting} /> : <TaskPicker {...props} />}
     </Sheet>
   );
 }
@@ -79,28 +57,18 @@ function RunProgress({
   );
 }
 
-function TaskPicker({
-  session,
-  onStart,
-}: {
-  session: DraftSession;
-  onStart: (tasks: AiTask[]) => void;
-}): ReactElement {
+function TaskPicker({ session, aiDrafting, onClose }: AiSheetProps): ReactElement {
   const { t } = useTranslation();
   const lines = useDraftLines(session);
   const [isChosenByTask, setIsChosenByTask] = useState({ en: true, es: true, words: true });
-  const { data: incompleteWords, error } = useQuery({
-    queryKey: ['draft-incomplete-words', session.draftId],
-    queryFn: () => fetchIncompleteWords(session),
-    gcTime: 0,
-    staleTime: 0,
-  });
+  const { data: words, error } = useDraftWords(session);
   const countByTask = {
     en: countUntranslatedTexts(lines, 'en'),
     es: countUntranslatedTexts(lines, 'es'),
-    words: incompleteWords?.length,
+    words: words && countIncompleteWords(words),
   };
-  const tasks = AI_TASKS.filter((task) => isChosenByTask[task] && countByTask[task] !== 0);
+  const openTasks = AI_TASKS.filter((task) => countByTask[task] !== 0);
+  const chosenTasks = openTasks.filter((task) => isChosenByTask[task]);
 
   function describeCount(count: number | undefined): string {
     if (count === undefined) return error ? getErrorMessage(error, t) : t('common.loading');
@@ -110,23 +78,37 @@ function TaskPicker({
   return (
     <>
       <CardGroup footer={t('lyricEditor.ai.explanation')}>
-        {AI_TASKS.map((task) => (
-          <SwitchRow
-            key={task}
-            title={t(`lyricEditor.ai.tasks.${task}`)}
-            subtitle={describeCount(countByTask[task])}
-            value={tasks.includes(task)}
-            isDisabled={countByTask[task] === 0}
-            onChange={(isChosen) => setIsChosenByTask({ ...isChosenByTask, [task]: isChosen })}
-          />
-        ))}
+        {AI_TASKS.map((task) => {
+          const texts = {
+            title: t(`lyricEditor.ai.tasks.${task}`),
+            subtitle: describeCount(countByTask[task]),
+          };
+          return openTasks.includes(task) ? (
+            <SwitchRow
+              key={task}
+              {...texts}
+              value={isChosenByTask[task]}
+              onChange={(isChosen) => setIsChosenByTask({ ...isChosenByTask, [task]: isChosen })}
+            />
+          ) : (
+            <Row
+              key={task}
+              {...texts}
+              trailing={<Icon name="checkmark-circle" size={24} color="successText" />}
+            />
+          );
+        })}
       </CardGroup>
-      <Button
-        label={t('lyricEditor.ai.start')}
-        icon="sparkles"
-        isDisabled={tasks.length === 0}
-        onPress={() => onStart(tasks)}
-      />
+      {openTasks.length === 0 ? (
+        <Button label={t('common.done')} onPress={onClose} />
+      ) : (
+        <Button
+          label={t('lyricEditor.ai.start')}
+          icon="sparkles"
+          isDisabled={chosenTasks.length === 0}
+          onPress={() => aiDrafting.startDrafting(chosenTasks)}
+        />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { putDraft } from '../draft/draft-api';
 import type { DraftSession } from '../draft/draft-session';
 import { applyTranslations, createImportedLineInputs } from '../draft/line-edits';
 import { pickLyricFile } from '../file-pickers';
+import { invalidateDraftWords } from '../words/draft-words';
 
 type ImportedLyrics = Schemas['ImportedLyrics'];
 
@@ -45,6 +46,7 @@ export async function importLyrics(
     const lines = createImportedLineInputs(importedLines, content.lines, language);
     return { draft: await putDraft(session.draftId, { revision, ...content.details, lines }) };
   });
+  invalidateDraftWords(session);
   return { mode: 'lyrics', lineCount: importedLines.length, warnings, omittedRows, unmatchedTexts: [] };
 }
 

@@ -13,7 +13,9 @@ import { insertLine } from '../draft/line-edits';
 import { getTokenLocation, type TokenLocation } from '../draft/token-edits';
 import { useDraftLines } from '../draft/use-draft-session';
 import { LineList, type LineTabProps } from '../line-list';
+import { useAiDraftedWords } from '../words/draft-words';
 import { TokenSheet } from '../words/token-sheet';
+import { WordApprovalSheet } from '../words/word-approval-sheet';
 import { AiSheet } from './ai-sheet';
 import { ImportSheet } from './import-sheet';
 import { LineSheet } from './line-sheet';
@@ -22,7 +24,9 @@ import { LyricsToolbar } from './lyrics-toolbar';
 import type { AiDrafting } from './use-ai-drafting';
 
 type OpenSheet =
-  { name: 'import' | 'ai' } | { name: 'line'; lineId: string } | { name: 'token'; location: TokenLocation };
+  | { name: 'import' | 'ai' | 'words' }
+  | { name: 'line'; lineId: string }
+  | { name: 'token'; location: TokenLocation };
 
 export function LyricsTab({
   session,
@@ -33,6 +37,7 @@ export function LyricsTab({
 }: LineTabProps & { aiDrafting: AiDrafting }): ReactElement {
   const { t } = useTranslation();
   const lines = useDraftLines(session);
+  const aiDraftedWords = useAiDraftedWords(session);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const sheetProps = { session, onClose: () => setSheet(null) };
   const openImport = (): void => setSheet({ name: 'import' });
@@ -85,6 +90,8 @@ export function LyricsTab({
             <LyricsToolbar
               lines={lines}
               isAiRunning={aiDrafting.isRunning}
+              aiDraftedWordCount={aiDraftedWords.length}
+              onOpenWords={() => setSheet({ name: 'words' })}
               onImport={openImport}
               onDraftWithAi={() => setSheet({ name: 'ai' })}
               onOpenLine={openLine}
@@ -105,7 +112,8 @@ export function LyricsTab({
         />
       )}
       {sheet?.name === 'import' && <ImportSheet {...sheetProps} />}
-      {sheet?.name === 'ai' && <AiSheet {...sheetProps} aiDrafting={aiDrafting} onOpenToken={openToken} />}
+      {sheet?.name === 'ai' && <AiSheet {...sheetProps} aiDrafting={aiDrafting} />}
+      {sheet?.name === 'words' && <WordApprovalSheet {...sheetProps} words={aiDraftedWords} />}
       {sheet?.name === 'token' && (
         <TokenSheet {...sheetProps} location={sheet.location} onOpenToken={openToken} />
       )}

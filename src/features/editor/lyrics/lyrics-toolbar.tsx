@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -10,69 +10,70 @@ import type { DraftLine } from '../draft/draft-types';
 import { isAiDrafted } from '../draft/line-edits';
 import { listUncertainLocations, type TokenLocation } from '../draft/token-edits';
 
-interface LyricsToolbarProps {
+interface ReviewChipsProps {
   lines: DraftLine[];
+  aiDraftedWordCount: number;
+  onOpenLine: (lineId: string) => void;
+  onOpenToken: (location: TokenLocation) => void;
+  onOpenWords: () => void;
+}
+
+interface LyricsToolbarProps extends ReviewChipsProps {
   isAiRunning: boolean;
   onImport: () => void;
   onDraftWithAi: () => void;
-  onOpenLine: (lineId: string) => void;
-  onOpenToken: (location: TokenLocation) => void;
 }
 
 export function LyricsToolbar(props: LyricsToolbarProps): ReactElement {
-  const { lines, isAiRunning, onImport, onDraftWithAi, onOpenLine, onOpenToken } = props;
+  const { isAiRunning, onImport, onDraftWithAi, ...chipProps } = props;
+  const { t } = useTranslation();
+
+  return (
+    <YStack paddingHorizontal="$xs">
+      <ReviewChips {...chipProps} />
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="$lg">
+        <Button
+          label={t(isAiRunning ? 'lyricEditor.ai.running' : 'lyricEditor.ai.title')}
+          icon="sparkles"
+          variant="link"
+          size="small"
+          onPress={onDraftWithAi}
+        />
+        <Button label={t('lyricImport.title')} variant="link" size="small" onPress={onImport} />
+      </XStack>
+    </YStack>
+  );
+}
+
+/** One chip for each kind of content that awaits the editor's check. */
+function ReviewChips(props: ReviewChipsProps): ReactElement | null {
+  const { lines, aiDraftedWordCount, onOpenLine, onOpenToken, onOpenWords } = props;
   const { t } = useTranslation();
   const uncertainLocations = listUncertainLocations(lines);
   const aiDraftedLines = lines.filter(isAiDrafted);
   const [firstLocation] = uncertainLocations;
   const [firstAiDraftedLine] = aiDraftedLines;
+  if (!firstLocation && !firstAiDraftedLine && aiDraftedWordCount === 0) return null;
+
+  function renderChip(
+    kind: 'readings' | 'lines' | 'words',
+    count: number,
+    onPress: () => void,
+  ): ReactElement {
+    return (
+      <Chip role="button" isSelected label={t(`lyricEditor.review.${kind}`, { count })} onPress={onPress} />
+    );
+  }
 
   return (
-    <YStack>
-      <ChipRow>
-        {firstLocation && (
-          <Chip
-            role="button"
-            icon="search"
-            isSelected
-            label={t('lyricEditor.readingCount', { count: uncertainLocations.length })}
-            onPress={() => onOpenToken(firstLocation)}
-          />
-        )}
-        {firstAiDraftedLine && (
-          <Chip
-            role="button"
-            icon="search"
-            isSelected
-            label={t('lyricEditor.aiDraftCount', { count: aiDraftedLines.length })}
-            onPress={() => onOpenLine(firstAiDraftedLine.id)}
-          />
-        )}
-        <Chip
-          role="button"
-          icon="sparkles"
-          label={t(isAiRunning ? 'lyricEditor.ai.running' : 'lyricEditor.ai.title')}
-          onPress={onDraftWithAi}
-        />
-      </ChipRow>
-      <XStack
-        alignItems="center"
-        justifyContent="space-between"
-        gap="$md"
-        paddingHorizontal="$xs"
-        marginTop={-4}
-      >
-        <Text variant="label" color="textMuted">
-          {t('lyricEditor.lineCount', { count: lines.length })}
-        </Text>
-        <Button
-          label={t('lyricImport.title')}
-          variant="link"
-          size="small"
-          style={{ flexShrink: 1 }}
-          onPress={onImport}
-        />
-      </XStack>
-    </YStack>
+    <XStack flexWrap="wrap" alignItems="center" columnGap="$sm">
+      <Text variant="label" color="textMuted">
+        {t('lyricEditor.review.title')}
+      </Text>
+      {firstLocation && renderChip('readings', uncertainLocations.length, () => onOpenToken(firstLocation))}
+      {firstAiDraftedLine &&
+        renderChip('lines', aiDraftedLines.length, () => onOpenLine(firstAiDraftedLine.id))}
+      {aiDraftedWordCount > 0 && renderChip('words', aiDraftedWordCount, onOpenWords)}
+    </XStack>
   );
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { showErrorToast } from '@/components/ui/toast';
-import type { Word } from '@/lib/api/types';
 
 import type { DraftSession } from '../draft/draft-session';
 import { invalidateCatalogue } from '../editor-cache';
@@ -11,8 +10,6 @@ import { type AiProgress, type AiTask, draftTranslations, draftWords } from './a
 export interface AiDrafting {
   isRunning: boolean;
   progress: AiProgress | null;
-  /** Words whose Spanish meaning or example the last run wrote. */
-  draftedWords: Word[];
   startDrafting: (tasks: AiTask[]) => void;
   stopDrafting: () => void;
 }
@@ -20,7 +17,6 @@ export interface AiDrafting {
 /** Runs while the editor works on, and stops when the screen closes. Finished batches stay saved. */
 export function useAiDrafting(session: DraftSession): AiDrafting {
   const [progress, setProgress] = useState<AiProgress | null>(null);
-  const [draftedWords, setDraftedWords] = useState<Word[]>([]);
   const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
@@ -30,7 +26,7 @@ export function useAiDrafting(session: DraftSession): AiDrafting {
       const run = { session, signal: abortControllerRef.current.signal, onProgress: setProgress };
       await session.saveChanges();
       for (const task of tasks) {
-        await (task === 'words' ? draftWords(run, setDraftedWords) : draftTranslations(run, task));
+        await (task === 'words' ? draftWords(run) : draftTranslations(run, task));
       }
     },
     onError: showErrorToast,
@@ -43,7 +39,6 @@ export function useAiDrafting(session: DraftSession): AiDrafting {
   return {
     isRunning: isPending,
     progress,
-    draftedWords,
     startDrafting: (tasks) => mutate(tasks),
     stopDrafting: () => abortControllerRef.current?.abort(),
   };

@@ -5,10 +5,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { Card, CardGroup } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { CoverImage } from '@/components/ui/cover-image';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
@@ -19,8 +17,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import { callApi } from '@/lib/api/client';
 
 import type { DraftSession } from '../draft/draft-session';
-import { isAiDrafted } from '../draft/line-edits';
-import { listUncertainLocations } from '../draft/token-edits';
+import { PublishChecklist, type PublishChecklistProps } from './publish-checklist';
 
 async function playPreview(session: DraftSession): Promise<void> {
   const { song, lines } = await session.runAfterSave(() =>
@@ -31,18 +28,12 @@ async function playPreview(session: DraftSession): Promise<void> {
   router.navigate('/player');
 }
 
-export function PreviewTab({ session }: { session: DraftSession }): ReactElement {
+export function PreviewTab({ session, onShowLine }: PublishChecklistProps): ReactElement {
   const { t } = useTranslation();
   const { artworkUrl, audioUrl } = useStore(session.store, ({ draft }) => draft);
   const { details, lines } = useStore(session.store, ({ content }) => content);
   const preview = useMutation({ mutationFn: playPreview, onError: showErrorToast });
   const canPreview = audioUrl !== null && lines.some(({ startMs }) => startMs !== null);
-  const checks = [
-    { name: 'untimed', count: lines.filter(({ startMs }) => startMs === null).length },
-    { name: 'readings', count: listUncertainLocations(lines).length },
-    { name: 'aiDrafts', count: lines.filter(isAiDrafted).length },
-    { name: 'spanish', count: lines.filter(({ translationEs }) => translationEs === '').length },
-  ] as const;
 
   return (
     <ScreenScrollView contentContainerStyle={{ gap: spacing.lg, paddingBottom: spacing.lg }}>
@@ -70,24 +61,7 @@ export function PreviewTab({ session }: { session: DraftSession }): ReactElement
           </Text>
         )}
       </Card>
-      {lines.length > 0 && (
-        <CardGroup title={t('songEditor.preview.checklist')}>
-          {checks.map(({ name, count }) => (
-            <Row
-              key={name}
-              title={t(`songEditor.preview.${name}`)}
-              value={String(count)}
-              leading={
-                <Icon
-                  name={count === 0 ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={22}
-                  color={count === 0 ? 'successText' : 'warningText'}
-                />
-              }
-            />
-          ))}
-        </CardGroup>
-      )}
+      {lines.length > 0 && <PublishChecklist session={session} onShowLine={onShowLine} />}
     </ScreenScrollView>
   );
 }

@@ -43,7 +43,7 @@ export function PublishBar({ session, problems, isBusy, onShowProblem }: Publish
 
   return (
     <ScreenFooter>
-      <XStack alignItems="center" gap="$md">
+      <XStack flexWrap="wrap" alignItems="center" columnGap="$md">
         <IconButton
           icon="arrow-undo"
           iconSize={20}
@@ -52,13 +52,7 @@ export function PublishBar({ session, problems, isBusy, onShowProblem }: Publish
           onPress={() => session.undoEdit()}
         />
         {problems.length > 0 && (
-          <Button
-            label={problemSummary}
-            variant="link"
-            size="small"
-            style={{ flexShrink: 1 }}
-            onPress={() => setIsListOpen(true)}
-          />
+          <Button label={problemSummary} variant="link" size="small" onPress={() => setIsListOpen(true)} />
         )}
         <Button
           label={t(isUpToDate ? 'songEditor.published' : 'songEditor.publish')}

@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { useSessionStore } from '@/features/account/session-store';
 import { useTranslation } from '@/hooks/use-translation';
+import { getErrorCode } from '@/lib/api/api-error';
+import { navigateBack } from '@/lib/navigate-back';
 
 import { useDraftSession } from '../draft/use-draft-session';
 import { EditorsOnlyState } from './editors-only-state';
@@ -22,13 +24,28 @@ export function SongEditorScreen(): ReactElement {
 }
 
 function DraftLoader({ userId }: { userId: string }): ReactElement {
-  const { id, lineId } = useLocalSearchParams<{ id: string; lineId?: string }>();
+  const { id, lineId, tab } = useLocalSearchParams<{ id: string; lineId?: string; tab?: string }>();
   const { data: session, error, refetch } = useDraftSession(userId, id);
-  if (session) return <SongEditor key={id} session={session} initialLineId={lineId} />;
+  if (session) {
+    return <SongEditor key={id} session={session} initialLineId={lineId} opensTiming={tab === 'timing'} />;
+  }
   return (
     <Placeholder>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      {error ? <LoadFailure error={error} onRetry={() => void refetch()} /> : <LoadingState />}
     </Placeholder>
+  );
+}
+
+function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  if (getErrorCode(error) !== 'not_found') return <ErrorState error={error} onRetry={onRetry} />;
+  return (
+    <EmptyState
+      icon="document-outline"
+      title={t('songEditor.notFoundTitle')}
+      message={t('songEditor.notFoundMessage')}
+      action={{ label: t('common.back'), onPress: navigateBack }}
+    />
   );
 }
 
@@ -37,7 +54,7 @@ function Placeholder({ children }: { children: ReactNode }): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('songEditor.title')} />
-      {children}
+      <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>
   );
 }

@@ -33,13 +33,15 @@ function getProblemTab(problem: Problem): Tab {
 interface SongEditorProps {
   session: DraftSession;
   initialLineId: string | undefined;
+  opensTiming: boolean;
 }
 
-export function SongEditor({ session, initialLineId }: SongEditorProps): ReactElement {
+export function SongEditor({ session, initialLineId, opensTiming }: SongEditorProps): ReactElement {
   const { t } = useTranslation();
   const draft = useStore(session.store, (state) => state.draft);
   const content = useStore(session.store, (state) => state.content);
-  const [tab, setTab] = useState<Tab>(content.lines.length > 0 ? 'lyrics' : 'details');
+  const lineTab = opensTiming ? 'timing' : 'lyrics';
+  const [tab, setTab] = useState<Tab>(content.lines.length > 0 ? lineTab : 'details');
   const [selectedLineId, setSelectedLineId] = useState(initialLineId);
   const [hasOpenedProblem, setHasOpenedProblem] = useState(false);
   const uploads = { audio: useMediaUpload(session, 'audio'), artwork: useMediaUpload(session, 'artwork') };
@@ -51,10 +53,14 @@ export function SongEditor({ session, initialLineId }: SongEditorProps): ReactEl
   useDraftLifecycle(session);
   useDraftAudio(session);
 
+  function showLine(nextTab: Tab, lineId: string | undefined): void {
+    setTab(nextTab);
+    setSelectedLineId(lineId);
+  }
+
   function showProblem(problem: Problem): void {
     setHasOpenedProblem(true);
-    setTab(getProblemTab(problem));
-    setSelectedLineId(problem.lineId);
+    showLine(getProblemTab(problem), problem.lineId);
   }
 
   const lineTabProps = { session, problems, selectedLineId, onSelectLine: setSelectedLineId };
@@ -82,7 +88,7 @@ export function SongEditor({ session, initialLineId }: SongEditorProps): ReactEl
       </YStack>
       {tab === 'details' && <DetailsTab session={session} problems={detailProblems} uploads={uploads} />}
       {tab === 'lyrics' && <LyricsTab {...lineTabProps} aiDrafting={aiDrafting} />}
-      {tab === 'preview' && <PreviewTab session={session} />}
+      {tab === 'preview' && <PreviewTab session={session} onShowLine={showLine} />}
       {tab === 'timing' ? <TimingTab {...lineTabProps} footer={publishBar} /> : publishBar}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { AuditionButton } from '../audio/audition-button';
@@ -47,14 +48,14 @@ export function ShiftSheet({
         </YStack>
         <AuditionButton session={session} lineIndex={lines.findIndex(({ startMs }) => startMs !== null)} />
       </Card>
-      <XStack gap="$sm">
+      <XStack flexWrap="wrap" gap="$sm">
         {OFFSETS_MS.map((offsetMs) => (
           <Button
             key={offsetMs}
             label={formatOffset(offsetMs, language)}
             variant="neutral"
             size="small"
-            style={{ flex: 1, paddingHorizontal: 0 }}
+            style={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
             onPress={() => shiftLines(offsetMs)}
           />
         ))}

@@ -95,11 +95,11 @@ function EdgeControls({ session, line, index }: LineRowProps): ReactElement | nu
       </XStack>
       {EDGES.map((edge) => (
         <XStack key={edge} alignItems="center" gap="$sm">
-          <Text weight="semibold" style={styles.edgeLabel}>
+          <Text weight="semibold" maxFontSizeMultiplier={1.5} style={styles.edgeLabel}>
             {t(`timingEditor.${edge}.label`)}
           </Text>
           {renderNudgeButton(edge, -1)}
-          <LiveText variant="headline" align="center" style={styles.time}>
+          <LiveText variant="headline" maxFontSizeMultiplier={1.5} align="center" style={styles.time}>
             {formatTimestamp(range[edge])}
           </LiveText>
           {renderNudgeButton(edge, 1)}

@@ -56,29 +56,23 @@ export function TimingTab({
     );
   }
 
+  const firstUntimedIndex = lines.findIndex(({ startMs }) => startMs === null);
   const toolbar = (
-    <XStack gap="$sm" paddingTop="$xs" paddingBottom="$md">
+    <XStack flexWrap="wrap" gap="$sm" paddingTop="$xs" paddingBottom="$md">
       <Button
         label={t('timingEditor.tapAlong')}
         icon="finger-print"
         variant="tinted"
         size="small"
-        style={{ flexGrow: 1, flexShrink: 1 }}
-        onPress={() =>
-          startTapAlong(
-            Math.max(
-              0,
-              lines.findIndex(({ startMs }) => startMs === null),
-            ),
-          )
-        }
+        style={{ flexGrow: 1 }}
+        onPress={() => startTapAlong(Math.max(0, firstUntimedIndex))}
       />
       <Button
         label={t('timingEditor.shiftAll')}
         icon="swap-horizontal"
         variant="surface"
         size="small"
-        style={{ flexGrow: 1, flexShrink: 1 }}
+        style={{ flexGrow: 1 }}
         isDisabled={lines.every(({ startMs }) => startMs === null)}
         onPress={() => setIsShifting(true)}
       />

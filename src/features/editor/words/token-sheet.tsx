@@ -1,18 +1,14 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { AnnotatedText } from '@/components/ui/annotated-text';
 import { Button } from '@/components/ui/button';
 import { CardGroup } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
 import { useTranslation } from '@/hooks/use-translation';
 import type { Word } from '@/lib/api/types';
 
-import { AuditionButton } from '../audio/audition-button';
 import type { DraftSession } from '../draft/draft-session';
 import {
   findNextUncertainLocation,
@@ -20,13 +16,13 @@ import {
   listRepeatedLines,
   type TokenCorrection,
   type TokenLocation,
-  toWrittenTokens,
 } from '../draft/token-edits';
 import { useDraftLines } from '../draft/use-draft-session';
 import { BoundaryOptions } from './boundary-options';
 import { correctTokens } from './correct-tokens';
 import { DictionaryEntry } from './dictionary-entry';
 import { ReadingOptions } from './reading-options';
+import { TokenLine } from './token-line';
 import { WordForm } from './word-form';
 
 interface TokenSheetProps {
@@ -46,8 +42,7 @@ export function TokenSheet({
   const lines = useDraftLines(session);
   const [appliesToRepeats, setAppliesToRepeats] = useState(true);
   const [form, setForm] = useState<{ word: Word | null } | null>(null);
-  const lineIndex = lines.findIndex(({ id }) => id === location.lineId);
-  const line = lines[lineIndex];
+  const line = lines.find(({ id }) => id === location.lineId);
   const repeatedLines = line ? listRepeatedLines(lines, line) : [];
   const targetLines = repeatedLines.filter((repeatedLine) => appliesToRepeats || repeatedLine === line);
   const correction = useMutation({
@@ -96,23 +91,13 @@ export function TokenSheet({
 
   return (
     <Sheet isOpen isTitleHidden maxHeightRatio={0.8} onClose={onClose} title={t('wordEditor.title')}>
-      <XStack alignItems="center" gap="$sm" paddingLeft="$xs">
-        <YStack flex={1} gap={2}>
-          <AnnotatedText
-            tokens={toWrittenTokens(line)}
-            align="left"
-            isHighlighted={(_, index) => index === span.index}
-          />
-          {line.translationEn !== '' && <Text color="textMuted">{line.translationEn}</Text>}
-        </YStack>
-        <AuditionButton session={session} lineIndex={lineIndex} />
-      </XStack>
+      <TokenLine session={session} line={line} tokenIndex={span.index} />
       <ReadingOptions
         token={token}
         isDisabled={correction.isPending}
         onChoose={(alternative) => correction.mutate(createCorrection(alternative))}
       />
-      {token.isLowConfidence ? (
+      {token.isLowConfidence && token.pinyin !== '' ? (
         <Button
           label={t('wordEditor.keepReading', { pinyin: token.pinyin })}
           icon="checkmark"

@@ -122,11 +122,11 @@ export function WordForm({ token, word, onSaved, onCancel }: WordFormProps): Rea
         />
       ))}
       {error && !isPinyinError && <FieldError message={getErrorMessage(error, t)} />}
-      <XStack gap="$sm">
+      <XStack flexWrap="wrap" gap="$sm">
         <Button
           label={t('common.cancel')}
           variant="neutral"
-          style={{ flex: 1 }}
+          style={{ flexGrow: 1 }}
           onPress={() => {
             discardValues();
             onCancel();
@@ -134,7 +134,7 @@ export function WordForm({ token, word, onSaved, onCancel }: WordFormProps): Rea
         />
         <Button
           label={t('common.save')}
-          style={{ flex: 1 }}
+          style={{ flexGrow: 1 }}
           isLoading={isPending}
           onPress={() => void handleSubmit((values) => mutate(values))()}
         />
