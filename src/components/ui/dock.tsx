@@ -3,28 +3,40 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 const MAX_DOCK_WIDTH = 560;
+
+/** Makes a bar fill the dock's width, or share it with the bar beside it. */
+export const DOCK_BAR_STYLE = { width: '100%', maxWidth: MAX_DOCK_WIDTH, flexShrink: 1 } as const;
 
 interface DockProps {
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
-/** Floats the now-playing bar and the tab bar above the bottom edge. */
+/** Floats the now-playing bar and the tab bar above the bottom edge: stacked, or side by side in a short window. */
 export function Dock({ onHeightChange, children }: DockProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { background } = useColors();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={[
+        styles.dock,
+        {
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
-      <View style={styles.bars}>{children}</View>
+      <View style={[styles.bars, isShortWindow && styles.barRow]}>{children}</View>
     </View>
   );
 }
@@ -45,5 +57,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
+  },
+  barRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: MAX_CONTENT_WIDTH,
   },
 });

@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useTranslation } from '@/hooks/use-translation';
 import { navigateBack } from '@/lib/navigate-back';
 
@@ -24,19 +25,20 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   if (variant === 'large') {
     return (
       <XStack
         alignItems="center"
         gap="$md"
-        minHeight={68}
+        minHeight={isShortWindow ? 56 : 68}
         paddingHorizontal="$lg"
-        paddingTop="$lg"
+        paddingTop={isShortWindow ? '$xs' : '$lg'}
         paddingBottom="$sm"
       >
         <YStack flex={1}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isShortWindow ? 'section' : 'title'}>
             {title}
           </Text>
         </YStack>

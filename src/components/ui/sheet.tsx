@@ -1,6 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,6 +42,8 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  // The library misplaces an open sheet when `topInset` changes, as it does on a rotation.
+  const [initialTopInset] = useState(insets.top);
   const { width, height } = useWindowDimensions();
   useOpenSheetRegistration();
 
@@ -79,13 +81,16 @@ function PresentedSheet({
       enableOverDrag={false}
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
-      maxDynamicContentSize={Math.min(height * maxHeightRatio, height - insets.top)}
+      maxDynamicContentSize={Math.min(
+        height * maxHeightRatio,
+        height - Math.max(insets.top, initialTopInset),
+      )}
       onDismiss={() => {
         if (isMountedRef.current) onClose();
       }}
       stackBehavior="push"
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      topInset={insets.top}
+      topInset={initialTopInset}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorCode, getErrorMessage } from '@/lib/api/api-error';
 
@@ -22,26 +23,19 @@ interface EmptyStateProps {
 
 /** Fills the free space with an explanation and the next step. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <YStack
       flexGrow={1}
       alignItems="center"
       justifyContent="center"
-      gap="$lg"
+      gap={isShortWindow ? '$xs' : '$lg'}
       paddingHorizontal="$xl"
-      paddingVertical="$xxl"
+      paddingVertical={isShortWindow ? '$xs' : '$xxl'}
     >
-      <YStack
-        alignItems="center"
-        justifyContent="center"
-        width={76}
-        height={76}
-        borderRadius="$xl"
-        backgroundColor="$accentTint"
-      >
-        <Icon name={icon} size={34} color="accentText" />
-      </YStack>
-      <YStack gap="$sm" maxWidth={340}>
+      {!isShortWindow && <StateIcon name={icon} />}
+      <YStack gap="$sm" maxWidth={isShortWindow ? 600 : 340}>
         <Text role="heading" variant="section" align="center">
           {title}
         </Text>
@@ -53,6 +47,21 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
       </YStack>
       {action && <Button {...action} style={styles.action} />}
       {children}
+    </YStack>
+  );
+}
+
+function StateIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <YStack
+      alignItems="center"
+      justifyContent="center"
+      width={76}
+      height={76}
+      borderRadius="$xl"
+      backgroundColor="$accentTint"
+    >
+      <Icon name={name} size={34} color="accentText" />
     </YStack>
   );
 }

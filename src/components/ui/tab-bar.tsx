@@ -7,6 +7,7 @@ import { spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 
 import { BlurSurface } from './blur-surface';
+import { DOCK_BAR_STYLE } from './dock';
 import { ScalePressable } from './scale-pressable';
 import { SlidingIndicator } from './sliding-indicator';
 import { Text } from './text';
@@ -78,7 +79,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 }
 
 const styles = StyleSheet.create({
-  bar: { height: TAB_BAR_HEIGHT, padding: spacing.xs },
+  bar: { ...DOCK_BAR_STYLE, height: TAB_BAR_HEIGHT, padding: spacing.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   label: { fontSize: 11, lineHeight: 14 },
   compactLabel: { fontSize: 10, lineHeight: 14, letterSpacing: -0.4 },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlurSurface } from '@/components/ui/blur-surface';
 import { CoverImage } from '@/components/ui/cover-image';
+import { DOCK_BAR_STYLE } from '@/components/ui/dock';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScalePressable } from '@/components/ui/scale-pressable';
 import { Text } from '@/components/ui/text';
@@ -78,7 +79,13 @@ function CurrentLine({ song }: { song: Song }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', height: 58, paddingRight: spacing.xs },
+  bar: {
+    ...DOCK_BAR_STYLE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: 58,
+    paddingRight: spacing.xs,
+  },
   summary: {
     flex: 1,
     flexDirection: 'row',
