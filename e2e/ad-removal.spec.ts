@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import { signIn } from './support/accounts';
+import { completeSignInScreen, signIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 const WEBHOOK_SECRET = 'development-only-purchase-webhook-secret';
@@ -38,6 +38,22 @@ test('acceptance 11: a purchase hides ads, and restoring hides them on a second 
   await secondDevice.getByRole('button', { name: 'Restore purchase' }).click();
   await expect(secondDevice.getByText('Ads removed')).toBeVisible();
   await expectBannerCount(secondDevice, 0);
+});
+
+test("a new account restores the purchase of the learner's deleted account", async ({ page }) => {
+  const { email } = await signIn(page);
+  await page.goto('/settings');
+  await buyAdRemoval(page, 'Complete the purchase');
+  await expect(page.getByText('Ads removed')).toBeVisible();
+  await page.getByRole('button', { name: email }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await expect(page.getByRole('button', { name: 'Remove ads' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+  await completeSignInScreen(page, email);
+
+  await expect(page.getByText('Ads removed')).toBeVisible();
 });
 
 test('a receipt that the store does not confirm removes nothing', async ({ page }) => {

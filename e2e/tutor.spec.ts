@@ -37,6 +37,18 @@ test('acceptance 7: a failed question shows an error and leaves the counter unch
   expect(await (await account.api.get('/tutor/quota')).json()).toMatchObject({ remainingCount: 20 });
 });
 
+test('the input stays visible in the height that a landscape keyboard leaves', async ({ page, api }) => {
+  const { lines } = await findSong(api);
+  await signIn(page);
+  await openLinePage(page, 'tutor', lines[0]);
+  await askQuestion(page, 'Why? [fail]');
+  await expect(page.getByText('The AI couldn’t answer. Try again.')).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 190 });
+
+  await expect(page.getByLabel('Ask about this line')).toBeInViewport({ ratio: 1 });
+});
+
 test('acceptance 8: a long press shows the breakdown, and a second one loads it from the cache', async ({
   page,
   api,

@@ -39,7 +39,9 @@ test('account', async ({ page, t }) => {
 
 test('account, offline with unsent edits', async ({ page, context, t }) => {
   const { email } = await signIn(page);
-  await page.goto('/settings', { waitUntil: 'networkidle' });
+  await page.goto('/settings');
+  await expect(page.getByText(email)).toBeVisible();
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await page.getByRole('switch', { name: t('settings.toneColors.label') }).click();
   await page.getByRole('button', { name: email }).click();

@@ -1,8 +1,9 @@
 import { signIn } from '../support/accounts';
 import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
-import { askQuestion, openLinePage, consumeQuota } from '../support/tutor';
+import { askQuestion, consumeQuota, openLinePage } from '../support/tutor';
 import { captureScreen } from './capture-screen';
+import { LANDSCAPE_PHONE } from './devices';
 
 test('grammar', async ({ page, context, api, t }) => {
   const { lines } = await findSong(api);
@@ -23,7 +24,7 @@ test('grammar', async ({ page, context, api, t }) => {
 
   await context.setOffline(false);
   await expect(page.getByTestId('reuse-example')).toHaveCount(2);
-  await captureScreen(page, 'grammar');
+  await captureScreen(page, 'grammar', [LANDSCAPE_PHONE]);
 
   await page.getByTestId('reuse-example').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'grammar-parts');
@@ -40,14 +41,9 @@ test('tutor', async ({ page, context, api, t }) => {
   await expect(page.getByText(t('tutor.introduction'))).toBeVisible();
   await captureScreen(page, 'tutor-empty');
 
-  const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/tutor`, resolve, { times: 1 }));
   await page.getByRole('button', { name: t('tutor.suggestions.wordOrder') }).click();
-  const route = await pendingRoute;
-  await captureScreen(page, 'tutor-pending');
-
-  await route.continue();
   await expect(page.getByTestId('tutor-answer')).toHaveCount(1);
-  await captureScreen(page, 'tutor');
+  await captureScreen(page, 'tutor', [LANDSCAPE_PHONE]);
 
   await page.getByRole('button', { name: t('reports.reportAnswer') }).click();
   await captureScreen(page, 'report-answer-sheet');
@@ -67,6 +63,15 @@ test('tutor', async ({ page, context, api, t }) => {
   await askQuestion(page, '还?', t);
   await expect(page.getByText(t('errors.tutor_limit_reached'))).toBeVisible();
   await captureScreen(page, 'tutor-limit');
+});
+
+test('tutor, waiting for an answer', async ({ page, api, t }) => {
+  await signIn(page);
+  await page.route(`${apiUrl}/tutor`, () => undefined);
+  await openLinePage(page, 'tutor', (await findSong(api)).lines[0]);
+  await page.getByRole('button', { name: t('tutor.suggestions.wordOrder') }).click();
+  await expect(page.getByLabel(t('tutor.thinking'))).toBeVisible();
+  await captureScreen(page, 'tutor-pending');
 });
 
 test('tutor, on a removed line', async ({ page, api, t }) => {

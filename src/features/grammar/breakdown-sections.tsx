@@ -1,5 +1,6 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { CardGroup } from '@/components/ui/card';
@@ -63,39 +64,26 @@ export function BreakdownSections({ breakdown, onWordPress }: BreakdownSectionsP
   );
 }
 
-/** A table row. When the segment needs the width, as with large text, the gloss moves below it. */
+/** Two lines that wrap, because a narrow column would break a long segment inside a word. */
 function PartRow({ segment, pinyin, gloss, role }: Omit<Schemas['GrammarPart'], 'tokens'>): ReactElement {
   return (
-    <XStack
-      testID="grammar-part"
-      flexWrap="wrap"
-      alignItems="center"
-      columnGap="$md"
-      rowGap="$xs"
-      paddingHorizontal="$lg"
-      paddingVertical="$md"
-    >
-      <YStack minWidth="32%" maxWidth="100%">
-        <Text variant="section">{segment}</Text>
-        {pinyin !== '' && (
-          <Text variant="caption" color="textMuted">
-            {pinyin}
-          </Text>
-        )}
-      </YStack>
-      <XStack
-        flexGrow={1}
-        flexBasis="60%"
-        flexWrap="wrap"
-        alignItems="center"
-        justifyContent="space-between"
-        gap="$xs"
-      >
-        <Text style={{ flexShrink: 1 }}>{gloss}</Text>
+    <YStack testID="grammar-part" gap={2} paddingHorizontal="$lg" paddingVertical="$md">
+      <XStack flexWrap="wrap" alignItems="baseline" columnGap="$md">
+        <Text variant="section" style={styles.shrinkable}>
+          {segment}
+        </Text>
+        <Text variant="label" weight="regular" color="textMuted" style={styles.shrinkable}>
+          {pinyin}
+        </Text>
+      </XStack>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
+        <Text style={styles.shrinkable}>{gloss}</Text>
         <YStack flexShrink={1}>
           <Badge label={role} />
         </YStack>
       </XStack>
-    </XStack>
+    </YStack>
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

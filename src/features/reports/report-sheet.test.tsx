@@ -36,6 +36,15 @@ describe('ReportSheet', () => {
     });
   });
 
+  it('offers no choice of kind for a tutor answer', () => {
+    const target = { lineId: 'line-0', messageId: 'message-1', kinds: ['tutor_answer'] } as const;
+
+    renderScreen(<ReportSheet target={target} onClose={jest.fn()} />);
+
+    expect(screen.getByRole('heading', { name: 'Report this answer' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   it('keeps the note when the sheet is dismissed and opened again', () => {
     const target = { lineId: 'line-0', kinds: LINE_REPORT_KINDS };
     renderScreen(<ReportSheet target={target} onClose={jest.fn()} />);

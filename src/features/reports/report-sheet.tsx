@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { runSignedIn } from '@/features/account/run-signed-in';
 import { useRetainedForm } from '@/hooks/use-retained-form';
@@ -39,7 +38,11 @@ interface ReportSheetProps {
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={target !== null} onClose={onClose} title={t('reports.title')}>
+    <Sheet
+      isOpen={target !== null}
+      onClose={onClose}
+      title={t(target?.messageId === undefined ? 'reports.title' : 'reports.reportAnswer')}
+    >
       {target && <ReportForm target={target} onSent={onClose} />}
     </Sheet>
   );
@@ -65,28 +68,26 @@ function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => vo
 
   return (
     <>
-      <XStack role="radiogroup" aria-label={t('reports.title')} flexWrap="wrap" columnGap="$sm">
-        {kinds.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`reports.kinds.${kind}`)}
-            isSelected={kind === kindField.value}
-            onPress={() => kindField.onChange(kind)}
-          />
-        ))}
-      </XStack>
+      {kinds.length > 1 && (
+        <XStack role="radiogroup" aria-label={t('reports.title')} flexWrap="wrap" columnGap="$sm">
+          {kinds.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`reports.kinds.${kind}`)}
+              isSelected={kind === kindField.value}
+              onPress={() => kindField.onChange(kind)}
+            />
+          ))}
+        </XStack>
+      )}
       <FormTextField
         control={control}
         name="note"
         label={t('reports.note')}
+        hint={target.messageId === undefined ? undefined : t('reports.answerNotice')}
         characterLimit={limits.reportNoteLength}
         multiline
       />
-      {target.messageId !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {t('reports.answerNotice')}
-        </Text>
-      )}
       {submission.error && <ErrorBanner error={submission.error} />}
       <Button
         label={t('reports.send')}

@@ -11,7 +11,9 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
 
 /** A longer line scrolls inside its pinned card, so that it leaves room for the content below. */
-const MAX_PINNED_HEIGHT_RATIO = 0.26;
+const MAX_PINNED_HEIGHT_RATIO = 0.28;
+/** One row of hanzi with its pinyin. */
+const MIN_PINNED_HEIGHT = 68;
 const COMPACT_HEIGHT_THRESHOLD = 700;
 
 interface LineCardProps {
@@ -52,9 +54,10 @@ export function LineCard(props: LineCardProps): ReactElement {
   );
 }
 
-/** A LineCard that stays above scrolling content. */
-export function PinnedLineCard(props: LineCardProps): ReactElement {
+/** A LineCard that stays above scrolling content, unless the keyboard leaves no room for it, as in landscape. */
+export function PinnedLineCard(props: LineCardProps): ReactElement | null {
   const maxHeight = useHeightAboveKeyboard() * MAX_PINNED_HEIGHT_RATIO;
+  if (maxHeight < MIN_PINNED_HEIGHT) return null;
 
   return (
     <Card padding={0} marginHorizontal="$lg" marginTop="$xs" marginBottom="$md" overflow="hidden">

@@ -39,12 +39,12 @@ export function QuestionComposer({
     <>
       <XStack flexWrap="wrap" justifyContent="center" columnGap="$lg">
         {remainingCount !== undefined && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" align="center">
             {t('tutor.remaining', { count: remainingCount, limit: limits.tutorQuestionsPerDay })}
           </Text>
         )}
         {characterCount >= COUNTER_THRESHOLD && (
-          <Text variant="caption" color={isTooLong ? 'accentText' : 'textMuted'}>
+          <Text variant="caption" color={isTooLong ? 'accentText' : 'textMuted'} align="center">
             {isTooLong
               ? `${t('common.tooLong', { limit })} (${characterCount})`
               : `${characterCount} / ${limit}`}

@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import { randomUUID } from 'expo-crypto';
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -30,10 +31,11 @@ export function TutorScreen(): ReactElement {
         title={t('tutor.title')}
         signedOutMessage={t('tutor.signedOut', { limit: limits.tutorQuestionsPerDay })}
         renderContent={({ line, onLineTokenPress }) => (
-          <>
+          // What does not fit above the keyboard is clipped at the top, so that the input stays visible.
+          <YStack flex={1} justifyContent="flex-end" overflow="hidden">
             <PinnedLineCard line={line} onTokenPress={onLineTokenPress} />
             <Conversation lineId={line.id} text={text} setText={setText} />
-          </>
+          </YStack>
         )}
       />
       <DiscardGuard hasUnsavedText={text.trim() !== ''} />
