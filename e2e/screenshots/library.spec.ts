@@ -1,5 +1,5 @@
 import { apiUrl } from '../support/addresses';
-import { expect, test } from '../support/fixtures';
+import { expect, findSong, test } from '../support/fixtures';
 import { captureScreen } from './capture-screen';
 import { LANDSCAPE_PHONE, TABLET } from './devices';
 
@@ -64,4 +64,23 @@ test('library error', async ({ page, t }) => {
   await page.goto('/');
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureScreen(page, 'library-error');
+});
+
+test('library with long titles and a failed next page', async ({ page, api, t }) => {
+  const song = await findSong(api);
+  const titleHanzi = '当你孤单你会想起谁以及我们一起走过的那些年';
+  const longSong = {
+    ...song,
+    id: 'long-song',
+    title: 'Who Do You Think of When You Are Lonely, and the Years We Shared',
+    titleScripts: { simplified: titleHanzi, traditional: titleHanzi },
+  };
+  await page.route(SONG_LIST_URL, (route) =>
+    route.request().url().includes('cursor=page-2')
+      ? route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } })
+      : route.fulfill({ json: { items: [longSong, song], nextCursor: 'page-2' } }),
+  );
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureScreen(page, 'library-next-page-error');
 });
