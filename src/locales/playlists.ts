@@ -12,7 +12,7 @@ export const playlists = defineStrings({
     options: 'Playlist options',
     play: 'Play',
     songCount: { one: '1 song', other: '%{value} songs' },
-    duration: { minutes: '%{minutes} min', hours: '%{hours} h %{minutes} min' },
+    duration: { minutes: '%{minutes}\u00A0min', hours: '%{hours}\u00A0h\u00A0%{minutes}\u00A0min' },
     name: {
       label: 'Name',
       placeholder: 'Ballads for the commute',
@@ -60,7 +60,7 @@ export const playlists = defineStrings({
     options: 'Opciones de la lista',
     play: 'Reproducir',
     songCount: { one: '1 canción', other: '%{value} canciones' },
-    duration: { minutes: '%{minutes} min', hours: '%{hours} h %{minutes} min' },
+    duration: { minutes: '%{minutes}\u00A0min', hours: '%{hours}\u00A0h\u00A0%{minutes}\u00A0min' },
     name: {
       label: 'Nombre',
       placeholder: 'Baladas para el camino',

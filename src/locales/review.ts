@@ -37,7 +37,7 @@ export const review = defineStrings({
     savedFromSongs: { one: '%{saved} de 1 canción', other: '%{saved} de %{count} canciones' },
     progress: 'Tarjeta %{number} de %{total}',
     newWord: 'Palabra nueva',
-    flipHint: 'Recuerda cómo suena y qué significa, y toca',
+    flipHint: 'Toca cuando recuerdes su sonido y significado',
     reveal: 'Ver respuesta',
     hearLine: 'Oír el verso',
     grades: { again: 'Otra vez', good: 'Bien', easy: 'Fácil' },
@@ -53,7 +53,7 @@ export const review = defineStrings({
     nextReview: 'Próximo repaso %{distance}',
     deferredCount: {
       one: 'Queda 1 palabra nueva para mañana',
-      other: 'Quedan %{value} palabras nuevas en espera',
+      other: 'Quedan %{value} palabras nuevas',
     },
     learnMore: 'Aprender más ahora',
   },

@@ -33,7 +33,7 @@ export function LevelControls({ sort, onSortChange }: LevelControlsProps): React
           />
         </CardGroup>
       ) : (
-        <XStack flexWrap="wrap" columnGap="$sm">
+        <XStack flexWrap="wrap" columnGap="$sm" rowGap="$xs">
           <Chip
             role="button"
             icon="school-outline"

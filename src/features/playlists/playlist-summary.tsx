@@ -24,7 +24,7 @@ export function PlaylistSummary({ playlist }: { playlist: Playlist }): ReactElem
       <XStack alignItems="center" gap="$lg">
         <PlaylistCover songs={songs} size={120} borderRadius={radii.lg} />
         <YStack flex={1} gap="$xs">
-          <Text role="heading" variant="section" weight="extrabold" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="section" weight="extrabold">
             {playlist.name}
           </Text>
           <Text color="textMuted">

@@ -36,8 +36,8 @@ export function DueCard(): ReactElement {
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <YStack flex={1}>
-        <Text role="heading" variant="section" color={isDue ? 'onFill' : 'text'} maxFontSizeMultiplier={1.3}>
+      <YStack style={styles.summary}>
+        <Text role="heading" variant="section" color={isDue ? 'onFill' : 'text'}>
           {isDue
             ? t('review.dueCount', { count: dueCount, value: dueCount.toLocaleString(language) })
             : t('review.caughtUp')}
@@ -56,6 +56,7 @@ export function DueCard(): ReactElement {
         variant={isDue ? 'inverse' : 'neutral'}
         size="small"
         onPress={() => router.navigate('/review')}
+        style={styles.button}
       />
     </LinearGradient>
   );
@@ -64,9 +65,13 @@ export function DueCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.lg,
   },
+  // The summary takes the free space of a shared row; a button that wraps fills its own.
+  summary: { flexGrow: 1000, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

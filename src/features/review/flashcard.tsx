@@ -16,17 +16,19 @@ import { useSettingsStore } from '@/features/settings/settings-store';
 import type { VocabEntry } from '@/features/sync/engine/sync-types';
 import { isNewEntry } from '@/features/sync/vocab-index';
 import { useColors } from '@/hooks/use-colors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useTranslation } from '@/hooks/use-translation';
 
 import type { ReviewCard } from './use-review-session';
 
 const FLIP_DURATION_MS = 260;
 const EDGE_ON_DEGREES = -90;
-/** Longer words would not fit one row of a 320-point screen at the flashcard size. */
-const MAX_LARGE_SYLLABLE_COUNT = 3;
 
-function getWordSize({ word }: VocabEntry): 'flashcard' | 'display' {
-  return word.tones.length > MAX_LARGE_SYLLABLE_COUNT ? 'display' : 'flashcard';
+/** The largest size at which the word fits one row of a 320-point screen. */
+function getWordSize({ word }: VocabEntry): 'flashcard' | 'display' | 'large' {
+  const syllableCount = word.tones.length;
+  if (syllableCount <= 3) return 'flashcard';
+  return syllableCount === 4 ? 'display' : 'large';
 }
 
 export function Flashcard({ card, onReveal }: { card: ReviewCard; onReveal: () => void }): ReactElement {
@@ -88,6 +90,7 @@ function CardFront({ entry, onPress }: { entry: VocabEntry; onPress: () => void 
 
 function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
   const { language } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { word } = entry;
   const [firstMeaning, ...otherMeanings] = getWordMeanings(word, language);
 
@@ -97,17 +100,19 @@ function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
         <HskBadge hskLevel={word.hskLevel} />
         <SpeakButton word={word} />
       </XStack>
-      <YStack flexGrow={1} justifyContent="center" gap="$sm" paddingBottom="$lg">
+      <View style={[styles.answer, isShortWindow && styles.answerRow]}>
         <LearnerText tokens={[createEntryToken(entry)]} size={getWordSize(entry)} />
-        <Text variant="bodyLarge" align="center">
-          {firstMeaning}
-        </Text>
-        {otherMeanings.length > 0 && (
-          <Text color="textMuted" align="center" numberOfLines={2}>
-            {otherMeanings.join('; ')}
+        <YStack flexShrink={1} gap="$sm">
+          <Text variant="bodyLarge" align="center">
+            {firstMeaning}
           </Text>
-        )}
-      </YStack>
+          {otherMeanings.length > 0 && (
+            <Text color="textMuted" align="center" numberOfLines={2}>
+              {otherMeanings.join('; ')}
+            </Text>
+          )}
+        </YStack>
+      </View>
       <SourceLineCard entry={entry} background="background" />
     </ScrollView>
   );
@@ -118,4 +123,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, borderRadius: radii.xl, overflow: 'hidden' },
   front: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.xl },
   back: { flexGrow: 1, padding: spacing.lg },
+  answer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.lg },
+  answerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
 });

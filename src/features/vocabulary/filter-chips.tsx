@@ -1,12 +1,9 @@
-import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { SearchField } from '@/components/ui/search-field';
 import { HSK_LEVELS } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
-import { limits } from '@/lib/api/limits.generated';
 import { formatHskLevel } from '@/lib/format-hsk-level';
 
 import type { VocabFilter } from './vocab-filter';
@@ -14,12 +11,12 @@ import type { VocabFilter } from './vocab-filter';
 const ORIGIN_OPTIONS = ['all', 'auto', 'manual'] as const;
 const LEVEL_OPTIONS = ['all', ...HSK_LEVELS, null] as const;
 
-interface FilterControlsProps {
+interface FilterChipsProps {
   filter: VocabFilter;
   onChange: (changes: Partial<VocabFilter>) => void;
 }
 
-export function FilterControls({ filter, onChange }: FilterControlsProps): ReactElement {
+export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   const [isLevelSheetOpen, setIsLevelSheetOpen] = useState(false);
   const hasLevel = filter.hskLevel !== 'all';
@@ -29,14 +26,7 @@ export function FilterControls({ filter, onChange }: FilterControlsProps): React
   }
 
   return (
-    <YStack gap="$sm">
-      <SearchField
-        label={t('vocabulary.searchLabel')}
-        placeholder={t('vocabulary.searchPlaceholder')}
-        maxLength={limits.searchQueryLength}
-        value={filter.query}
-        onChangeText={(query) => onChange({ query })}
-      />
+    <>
       <ChipRow>
         {ORIGIN_OPTIONS.map((origin) => (
           <Chip
@@ -64,6 +54,6 @@ export function FilterControls({ filter, onChange }: FilterControlsProps): React
           onPress: () => onChange({ hskLevel }),
         }))}
       />
-    </YStack>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { YStack } from '@tamagui/stacks';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 
+import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
 import { spacing } from '@/constants/layout';
 import { DueCard } from '@/features/review/due-card';
@@ -12,8 +13,9 @@ import { selectVocabIndex } from '@/features/sync/vocab-index';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useTranslation } from '@/hooks/use-translation';
+import { limits } from '@/lib/api/limits.generated';
 
-import { FilterControls } from './filter-controls';
+import { FilterChips } from './filter-chips';
 import { EMPTY_FILTER, findEntries, type VocabFilter } from './vocab-filter';
 import { VocabLimitBanner } from './vocab-limit-banner';
 import { VocabRow } from './vocab-row';
@@ -62,10 +64,22 @@ export function VocabList({ onEntryPress }: { onEntryPress: (entry: VocabEntry) 
         />
       )}
       ListHeaderComponent={
-        <YStack gap="$md" paddingBottom="$sm">
-          <DueCard />
-          <VocabLimitBanner />
-          <FilterControls filter={filter} onChange={updateFilter} />
+        <YStack gap="$sm" paddingBottom="$sm">
+          <SearchField
+            label={t('vocabulary.searchLabel')}
+            placeholder={t('vocabulary.searchPlaceholder')}
+            maxLength={limits.searchQueryLength}
+            value={filter.query}
+            onChangeText={(text) => updateFilter({ query: text })}
+          />
+          {/* Hidden during a search, to leave room for the results above the keyboard. */}
+          {filter.query === '' && (
+            <YStack gap="$sm" paddingTop="$xs">
+              <DueCard />
+              <VocabLimitBanner />
+            </YStack>
+          )}
+          <FilterChips filter={filter} onChange={updateFilter} />
         </YStack>
       }
       ListEmptyComponent={

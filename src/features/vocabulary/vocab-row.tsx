@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Separator } from '@/components/ui/card';
@@ -18,6 +18,9 @@ import { joinSyllables } from '@/lib/pinyin';
 
 import { SwipeToDelete } from './swipe-to-delete';
 
+/** A longer word, such as an idiom, goes above its details and keeps the spaces of its pinyin, so that it can wrap. */
+const MAX_INLINE_SYLLABLE_COUNT = 3;
+
 interface VocabRowProps {
   entry: VocabEntry;
   isFirst: boolean;
@@ -28,10 +31,13 @@ interface VocabRowProps {
 export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): ReactElement {
   const { t, language } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const script = useSettingsStore((settings) => settings.script);
   const { wordId, word, sourceSong, origin } = entry;
   const token = createEntryToken(entry);
-  const pinyin = joinSyllables(word.pinyin);
+  const syllableCount = word.tones.length;
+  const isStacked = Math.floor(syllableCount * fontScale) > MAX_INLINE_SYLLABLE_COUNT;
+  const pinyin = syllableCount > MAX_INLINE_SYLLABLE_COUNT ? word.pinyin : joinSyllables(word.pinyin);
   const [meaning] = getWordMeanings(word, language);
   const level = word.hskLevel === null ? null : t('common.hskLevel', { level: word.hskLevel });
   const source = [sourceSong?.titleScripts[script], origin === 'auto' && t('vocabulary.autoSaved')]
@@ -56,18 +62,18 @@ export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): Re
           onAccessibilityAction={() => void deleteWordWithUndo(wordId)}
           pressedScale={1}
           onPress={() => onPress(entry)}
-          style={styles.row}
+          style={[styles.row, isStacked && styles.stackedRow]}
         >
-          <View aria-hidden style={styles.hanzi}>
+          <View aria-hidden style={isStacked ? styles.stackedHanzi : styles.hanzi}>
             <LearnerText tokens={[token]} size="medium" align="left" hasPinyin={() => false} />
           </View>
           <View style={styles.details}>
-            <Text numberOfLines={2}>
+            <Text numberOfLines={3}>
               <Text weight="semibold">{pinyin}</Text>
               {`  ${meaning ?? ''}`}
             </Text>
             {source !== '' && (
-              <Text variant="footnote" color="textMuted" numberOfLines={1}>
+              <Text variant="footnote" color="textMuted" numberOfLines={2}>
                 {source}
               </Text>
             )}
@@ -91,6 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  hanzi: { minWidth: 60, maxWidth: '34%' },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
+  hanzi: { minWidth: 60 },
+  stackedHanzi: { width: '100%' },
   details: { flex: 1 },
 });

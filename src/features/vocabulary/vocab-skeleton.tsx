@@ -12,8 +12,8 @@ export function VocabSkeleton(): ReactElement {
   return (
     <LoadingState>
       <YStack gap="$md">
-        <Skeleton height={84} borderRadius={radii.lg} />
         <Skeleton height={44} borderRadius={radii.md} />
+        <Skeleton height={84} borderRadius={radii.lg} />
         <CardGroup>
           {Array.from({ length: ROW_COUNT }, (_value, index) => (
             <XStack key={index} alignItems="center" gap="$lg" padding={14}>

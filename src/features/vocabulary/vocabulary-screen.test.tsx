@@ -49,6 +49,12 @@ it('follows the script and language settings', async () => {
   expect(listRowLabels()).toEqual(['時間, shíjiān, tiempo, HSK 2, 等你回來']);
 });
 
+it('separates the syllables of an idiom, so that its pinyin can wrap', async () => {
+  await renderVocabulary([createWordEntry('一心一意', 'yī xīn yī yì')]);
+
+  expect(screen.getByText('yī xīn yī yì')).toBeOnTheScreen();
+});
+
 it('counts only the new cards within the daily limit as due', async () => {
   updateSettings({ newCardsPerDay: 1 });
 
@@ -81,6 +87,15 @@ it('filters by HSK level', async () => {
   await pressControl('radio', 'HSK 2');
 
   expect(listRowLabels()).toEqual([expect.stringContaining('时间')]);
+});
+
+it('hides the due count during a search', async () => {
+  await renderVocabulary();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'xia');
+
+  await waitFor(() => expect(listRowLabels()).toHaveLength(1));
+  expect(screen.queryByText('2 words due')).toBeNull();
 });
 
 it('offers to clear a search that matches nothing', async () => {
