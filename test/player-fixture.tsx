@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { videoPlayer } from '@/features/playback/playback';
+import { playback, videoPlayer } from '@/features/playback/playback';
 import { PlaybackHost } from '@/features/playback/playback-host';
 import { closeSong, startSong } from '@/features/playback/song-actions';
 import { PlayerScreen } from '@/features/player/player-screen';
@@ -57,7 +57,10 @@ export async function advancePlayback(durationMs: number): Promise<void> {
 jest.useFakeTimers();
 
 afterEach(async () => {
-  await act(async () => closeSong());
+  await act(async () => {
+    closeSong();
+    playback.setRate(1);
+  });
   await advancePlayback(10);
   fakePlayer.failingUris = [];
 });

@@ -2,6 +2,12 @@ import { advanceTime, createAudioSource, createPlaybackFixture, getLineIndex } f
 
 jest.useFakeTimers();
 
+let controller, player, playUntil;
+
+beforeEach(async () => {
+  ({ controller, player, playUntil } = await createPlaybackFixture());
+});
+
 const excerpt = {
   id: 'line',
   source: createAudioSource('other.m4a'),
@@ -10,7 +16,6 @@ const excerpt = {
 };
 
 it('plays the range of the other song', async () => {
-  const { controller, player } = await createPlaybackFixture();
   void controller.playExcerpt(excerpt);
   await advanceTime(530);
   expect(player.source?.uri).toBe('other.m4a');
@@ -18,7 +23,6 @@ it('plays the range of the other song', async () => {
 });
 
 it("keeps the song's highlight meanwhile", async () => {
-  const { controller, playUntil } = await createPlaybackFixture();
   await playUntil(2000);
   void controller.playExcerpt(excerpt);
   await advanceTime(500);
@@ -26,7 +30,6 @@ it("keeps the song's highlight meanwhile", async () => {
 });
 
 it('resumes the song at its position afterwards', async () => {
-  const { controller, player, playUntil } = await createPlaybackFixture();
   await playUntil(2000);
   const result = controller.playExcerpt(excerpt);
   await advanceTime(1160);
@@ -36,7 +39,6 @@ it('resumes the song at its position afterwards', async () => {
 });
 
 it('leaves a paused song paused at its position', async () => {
-  const { controller, player, playUntil } = await createPlaybackFixture();
   await playUntil(2000);
   controller.pause();
   void controller.playExcerpt(excerpt);
@@ -46,7 +48,6 @@ it('leaves a paused song paused at its position', async () => {
 });
 
 it('restores the original song after one excerpt replaces another', async () => {
-  const { controller, player } = await createPlaybackFixture();
   const firstResult = controller.playExcerpt(excerpt);
   await advanceTime(300);
   void controller.playExcerpt({ ...excerpt, source: createAudioSource('third.m4a') });
@@ -56,7 +57,6 @@ it('restores the original song after one excerpt replaces another', async () => 
 });
 
 it('resumes the song when the excerpt fails to load', async () => {
-  const { controller, player } = await createPlaybackFixture();
   player.failingUris = ['other.m4a'];
   const result = controller.playExcerpt(excerpt);
   await advanceTime(500);
@@ -65,7 +65,6 @@ it('resumes the song when the excerpt fails to load', async () => {
 });
 
 it("keeps the song's pending pause", async () => {
-  const { controller, player } = await createPlaybackFixture();
   controller.playRange({ startMs: 1000, endMs: 2000 });
   void controller.playExcerpt(excerpt);
   await advanceTime(5000);

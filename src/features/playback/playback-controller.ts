@@ -12,6 +12,8 @@ import {
 } from './timeline';
 
 const DUCKED_VOLUME = 0.15;
+/** The decoded audio can be a few frames shorter than its durationMs. */
+const END_MARGIN_MS = 100;
 
 interface Suspension {
   positionMs: number;
@@ -58,10 +60,11 @@ export class PlaybackController {
     this.publishPosition();
   }
 
-  /** Also retries after an error, and restarts a song that has ended. */
+  /** Also retries after an error, and restarts a song that is at its end, where a native player would stay. */
   play(): void {
     this.stopExcerpt();
-    if (usePlaybackStore.getState().hasEnded) this.seekTo(0);
+    const isAtEnd = this.getPositionMs() >= (this.source?.durationMs ?? Infinity) - END_MARGIN_MS;
+    if (isAtEnd || usePlaybackStore.getState().hasEnded) this.seekTo(0);
     this.resetRange();
     this.engine.play();
   }

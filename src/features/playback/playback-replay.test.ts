@@ -7,30 +7,36 @@ import {
   SECOND_LINE,
   THIRD_LINE,
 } from '@test/playback-fixture';
-import type { PlaybackController } from './playback-controller';
 import { usePlaybackStore } from './playback-store';
 
 jest.useFakeTimers();
 
+let controller, player, playUntil;
+
+beforeEach(async () => {
+  ({ controller, player, playUntil } = await createPlaybackFixture());
+});
+
+function expectPauseAt(expectedMs) {
+  expect(player.playing).toBe(false);
+  expect(Math.abs(player.positionMs - expectedMs)).toBeLessThan(2);
+}
+
 describe('line replay', () => {
   it.each([0.5, 1, 1.25])('pauses at the end of the line at rate %d', async (rate) => {
-    const { controller, player } = await createPlaybackFixture();
     controller.setRate(rate);
     controller.playRange(FIRST_LINE);
     await advanceTime(6000);
-    expect(player.playing).toBe(false);
-    expect(Math.abs(player.positionMs - FIRST_LINE.endMs)).toBeLessThan(2);
+    expectPauseAt(FIRST_LINE.endMs);
   });
 
   it('keeps the line highlighted when the next starts at the same instant', async () => {
-    const { controller } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await advanceTime(3000);
     expect(getLineIndex()).toBe(0);
   });
 
   it('restarts the line on a second call', async () => {
-    const { controller, player } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await advanceTime(1500);
     controller.playRange(FIRST_LINE);
@@ -38,7 +44,6 @@ describe('line replay', () => {
   });
 
   it('ignores a tick from before the seek', async () => {
-    const { controller, player, playUntil } = await createPlaybackFixture();
     await playUntil(8000);
     controller.playRange(FIRST_LINE);
     player.emitTick(8000);
@@ -46,7 +51,6 @@ describe('line replay', () => {
   });
 
   it('pauses on a tick when the timer has not fired', async () => {
-    const { controller, player, playUntil } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await playUntil(FIRST_LINE.endMs - 20);
     player.emitTick(FIRST_LINE.endMs + 60);
@@ -54,50 +58,56 @@ describe('line replay', () => {
   });
 
   it('still pauses at the end after buffering', async () => {
-    const { controller, player, playUntil } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await playUntil(FIRST_LINE.endMs - 150);
     player.setStatus('loading');
     await advanceTime(1000);
     player.setStatus('readyToPlay');
     await advanceTime(1000);
-    expect(Math.abs(player.positionMs - FIRST_LINE.endMs)).toBeLessThan(2);
+    expectPauseAt(FIRST_LINE.endMs);
   });
 
-  it.each<[string, (controller: PlaybackController) => void]>([
-    ['play', (controller) => controller.play()],
-    ['a seek', (controller) => controller.seekTo(2000)],
-    ['another song', (controller) => controller.open(createAudioSource('other.m4a'), true)],
+  it.each([
+    ['play', () => controller.play()],
+    ['a seek', () => controller.seekTo(2000)],
+    ['another song', () => controller.open(createAudioSource('other.m4a'), true)],
   ])('cancels the pending pause on %s', async (_title, cancelPause) => {
-    const { controller, player } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await advanceTime(500);
-    cancelPause(controller);
+    cancelPause();
     await advanceTime(5000);
     expect(player.playing).toBe(true);
   });
 
   it('goes on to the next line after Play on the lock screen', async () => {
-    const { controller, player } = await createPlaybackFixture();
     controller.playRange(FIRST_LINE);
     await advanceTime(3000);
     player.play();
     await advanceTime(500);
     expect(getLineIndex()).toBe(1);
   });
+});
 
-  it('does not end the song when the replayed line ends with the audio', async () => {
+describe('a replayed line that ends with the audio', () => {
+  beforeEach(async () => {
     const lastLine = { startMs: 59_000, endMs: 60_000, tokens: [] };
-    const { controller } = await createPlaybackFixture([lastLine]);
+    controller.setLines([lastLine]);
     controller.playRange(lastLine);
     await advanceTime(2000);
+  });
+
+  it('does not end the song', () => {
     expect(usePlaybackStore.getState()).toMatchObject({ isPausedAtLineEnd: true, hasEnded: false });
+  });
+
+  it('is followed by the start of the song on play', () => {
+    controller.play();
+    expect(player.positionMs).toBe(0);
   });
 });
 
 describe('loop mode', () => {
   it('repeats the highlighted line', async () => {
-    const { controller, player, playUntil } = await createPlaybackFixture();
     await playUntil(4000);
     controller.setLineMode('loop');
     await playUntil(SECOND_LINE.endMs + 100);
@@ -105,7 +115,6 @@ describe('loop mode', () => {
   });
 
   it('moves the loop to a replayed line', async () => {
-    const { controller, player } = await createPlaybackFixture();
     controller.setLineMode('loop');
     controller.playRange(THIRD_LINE);
     await advanceTime(10_000);
@@ -115,8 +124,7 @@ describe('loop mode', () => {
     });
   });
 
-  it('ends with the song that it was set for', async () => {
-    const { controller } = await createPlaybackFixture();
+  it('ends with the song that it was set for', () => {
     controller.setLineMode('loop');
     controller.open(createAudioSource('other.m4a'), true);
     expect(usePlaybackStore.getState().lineMode).toBe('continuous');
@@ -125,21 +133,19 @@ describe('loop mode', () => {
 
 describe('pause mode', () => {
   it('pauses at the end of each line in turn', async () => {
-    const { controller, player } = await createPlaybackFixture();
     controller.setLineMode('pause');
     for (const line of [FIRST_LINE, SECOND_LINE, THIRD_LINE]) {
       controller.play();
       await advanceTime(6000);
-      expect(Math.abs(player.positionMs - line.endMs)).toBeLessThan(2);
+      expectPauseAt(line.endMs);
     }
   });
 
   it('plays the next line on a skip', async () => {
-    const { controller, player } = await createPlaybackFixture();
     controller.setLineMode('pause');
     await advanceTime(4000);
     controller.skipLines(1);
     await advanceTime(4000);
-    expect(Math.abs(player.positionMs - SECOND_LINE.endMs)).toBeLessThan(2);
+    expectPauseAt(SECOND_LINE.endMs);
   });
 });

@@ -1,8 +1,9 @@
+import { mockApiRoute } from '@test/fake-api';
 import { advancePlayback, fakePlayer } from '@test/player-fixture';
 import { createSong } from '@test/song-fixtures';
 import { router } from 'expo-router';
 
-import { playSong } from './song-actions';
+import { playSong, startSong } from './song-actions';
 
 it('requests the audio before it opens the player screen', async () => {
   playSong(createSong());
@@ -24,4 +25,22 @@ it('opens the player screen once on a double tap', async () => {
   playSong(createSong());
   await advancePlayback(200);
   expect(router.navigate).toHaveBeenCalledTimes(1);
+});
+
+describe('a song whose audio was replaced', () => {
+  beforeEach(() => {
+    mockApiRoute('GET /songs/song-1', () => createSong({ audioUrl: '/media/replacement.m4a' }));
+    startSong(createSong());
+  });
+
+  it('plays the new audio', async () => {
+    await advancePlayback(100);
+    expect(fakePlayer.source?.uri).toContain('replacement.m4a');
+  });
+
+  it('does not interrupt a song that was started meanwhile', async () => {
+    startSong(createSong({ id: 'song-2' }));
+    await advancePlayback(100);
+    expect(fakePlayer.source?.uri).toContain('song-2');
+  });
 });

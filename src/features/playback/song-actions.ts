@@ -8,7 +8,8 @@ import type { AudioSource } from './audio-engine';
 import { playback } from './playback';
 import { waitForBuffering } from './playback-store';
 import { addRecentSong } from './recent-songs-store';
-import { selectNextSong, startSongSession, useSongStore } from './song-store';
+import { fetchLatestSong } from './song-queries';
+import { selectNextSong, selectPublishedSongId, startSongSession, useSongStore } from './song-store';
 
 /** About the length of a press animation, so the wait does not show. */
 const MAX_SCREEN_DELAY_MS = 150;
@@ -48,6 +49,20 @@ function startAudio(song: Song): void {
 function showSong(song: Song, queue: readonly Song[]): void {
   useSongStore.setState({ song, queue, previewLines: null });
   addRecentSong(song);
+  void refreshOpenSong(song);
+}
+
+/**
+ * A stored copy of a song, as among the recent songs, can name audio that an editor has replaced.
+ * The request also caches the song for the screens that open it offline by its id.
+ */
+async function refreshOpenSong({ id, audioUrl }: Song): Promise<void> {
+  // The lines' request fails for the same causes, and the player reports that one.
+  const latestSong = await fetchLatestSong(id).catch(() => null);
+  const state = useSongStore.getState();
+  if (!latestSong || selectPublishedSongId(state) !== id) return;
+  if (latestSong.audioUrl === audioUrl) addRecentSong(latestSong);
+  else startSong(latestSong, state.queue);
 }
 
 /** Plays a song without opening the player screen. */

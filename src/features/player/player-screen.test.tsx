@@ -10,10 +10,9 @@ import {
 import { createSong } from '@test/song-fixtures';
 import { createVocabEntry, signInWithRecords } from '@test/sync-fixture';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
-import { playback } from '@/features/playback/playback';
 import { openPreview, startSong } from '@/features/playback/song-actions';
 import { useSongStore } from '@/features/playback/song-store';
 import { updateSettings } from '@/features/settings/settings-store';
@@ -52,7 +51,6 @@ describe('playback', () => {
     await renderPlayer();
     pressButton('Speed: 1×');
     expect(fakePlayer.playbackRate).toBe(0.75);
-    act(() => playback.setRate(1));
   });
 
   it('pauses after each line when that option is on', async () => {

@@ -45,7 +45,7 @@ async function startPractice(content = oneQuestionContent) {
   await advancePlayback(100);
 }
 
-async function missOnlyQuestion() {
+async function finishRoundIncorrectly() {
   await startPractice();
   pressButton(/^实现/);
   pressButton('See result');
@@ -107,7 +107,6 @@ describe('a question', () => {
     expect(screen.getByTestId('practice-feedback')).toHaveTextContent(
       /時間 shí jiān · significado de shí jiān/,
     );
-    act(() => updateSettings({ uiLanguage: 'en' }));
   });
 
   it('asks for a saved word rather than another word of the line', async () => {
@@ -129,7 +128,7 @@ describe('the result', () => {
 
   it('saves a missed word with its line', async () => {
     await signInWithRecords();
-    await missOnlyQuestion();
+    await finishRoundIncorrectly();
     pressButton('Save the missed word');
     await screen.findByText('Saved to your vocabulary');
     expect(useSyncStore.getState().entriesByWordId.get(timeToken.wordId)).toMatchObject({
@@ -138,19 +137,20 @@ describe('the result', () => {
   });
 
   it('asks a signed-out learner to sign in before saving', async () => {
-    await missOnlyQuestion();
+    await finishRoundIncorrectly();
     pressButton('Save the missed word');
     await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/sign-in'));
   });
 
   it('starts another round', async () => {
-    await missOnlyQuestion();
+    await finishRoundIncorrectly();
     pressButton('Go again');
     expect(screen.getByRole('progressbar', { name: 'Question 1 of 1' })).toBeOnTheScreen();
   });
 });
 
 it("restores the player's position, mode, speed and play state on leaving", async () => {
+  mockSongContent(twoQuestionContent);
   startSong(twoQuestionContent.song);
   playback.setLineMode('loop');
   playback.seekTo(4000);
@@ -173,7 +173,7 @@ describe('without audio', () => {
     fakePlayer.failingUris = ['song-1'];
   });
 
-  it('takes no guesses', async () => {
+  it('disables the options', async () => {
     await startPractice();
     expect(screen.getByText('Audio unavailable')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^时间/ })).toBeDisabled();
