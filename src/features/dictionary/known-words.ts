@@ -9,6 +9,8 @@ export function useIsWordKnown(): (word: LevelledWord) => boolean {
   const hskLevel = useSettingsStore((settings) => settings.hskLevel);
   const entriesByWordId = useSyncStore((state) => state.entriesByWordId);
 
-  return ({ wordId, estimatedLevel }) =>
-    (estimatedLevel ?? Infinity) <= (hskLevel ?? 0) || isWordLearned({ entriesByWordId }, wordId ?? null);
+  return ({ wordId, estimatedLevel }) => {
+    const isWithinLevel = (estimatedLevel ?? Infinity) <= (hskLevel ?? 0);
+    return isWithinLevel || isWordLearned({ entriesByWordId }, wordId ?? null);
+  };
 }

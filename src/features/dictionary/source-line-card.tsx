@@ -22,6 +22,8 @@ interface SourceLineCardProps {
 export function SourceLineCard({ entry, background }: SourceLineCardProps): ReactElement | null {
   const { language } = useTranslation();
   const script = useSettingsStore((settings) => settings.script);
+  // On this card, the highlight's tint would lower the contrast of tone colours.
+  const showToneColors = useSettingsStore((settings) => settings.showToneColors);
   const { wordId, sourceSongId, sourceSong, sourceLineId, sourceLine } = entry;
   if (!sourceSongId || !sourceSong || !sourceLine) return null;
   const isSavedWord = (token: TextToken): boolean => token.wordId === wordId;
@@ -32,7 +34,7 @@ export function SourceLineCard({ entry, background }: SourceLineCardProps): Reac
         <LearnerText
           tokens={sourceLine.tokens}
           size="example"
-          isHighlighted={isSavedWord}
+          isHighlighted={showToneColors ? undefined : isSavedWord}
           isUnderlined={isSavedWord}
         />
         <Text variant="caption" color="textMuted" align="center">

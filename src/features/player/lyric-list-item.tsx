@@ -44,7 +44,12 @@ export const LyricListItem = memo(function LyricListItem({
   );
   const isCurrent = sungTokenCount !== null;
   const isEmphasized = isCurrent || selectedTokenIndex !== null;
+  // Tone colours need their full contrast: no dimming, and a neutral background.
+  const isDimmed = !isEmphasized && !showToneColors;
+  const emphasisColor = showToneColors ? colors.surface : colors.accentTint;
   const translation = showTranslation ? getLineTranslation(line, language) : '';
+  const label = t('player.replayLine', { number: lineIndex + 1 });
+  const currentLabel = t('player.replayCurrentLine', { number: lineIndex + 1 });
 
   function openGrammar(): void {
     const isPublished = selectPublishedSongId(useSongStore.getState()) !== null;
@@ -58,42 +63,37 @@ export const LyricListItem = memo(function LyricListItem({
   }
 
   return (
-    <View testID={`lyric-line-${lineIndex}`} style={styles.row}>
+    <View testID={`lyric-line-${lineIndex}`} style={[styles.row, isDimmed && styles.dimmed]}>
       {/* A sibling behind the words, not their parent: screen readers cannot reach nested buttons. */}
       <Pressable
         role="button"
-        aria-label={t(isCurrent ? 'player.replayCurrentLine' : 'player.replayLine', {
-          number: lineIndex + 1,
-        })}
+        aria-label={isCurrent ? currentLabel : label}
         onPress={() => playback.playRange(line)}
         onLongPress={openGrammar}
         accessibilityActions={[{ name: 'longpress', label: t('grammar.openLine') }]}
         onAccessibilityAction={openGrammar}
         style={({ pressed }) => [
           styles.background,
-          (isEmphasized || pressed) && { backgroundColor: colors.accentTint },
+          (isEmphasized || pressed) && { backgroundColor: emphasisColor },
         ]}
       >
         <View style={!isCurrent && styles.hidden}>
           <Icon name="refresh" size={16} color="textMuted" />
         </View>
       </Pressable>
-      {/* Opacity dims a line without redrawing its characters. Tone colours need full contrast. */}
-      <View style={[styles.content, !isEmphasized && !showToneColors && styles.dimmed]}>
-        <LyricText
-          tokens={line.tokens}
-          isHighlighted={isHighlighted}
-          onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
-          onTokenLongPress={openGrammar}
-        />
-        {translation !== '' && (
-          <View style={styles.translation}>
-            <Text variant="label" weight="regular" align="center">
-              {translation}
-            </Text>
-          </View>
-        )}
-      </View>
+      <LyricText
+        tokens={line.tokens}
+        isHighlighted={isHighlighted}
+        onTokenPress={(tokenIndex) => onWordPress({ lineIndex, tokenIndex })}
+        onTokenLongPress={openGrammar}
+      />
+      {translation !== '' && (
+        <View style={styles.translation}>
+          <Text variant="label" weight="regular" align="center">
+            {translation}
+          </Text>
+        </View>
+      )}
     </View>
   );
 });
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radii.lg,
   },
-  content: { pointerEvents: 'box-none' },
   dimmed: { opacity: 0.66 },
   hidden: { opacity: 0 },
   // On a View, because Android ignores pointerEvents on a Text.

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { selectNextSong, useSongStore } from '@/features/playback/song-store';
 import { useOpenSongLines } from '@/features/playback/use-open-song-lines';
 import { useSettingsStore } from '@/features/settings/settings-store';
 import { useTranslation } from '@/hooks/use-translation';
-import type { Song } from '@/lib/api/types';
+import type { LyricLine, Song } from '@/lib/api/types';
 import { joinTokenText } from '@/lib/token-text';
 
 import { PlayButton } from './play-button';
@@ -26,7 +26,7 @@ export function NowPlayingBar(): ReactElement | null {
   const song = useSongStore((state) => state.song);
   const hasNextSong = useSongStore((state) => selectNextSong(state) !== undefined);
   const script = useSettingsStore((settings) => settings.script);
-  const { isUnpublished } = useOpenSongLines();
+  const { lines, isUnpublished } = useOpenSongLines();
 
   if (!song || isUnpublished) return null;
 
@@ -43,7 +43,7 @@ export function NowPlayingBar(): ReactElement | null {
           <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {song.titleScripts[script]}
           </Text>
-          <CurrentLine song={song} />
+          <CurrentLine song={song} lines={lines} />
         </View>
       </ScalePressable>
       <PlayButton variant="tinted" />
@@ -62,12 +62,13 @@ export function NowPlayingBar(): ReactElement | null {
   );
 }
 
-function CurrentLine({ song }: { song: Song }): ReactElement {
+function CurrentLine({ song, lines }: { song: Song; lines?: readonly LyricLine[] }): ReactElement {
   const { t } = useTranslation();
   const script = useSettingsStore((settings) => settings.script);
-  const lineIndex = usePositionStore((position) => position.lineIndex);
+  // A covered bar does not follow the song, which would add its render to each line change of the player.
+  const isFocused = useIsFocused();
+  const lineIndex = usePositionStore((position) => (isFocused ? position.lineIndex : -1));
   const failure = useAudioFailure();
-  const { lines } = useOpenSongLines();
   const line = lines?.[lineIndex];
   const lineText = line && joinTokenText(line.tokens, script);
 

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -19,7 +19,10 @@ export function Scrubber({ durationMs }: { durationMs: number }): ReactElement {
   const colors = useColors();
   const playedMs = usePositionStore(({ positionMs }) => positionMs - (positionMs % DISPLAY_STEP_MS));
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
-  const positionMs = Math.min(draggedMs ?? playedMs, durationMs);
+  // Deferred, so that a line change at the same instant does not wait for the slider.
+  const positionMs = useDeferredValue(Math.min(draggedMs ?? playedMs, durationMs));
+  // From whole seconds, so that both captions change together.
+  const remainingMs = durationMs - (positionMs - (positionMs % 1000));
   const positionText = t('player.positionValue', {
     position: formatDuration(positionMs),
     duration: formatDuration(durationMs),
@@ -56,7 +59,7 @@ export function Scrubber({ durationMs }: { durationMs: number }): ReactElement {
       <View style={styles.captions}>
         <Caption text={formatDuration(positionMs)} />
         <StatusCaption />
-        <Caption text={`−${formatDuration(durationMs - positionMs)}`} />
+        <Caption text={`−${formatDuration(remainingMs)}`} />
       </View>
     </View>
   );

@@ -31,8 +31,6 @@ interface QuestionLyricsProps {
 export function QuestionLyrics({ question, isAnswered, hiddenTexts }: QuestionLyricsProps): ReactElement {
   const { t, language } = useTranslation();
   const showTranslation = useSettingsStore((settings) => settings.showTranslation);
-  // With tone colours, the answer is highlighted in the surface colour, which the card must differ from.
-  const cardColor = useSettingsStore((settings) => (settings.showToneColors ? '$background' : '$surface'));
   const { line, leadInLine, word } = question;
   const isLeadInCurrent = usePositionStore((position) => position.lineIndex === leadInLine?.index);
   const blankToken: AnnotatedToken = { ...createPlainToken(t('practice.blank')), isBlank: true };
@@ -48,14 +46,7 @@ export function QuestionLyrics({ question, isAnswered, hiddenTexts }: QuestionLy
           hasPinyin={() => false}
         />
       )}
-      <Card
-        justifyContent="center"
-        gap="$xs"
-        minHeight={116}
-        padding="$md"
-        borderRadius="$xl"
-        backgroundColor={cardColor}
-      >
+      <Card justifyContent="center" gap="$xs" minHeight={116} padding="$md" borderRadius="$xl">
         <LyricText
           tokens={maskTokens(line.tokens, hiddenTexts, blankToken)}
           isHighlighted={(token) => token.wordId === word.id}

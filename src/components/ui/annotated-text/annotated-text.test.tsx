@@ -1,6 +1,7 @@
 import { renderScreen } from '@test/render-screen';
 import { createToken } from '@test/song-fixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { colorsByScheme } from '@/constants/colors';
 
@@ -36,6 +37,20 @@ it('colours each character by its tone', () => {
   renderScreen(<AnnotatedText tokens={tokens} showToneColors />);
   expect(screen.getByText('头')).toHaveStyle({ color: colors.tone2 });
   expect(screen.getByText('发')).toHaveStyle({ color: colors.tone5 });
+});
+
+it('moves the highlight from one word to another', () => {
+  function HighlightedText() {
+    const [highlightedIndex, setHighlightedIndex] = useState(0);
+    const isHighlighted = (_token, index) => index === highlightedIndex;
+    return <AnnotatedText tokens={tokens} isHighlighted={isHighlighted} onTokenPress={setHighlightedIndex} />;
+  }
+  renderScreen(<HighlightedText />);
+
+  fireEvent.press(screen.getByRole('button', { name: '𠮷' }));
+
+  expect(screen.getByText('tóu')).toHaveStyle({ color: colors.text });
+  expect(screen.getByText('jí')).toHaveStyle({ color: colors.accentText });
 });
 
 it('reports the index of a pressed word', () => {

@@ -1,19 +1,18 @@
-import { Fragment, memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Fragment, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { CHINESE_LANGUAGE_PROPS } from '@/constants/typography';
-import { useColors } from '@/hooks/use-colors';
+import { useActiveColorScheme } from '@/hooks/use-colors';
 import { joinTokenText, type Script } from '@/lib/token-text';
 
-import { AnnotatedWord, getMaxFontScale } from './annotated-word';
+import { AnnotatedWord } from './annotated-word';
 import { BlankWord } from './blank-word';
+import { CellText, ColorStyleContext, colorStylesByScheme } from './cell-text';
 import { type AnnotatedToken, groupIntoClusters, type TextSegment } from './text-clusters';
-import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
+import type { AnnotatedTextSize } from './text-sizes';
 
 type TokenPredicate<Token> = (token: Token, tokenIndex: number) => boolean;
-
-const MemoizedWord = memo(AnnotatedWord);
 
 export interface AnnotatedTextProps<Token extends AnnotatedToken> {
   tokens: readonly Token[];
@@ -49,61 +48,56 @@ export function AnnotatedText<Token extends AnnotatedToken>({
   onTokenPress,
   onTokenLongPress,
 }: AnnotatedTextProps<Token>): ReactElement {
-  const colors = useColors();
-  const clusters = groupIntoClusters(tokens, script);
+  const colorScheme = useActiveColorScheme();
+  const clusters = useMemo(() => groupIntoClusters(tokens, script), [tokens, script]);
 
   function renderSegment({ tokenIndex, text }: TextSegment, segmentIndex: number): ReactElement | null {
     const token = tokens[tokenIndex];
     if (!token) return null;
     if (token.isBlank) return <BlankWord key={segmentIndex} size={size} />;
     const isTokenHighlighted = isHighlighted?.(token, tokenIndex) ?? false;
-    const textColor = colors[isTokenHighlighted && !showToneColors ? 'accentText' : color];
+    // Tone colours take the text colour, so the highlight becomes a background.
+    const colorName = isTokenHighlighted && !showToneColors ? 'accentText' : color;
 
-    if (token.pinyin === '') {
-      return (
-        <View key={segmentIndex} style={styles.plainText}>
-          <Text
-            maxFontSizeMultiplier={getMaxFontScale(size)}
-            style={[textSizeStyles[size].hanzi, { color: textColor }]}
-          >
-            {text}
-          </Text>
-        </View>
-      );
-    }
     return (
-      <MemoizedWord
-        key={segmentIndex}
-        token={token}
-        tokenIndex={tokenIndex}
-        text={text}
-        size={size}
-        colors={colors}
-        textColor={textColor}
-        showPinyin={hasPinyin?.(token, tokenIndex) ?? true}
-        showToneColors={showToneColors}
-        isHighlighted={isTokenHighlighted}
-        isUnderlined={isUnderlined?.(token, tokenIndex) ?? false}
-        underlineLabel={underlineLabel}
-        onPress={onTokenPress}
-        onLongPress={onTokenLongPress}
-      />
+      <ColorStyleContext key={segmentIndex} value={colorStylesByScheme[colorScheme][colorName]}>
+        {token.pinyin === '' ? (
+          <View style={styles.plainText}>
+            <CellText variant="hanzi" size={size}>
+              {text}
+            </CellText>
+          </View>
+        ) : (
+          <AnnotatedWord
+            token={token}
+            tokenIndex={tokenIndex}
+            text={text}
+            size={size}
+            colorScheme={colorScheme}
+            showPinyin={hasPinyin?.(token, tokenIndex) ?? true}
+            showToneColors={showToneColors}
+            hasBackground={isTokenHighlighted && showToneColors}
+            isUnderlined={isUnderlined?.(token, tokenIndex) ?? false}
+            underlineLabel={underlineLabel}
+            onPress={onTokenPress}
+            onLongPress={onTokenLongPress}
+          />
+        )}
+      </ColorStyleContext>
     );
   }
 
   // Without buttons, a screen reader reads the line as one sentence rather than cell by cell.
+  // Buttons set their own language: in react-native-web, a view with `lang` renders all its descendants with it.
   const sentenceProps = !onTokenPress && {
+    ...CHINESE_LANGUAGE_PROPS,
     accessible: true,
     role: 'group' as const,
     'aria-label': joinTokenText(tokens, script),
   };
 
   return (
-    <View
-      {...CHINESE_LANGUAGE_PROPS}
-      {...sentenceProps}
-      style={[styles.line, align === 'center' && styles.centered]}
-    >
+    <View {...sentenceProps} style={[styles.line, align === 'center' && styles.centered]}>
       {clusters.map((cluster, clusterIndex) =>
         cluster.length === 1 ? (
           <Fragment key={clusterIndex}>{cluster.map(renderSegment)}</Fragment>
@@ -126,7 +120,14 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   centered: { justifyContent: 'center' },
-  cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%', pointerEvents: 'box-none' },
+  cluster: {
+    flexDirection: 'row',
+    // Wraps only when the cluster alone is wider than the row.
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    maxWidth: '100%',
+    pointerEvents: 'box-none',
+  },
   // The margin equals a word's underline, so both share a baseline. Android applies pointerEvents only to a View.
   plainText: { flexShrink: 1, marginBottom: 2, pointerEvents: 'none' },
 });

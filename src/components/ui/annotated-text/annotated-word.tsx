@@ -1,24 +1,25 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { Colors } from '@/constants/colors';
+import { type ColorScheme, colorsByScheme } from '@/constants/colors';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { CHINESE_LANGUAGE_PROPS } from '@/constants/typography';
 
+import { CellText, colorStylesByScheme } from './cell-text';
 import type { AnnotatedToken } from './text-clusters';
-import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
+import type { AnnotatedTextSize } from './text-sizes';
 
 const TONE_COLOR_NAMES = ['tone1', 'tone2', 'tone3', 'tone4', 'tone5'] as const;
 
-export interface AnnotatedWordProps {
+interface AnnotatedWordProps {
   token: AnnotatedToken;
   tokenIndex: number;
   text: string;
   size: AnnotatedTextSize;
-  colors: Colors;
-  textColor: string;
+  colorScheme: ColorScheme;
   showPinyin: boolean;
   showToneColors: boolean;
-  isHighlighted: boolean;
+  hasBackground: boolean;
   isUnderlined: boolean;
   /** Appended to the screen reader label of an underlined word. */
   underlineLabel?: string;
@@ -26,31 +27,36 @@ export interface AnnotatedWordProps {
   onLongPress?: (tokenIndex: number) => void;
 }
 
-export function getMaxFontScale(size: AnnotatedTextSize): number {
-  return size === 'display' || size === 'flashcard' ? 1.2 : 2;
-}
-
-/** Uses React Native's primitives, not the themed Text: a line change redraws every cell of two lines. */
-export function AnnotatedWord(props: AnnotatedWordProps): ReactElement {
-  const { token, tokenIndex, text, size, colors, showPinyin, showToneColors, isHighlighted } = props;
-  const { isUnderlined, onPress, onLongPress } = props;
-  const sizeStyles = textSizeStyles[size];
+export const AnnotatedWord = memo(function AnnotatedWord({
+  token,
+  tokenIndex,
+  text,
+  size,
+  colorScheme,
+  showPinyin,
+  showToneColors,
+  hasBackground,
+  isUnderlined,
+  underlineLabel,
+  onPress,
+  onLongPress,
+}: AnnotatedWordProps): ReactElement {
+  const colors = colorsByScheme[colorScheme];
   const syllables = token.pinyin.split(' ');
-  const maxFontScale = getMaxFontScale(size);
 
   const cells = Array.from(text, (character, index) => {
-    const toneColor = colors[TONE_COLOR_NAMES[(token.tones[index] ?? 5) - 1] ?? 'tone5'];
-    const colorStyle = { color: showToneColors ? toneColor : props.textColor };
+    const toneColorName = TONE_COLOR_NAMES[(token.tones[index] ?? 5) - 1] ?? 'tone5';
+    const colorStyle = showToneColors ? colorStylesByScheme[colorScheme][toneColorName] : undefined;
     return (
       <View key={index} style={styles.cell}>
         {showPinyin && (
-          <Text testID="pinyin" maxFontSizeMultiplier={maxFontScale} style={[sizeStyles.pinyin, colorStyle]}>
+          <CellText variant="pinyin" size={size} colorStyle={colorStyle}>
             {syllables[index]}
-          </Text>
+          </CellText>
         )}
-        <Text maxFontSizeMultiplier={maxFontScale} style={[sizeStyles.hanzi, colorStyle]}>
+        <CellText variant="hanzi" size={size} colorStyle={colorStyle}>
           {character}
-        </Text>
+        </CellText>
       </View>
     );
   });
@@ -60,8 +66,7 @@ export function AnnotatedWord(props: AnnotatedWordProps): ReactElement {
     styles.word,
     !hasUnderline && styles.rounded,
     isUnderlined && { borderBottomColor: colors.accentText },
-    // The text colour is taken by the tones, so the highlight becomes a background.
-    isHighlighted && showToneColors && { backgroundColor: colors.surface },
+    hasBackground && { backgroundColor: colors.accentTint },
     token.isLowConfidence && { backgroundColor: colors.warningTint, borderBottomColor: colors.warningText },
   ];
 
@@ -70,8 +75,8 @@ export function AnnotatedWord(props: AnnotatedWordProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={hasUnderline && props.underlineLabel ? `${text}, ${props.underlineLabel}` : text}
-      accessibilityLanguage="zh-CN"
+      aria-label={hasUnderline && underlineLabel ? `${text}, ${underlineLabel}` : text}
+      {...CHINESE_LANGUAGE_PROPS}
       accessibilityHint={showPinyin ? token.pinyin : undefined}
       onPress={() => onPress(tokenIndex)}
       onLongPress={onLongPress && (() => onLongPress(tokenIndex))}
@@ -80,7 +85,7 @@ export function AnnotatedWord(props: AnnotatedWordProps): ReactElement {
       {cells}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   word: {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 
-import { getMaxFontScale } from './annotated-word';
-import { type AnnotatedTextSize, textSizeStyles } from './text-sizes';
+import { CellText } from './cell-text';
+import type { AnnotatedTextSize } from './text-sizes';
 
 /** Stands for a hidden word. Its width is constant, so it does not reveal the word's length. */
 export function BlankWord({ size }: { size: AnnotatedTextSize }): ReactElement {
@@ -15,12 +15,9 @@ export function BlankWord({ size }: { size: AnnotatedTextSize }): ReactElement {
       aria-hidden
       style={[styles.box, { borderColor: colors.accentText, backgroundColor: colors.accentTint }]}
     >
-      <Text
-        maxFontSizeMultiplier={getMaxFontScale(size)}
-        style={[textSizeStyles[size].hanzi, { color: colors.accentText }]}
-      >
+      <CellText variant="hanzi" size={size} colorStyle={{ color: colors.accentText }}>
         ?
-      </Text>
+      </CellText>
     </View>
   );
 }

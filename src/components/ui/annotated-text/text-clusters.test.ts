@@ -17,6 +17,11 @@ it('keeps opening punctuation with the word after it', () => {
   expect(listClusterTexts(tokens)).toEqual(['说', '“好”']);
 });
 
+it('wraps between closing and opening punctuation of one token', () => {
+  const tokens = [createToken('你', 'nǐ'), createToken('……“'), createToken('OK'), createToken('?”')];
+  expect(listClusterTexts(tokens)).toEqual(['你……', '“OK?”']);
+});
+
 it('keeps a final single character with the word before it', () => {
   const tokens = [createToken('还', 'hái'), createToken('没有', 'méi yǒu'), createToken('停', 'tíng')];
   expect(listClusterTexts(tokens)).toEqual(['还', '没有停']);

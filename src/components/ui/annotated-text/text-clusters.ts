@@ -14,7 +14,8 @@ export interface TextSegment {
   text: string;
 }
 
-const WRAPPABLE_SEGMENT_PATTERN = /\S+\s*|\s+/gu;
+/** A segment ends after its spaces, or before opening punctuation. */
+const WRAPPABLE_SEGMENT_PATTERN = /\S[^\s([{（【《〈「『“‘]*\s*|\s+/gu;
 const NO_BREAK_BEFORE_PATTERN = /^[\s,.!?;:)\]}%~，。、！？；：）】》〉」』”’…—～·]/u;
 const NO_BREAK_AFTER_PATTERN = /[([{（【《〈「『“‘]$/u;
 

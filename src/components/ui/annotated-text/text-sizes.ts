@@ -5,10 +5,12 @@ import { fontFamilies } from '@/constants/typography';
 interface TextSizeStyles {
   hanzi: TextStyle;
   pinyin: TextStyle;
+  /** Larger sizes grow less with the system's font scale, as the system's own text does. */
+  maxFontScale: number;
 }
 
-function createSizeStyles(hanziSize: number, pinyinSize: number): TextSizeStyles {
-  return StyleSheet.create({
+function createSizeStyles(hanziSize: number, pinyinSize: number, maxFontScale: number): TextSizeStyles {
+  const styles = StyleSheet.create({
     hanzi: {
       fontFamily: fontFamilies.hanzi,
       fontSize: hanziSize,
@@ -24,16 +26,17 @@ function createSizeStyles(hanziSize: number, pinyinSize: number): TextSizeStyles
       includeFontPadding: false,
     },
   });
+  return { ...styles, maxFontScale };
 }
 
 /** small, medium and large are the lyric sizes. */
 export const textSizeStyles = {
-  example: createSizeStyles(20, 12),
-  small: createSizeStyles(22, 12),
-  medium: createSizeStyles(26, 13),
-  large: createSizeStyles(32, 16),
-  display: createSizeStyles(48, 18),
-  flashcard: createSizeStyles(68, 21),
+  example: createSizeStyles(20, 12, 1.7),
+  small: createSizeStyles(22, 12, 1.6),
+  medium: createSizeStyles(26, 13, 1.5),
+  large: createSizeStyles(32, 16, 1.5),
+  display: createSizeStyles(48, 18, 1.2),
+  flashcard: createSizeStyles(68, 21, 1.2),
 };
 
 export type AnnotatedTextSize = keyof typeof textSizeStyles;
