@@ -1,11 +1,12 @@
 import { signIn } from '../support/accounts';
 import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
-import { closeSheet, openSong, scrubTo, tapWord } from '../support/player';
+import { closeSheet, getLyricLine, openSong, scrubTo, tapWord } from '../support/player';
 import { captureScreen } from './capture-screen';
 import { LANDSCAPE_PHONE, TABLET } from './devices';
 
 test('player and Word Sheet', async ({ page, api, t }) => {
+  test.slow();
   const song = await findSong(api);
   await signIn(page);
   await openSong(page, song);
@@ -14,7 +15,7 @@ test('player and Word Sheet', async ({ page, api, t }) => {
 
   const sheet = await tapWord(page, song, '时间', t);
   await sheet.getByRole('button', { name: t('common.save') }).click();
-  await captureScreen(page, 'word-sheet');
+  await captureScreen(page, 'word-sheet', [LANDSCAPE_PHONE]);
   await sheet.getByText(t('dictionary.characters')).evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'word-sheet-end');
   await closeSheet(page);
@@ -26,15 +27,36 @@ test('player and Word Sheet', async ({ page, api, t }) => {
 
   await page.getByRole('button', { name: t('player.options') }).click();
   await captureScreen(page, 'player-options');
+  await page.getByText(t('reports.reportLine')).evaluate((link) => link.scrollIntoView());
+  await captureScreen(page, 'player-options-end');
   await page.getByRole('radio', { name: t('settings.lyricSize.large') }).click();
   await page.getByRole('radio', { name: t('settings.script.traditional') }).click();
   await page.getByRole('switch', { name: t('settings.toneColors.label') }).click();
   await closeSheet(page);
   await page.getByRole('switch', { name: t('player.loopLine') }).click();
   await captureScreen(page, 'player-tone-colors');
+  await getLyricLine(page, line.index).getByRole('button', { name: '紅茶' }).click();
+  await captureScreen(page, 'word-sheet-tone-colors');
+  await closeSheet(page);
 
   await page.getByRole('button', { name: t('player.close') }).click();
   await captureScreen(page, 'now-playing-bar');
+});
+
+test('player and Word Sheet while loading', async ({ page, api, t }) => {
+  const song = await findSong(api);
+  const linesUrl = `${apiUrl}/songs/${song.id}/lines`;
+  await page.route(linesUrl, () => undefined);
+  await page.route(`${apiUrl}/songs/${song.id}/words`, () => undefined);
+  await page.route(apiUrl + song.audioUrl, () => undefined);
+  await page.goto(`/song/${song.id}`);
+  await expect(page.getByText(t('player.buffering'))).toBeVisible();
+  await captureScreen(page, 'player-loading');
+
+  await page.unroute(linesUrl);
+  await openSong(page, song);
+  await tapWord(page, song, '城市', t);
+  await captureScreen(page, 'word-sheet-loading');
 });
 
 test('player failures', async ({ page, api, t }) => {
@@ -43,12 +65,6 @@ test('player failures', async ({ page, api, t }) => {
   await openSong(page, song);
   await expect(page.getByText(t('player.audioUnavailable')).last()).toBeVisible();
   await captureScreen(page, 'player-audio-unavailable');
-
-  await page.route(`${apiUrl}/songs/${song.id}/lines`, () => undefined);
-  await page.route(apiUrl + song.audioUrl, () => undefined);
-  await page.goto(`/song/${song.id}`);
-  await expect(page.getByText(t('player.buffering'))).toBeVisible();
-  await captureScreen(page, 'player-loading');
 
   await page.goto('/song/missing');
   await expect(page.getByText(t('player.songUnavailable'))).toBeVisible();

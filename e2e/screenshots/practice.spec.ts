@@ -12,7 +12,7 @@ test('listening practice', async ({ page, api, t }) => {
   await page.goto(`/song/${song.id}/practice`);
   const startButton = page.getByRole('button', { name: t('practice.intro.start') });
   await expect(startButton).toBeVisible();
-  await captureScreen(page, 'practice-intro');
+  await captureScreen(page, 'practice-intro', [LANDSCAPE_PHONE]);
 
   await startButton.click();
   await (await readQuestion(page, song, t)).incorrectOption.click();
@@ -29,7 +29,7 @@ test('listening practice', async ({ page, api, t }) => {
 
   await getContinueButton(page, t).click();
   await finishRound(page, song, 1, t);
-  await captureScreen(page, 'practice-result');
+  await captureScreen(page, 'practice-result', [LANDSCAPE_PHONE]);
 });
 
 test('listening practice in traditional characters with tone colours', async ({ page, api, t }) => {

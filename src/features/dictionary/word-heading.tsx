@@ -33,7 +33,7 @@ export function WordHeading({ token, word, children }: WordHeadingProps): ReactE
         <YStack maxWidth="100%">
           <LearnerText tokens={[headword]} size="display" align="left" showToneColors />
         </YStack>
-        <XStack gap="$sm" paddingBottom="$sm">
+        <XStack alignItems="center" gap="$sm" paddingBottom="$sm">
           {children}
         </XStack>
       </XStack>

@@ -1,4 +1,4 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useEffect } from 'react';
 
 import { Banner, ErrorBanner } from '@/components/ui/banner';
@@ -96,9 +96,16 @@ function WordMeanings({ word }: { word: Schemas['VocabWord'] }): ReactElement {
   return (
     <YStack gap={2}>
       {meanings.map((meaning, index) => (
-        <Text key={index} variant="bodyLarge">
-          {meanings.length > 1 ? `${index + 1}. ${meaning}` : meaning}
-        </Text>
+        <XStack key={index} gap="$sm">
+          {meanings.length > 1 && (
+            <Text variant="bodyLarge" color="textMuted" style={{ fontVariant: ['tabular-nums'] }}>
+              {`${index + 1}.`}
+            </Text>
+          )}
+          <Text variant="bodyLarge" style={{ flex: 1 }}>
+            {meaning}
+          </Text>
+        </XStack>
       ))}
     </YStack>
   );

@@ -8,7 +8,7 @@ import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
 
 import { LyricListItem, type WordPosition } from './lyric-list-item';
-import { REST_POSITION, useLyricScroll } from './use-lyric-scroll';
+import { getRestTop, useLyricScroll } from './use-lyric-scroll';
 
 const TYPICAL_ROW_HEIGHT = 96;
 /** Lets the last line scroll up above the Word Sheet. */
@@ -57,8 +57,8 @@ export function LyricList({
         />
       )}
       ListHeaderComponent={
-        <View style={[styles.header, { minHeight: (viewportHeight - TYPICAL_ROW_HEIGHT) * REST_POSITION }]}>
-          <Text variant="caption" color="textMuted" align="center">
+        <View style={[styles.header, { minHeight: getRestTop(viewportHeight, TYPICAL_ROW_HEIGHT) }]}>
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
             {t('player.hint')}
           </Text>
         </View>
@@ -83,6 +83,6 @@ export function LyricList({
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'center', paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
+  header: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
   footer: { padding: spacing.xxl },
 });

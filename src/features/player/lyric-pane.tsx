@@ -11,8 +11,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { LyricList, type LyricListProps } from './lyric-list';
+import { FADE_HEIGHT } from './use-lyric-scroll';
 
-const FADE_HEIGHT = 56;
 const SKELETON_WIDTHS = ['64%', '78%', '56%', '70%'] as const;
 
 interface LyricPaneProps extends Omit<LyricListProps, 'lines' | 'viewportHeight' | 'uncoveredHeight'> {
@@ -26,7 +26,7 @@ export function LyricPane({ ambientColor, ...listProps }: LyricPaneProps): React
   const { height: windowHeight } = useWindowDimensions();
   const { lines, error, refetch } = useOpenSongLines();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const topFadeHeight = listProps.selectedWord ? FADE_HEIGHT / 3 : FADE_HEIGHT;
+  const topFadeHeight = listProps.isSheetOpen ? FADE_HEIGHT / 3 : FADE_HEIGHT;
 
   function renderContent(): ReactElement {
     if (lines?.length === 0) return <EmptyState icon="document-text-outline" title={t('player.noLyrics')} />;
@@ -71,7 +71,7 @@ export function LyricPane({ ambientColor, ...listProps }: LyricPaneProps): React
 function LyricSkeleton(): ReactElement {
   return (
     <LoadingState>
-      <YStack flex={1} justifyContent="center" gap="$xxl">
+      <YStack flexGrow={1} justifyContent="center" gap="$xxl" paddingTop="$lg">
         {SKELETON_WIDTHS.map((width) => (
           <YStack key={width} alignItems="center" gap={10}>
             <Skeleton width={width} height={34} borderRadius={10} />

@@ -14,11 +14,19 @@ interface PanelButtonProps {
   icon?: IconName;
   /** Makes the button a switch. */
   isOn?: boolean;
+  isDisabled?: boolean;
   children?: ReactNode;
 }
 
 /** A secondary control of the player's panel, with an icon, a caption or both. */
-export function PanelButton({ label, onPress, icon, isOn, children }: PanelButtonProps): ReactElement {
+export function PanelButton({
+  label,
+  onPress,
+  icon,
+  isOn,
+  isDisabled,
+  children,
+}: PanelButtonProps): ReactElement {
   const colors = useColors();
   const color = isOn ? 'accentText' : 'textMuted';
 
@@ -27,6 +35,7 @@ export function PanelButton({ label, onPress, icon, isOn, children }: PanelButto
       role={isOn === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isOn}
+      disabled={isDisabled}
       hasHaptics
       onPress={onPress}
       style={[styles.button, isOn && { backgroundColor: colors.accentTint }]}

@@ -25,19 +25,20 @@ export function PlayerActions({ onPlaylistPress }: { onPlaylistPress: () => void
       >
         {`拼 ${t('player.pinyin')}`}
       </PanelButton>
-      {getCurrentLine && (
-        <PanelButton
-          icon="sparkles-outline"
-          label={t('grammar.title')}
-          onPress={() => openLineScreen('/grammar', getCurrentLine())}
-        >
-          {t('grammar.title')}
-        </PanelButton>
-      )}
       {isPublished && (
-        <PanelButton icon="add" label={t('playlists.add.title')} onPress={onPlaylistPress}>
-          {t('playlists.title')}
-        </PanelButton>
+        <>
+          <PanelButton
+            icon="sparkles-outline"
+            label={t('grammar.title')}
+            isDisabled={!getCurrentLine}
+            onPress={() => getCurrentLine && openLineScreen('/grammar', getCurrentLine())}
+          >
+            {t('grammar.title')}
+          </PanelButton>
+          <PanelButton icon="add" label={t('playlists.add.title')} onPress={onPlaylistPress}>
+            {t('playlists.title')}
+          </PanelButton>
+        </>
       )}
     </XStack>
   );

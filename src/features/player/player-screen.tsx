@@ -12,7 +12,6 @@ import { useOpenSongLines } from '@/features/playback/use-open-song-lines';
 import { AddToPlaylistSheet } from '@/features/playlists/add-to-playlist-sheet';
 import { useColors } from '@/hooks/use-colors';
 import type { Song } from '@/lib/api/types';
-import { navigateBack } from '@/lib/navigate-back';
 
 import { getAmbientColor } from './ambient-color';
 import { AudioNotice } from './audio-notice';
@@ -32,7 +31,7 @@ export function PlayerScreen(): ReactElement {
   useKeepAwakeWhilePlaying();
 
   if (!song) return <Redirect href="/" />;
-  if (isUnpublished) return <SongUnavailable onClose={navigateBack} />;
+  if (isUnpublished) return <SongUnavailable />;
   return <SongPlayer song={song} />;
 }
 

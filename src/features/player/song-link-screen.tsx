@@ -1,14 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { startSong } from '@/features/playback/song-actions';
 import { useSong } from '@/features/playback/song-queries';
 import { useTranslation } from '@/hooks/use-translation';
 import { isMissingResource } from '@/lib/api/api-error';
-import { navigateBack } from '@/lib/navigate-back';
 
 import { SongUnavailable } from './song-unavailable';
 
@@ -24,12 +23,18 @@ export function SongLinkScreen(): ReactElement {
     router.dismissTo('/player');
   }, [song]);
 
-  if (isMissingResource(error)) return <SongUnavailable onClose={navigateBack} />;
+  if (isMissingResource(error)) return <SongUnavailable />;
 
   return (
     <Screen>
       <ScreenHeader title={t('player.song')} />
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+      {error ? (
+        <ScreenScrollView>
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        </ScreenScrollView>
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useTranslation } from '@/hooks/use-translation';
+import { navigateBack } from '@/lib/navigate-back';
 
-export function SongUnavailable({ onClose }: { onClose: () => void }): ReactElement {
+export function SongUnavailable(): ReactElement {
   const { t } = useTranslation();
 
   return (
     <Screen>
-      <EmptyState
-        icon="musical-notes-outline"
-        title={t('player.songUnavailable')}
-        message={t('player.songUnavailableHelp')}
-        action={{ label: t('common.back'), onPress: onClose }}
-      />
+      <ScreenScrollView>
+        <EmptyState
+          icon="musical-notes-outline"
+          title={t('player.songUnavailable')}
+          message={t('player.songUnavailableHelp')}
+          action={{ label: t('common.back'), onPress: navigateBack }}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

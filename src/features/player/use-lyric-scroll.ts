@@ -10,7 +10,9 @@ import type { LyricLine } from '@/lib/api/types';
 import { useAutoScroll } from './use-auto-scroll';
 
 /** The current line rests this far down the list. */
-export const REST_POSITION = 0.42;
+const REST_POSITION = 0.42;
+/** The list fades out over this height at both edges. */
+export const FADE_HEIGHT = 56;
 /** Gives the list time to measure its rows again. */
 const RELAYOUT_DELAY_MS = 150;
 
@@ -24,6 +26,11 @@ interface LyricScrollOptions {
 interface LyricScroll extends ReturnType<typeof useAutoScroll> {
   listRef: RefObject<FlashListRef<LyricLine> | null>;
   handleLoad: () => void;
+}
+
+/** The current row's distance from the top of the list. A row too tall for the list shows its beginning. */
+export function getRestTop(viewportHeight: number, rowHeight: number): number {
+  return Math.max(FADE_HEIGHT / 2, (viewportHeight - rowHeight) * REST_POSITION);
 }
 
 /** Keeps the relevant line in view: the tapped one above the Word Sheet, otherwise the current one. */
@@ -51,12 +58,13 @@ export function useLyricScroll({
     const layout = list?.getLayout(index);
     if (!list || !layout) return;
 
-    const offset = list.getFirstItemOffset() + layout.y - (viewportHeight - layout.height) * REST_POSITION;
+    const rowTop = getRestTop(viewportHeight, layout.height);
+    const offset = list.getFirstItemOffset() + layout.y - rowTop;
     // scrollToIndex renders the list several times to measure unseen rows, which a nearby row does not need.
     if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < viewportHeight) {
       list.scrollToOffset({ offset, animated });
     } else {
-      void list.scrollToIndex({ index, viewPosition: REST_POSITION, animated });
+      void list.scrollToIndex({ index, viewOffset: -rowTop, animated });
     }
   }
 

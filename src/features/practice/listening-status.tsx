@@ -29,7 +29,7 @@ export function ListeningStatus(): ReactElement {
           ))}
         </XStack>
       )}
-      <Text variant="headline" align="center" style={styles.label}>
+      <Text variant="headline" align="center" maxFontSizeMultiplier={1.4} style={styles.label}>
         {t(isPlaying ? playingKey : 'practice.prompt')}
       </Text>
     </XStack>

@@ -50,8 +50,8 @@ export function OptionButton({ option, status, isDisabled, onPress }: OptionButt
         <LearnerText tokens={[option]} />
       </YStack>
       {mark && (
-        <Animated.View entering={ZoomIn} style={styles.mark}>
-          <Icon name={mark.icon} size={22} color={mark.color} />
+        <Animated.View entering={ZoomIn} style={[styles.mark, { backgroundColor: colors.surface }]}>
+          <Icon name={mark.icon} size={24} color={mark.color} />
         </Animated.View>
       )}
     </ScalePressable>
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 5,
     borderRadius: radii.lg,
   },
-  mark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  // On the corner, where it covers no pinyin.
+  mark: { position: 'absolute', top: -spacing.sm, right: -6, borderRadius: radii.pill },
 });

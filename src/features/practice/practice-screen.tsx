@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -58,12 +58,14 @@ function Practice({ content }: { content: SongContent }): ReactElement {
     if (!round) return <PracticeIntro song={song} onStart={startRound} />;
     if (round.questions.length === 0) {
       return (
-        <EmptyState
-          icon="headset-outline"
-          title={t('practice.empty.title')}
-          message={t('practice.empty.message')}
-          action={{ label: t('common.back'), onPress: navigateBack }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="headset-outline"
+            title={t('practice.empty.title')}
+            message={t('practice.empty.message')}
+            action={{ label: t('common.back'), onPress: navigateBack }}
+          />
+        </ScreenScrollView>
       );
     }
     if (!question) return <ResultView song={song} round={round} onRestart={startRound} />;

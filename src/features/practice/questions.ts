@@ -72,8 +72,8 @@ export function generateQuestions(
       pool,
       random,
     );
-    if (distractors)
-      questions.push({ ...candidate, leadInLine, options: sortByKey([token, ...distractors], random) });
+    if (!distractors) continue;
+    questions.push({ ...candidate, leadInLine, options: sortByKey([token, ...distractors], random) });
   }
   return sortByKey(questions, ({ line }) => line.index);
 }

@@ -1,4 +1,4 @@
-import { XStack, YStack } from '@tamagui/stacks';
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { CardGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { saveSongWords } from '@/features/song-words/save-song-words';
 import { SongWordRow } from '@/features/song-words/song-word-row';
@@ -18,6 +17,7 @@ import type { Song } from '@/lib/api/types';
 import { navigateBack } from '@/lib/navigate-back';
 
 import { getScore, MIN_STREAK_LENGTH, type Round } from './round';
+import { SummaryLayout } from './summary-layout';
 
 const STAR_SIZES = [48, 68, 48];
 const STAR_DELAY_MS = 180;
@@ -37,32 +37,35 @@ export function ResultView({ song, round, onRestart }: ResultViewProps): ReactEl
 
   return (
     <>
-      <ScreenScrollView contentContainerStyle={{ justifyContent: 'center' }}>
-        <YStack alignItems="center" gap="$sm" paddingTop="$md">
-          <Stars starCount={starCount} />
-          <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.3}>
-            {t(`practice.result.stars${starCount}`)}
-          </Text>
-          <Text variant="bodyLarge" color="textMuted" align="center">
-            {t('practice.result.score', { correctCount, total: round.questions.length })}
-          </Text>
-          {bestStreak >= MIN_STREAK_LENGTH && (
-            <Badge
-              variant="warning"
-              icon="flame"
-              label={t('practice.result.bestStreak', { count: bestStreak })}
-            />
-          )}
-        </YStack>
-        {missedQuestions.length > 0 && (
-          <CardGroup title={t('practice.result.missed')}>
-            {missedQuestions.map((question) => (
-              <SongWordRow key={question.word.id} songWord={question} onPress={setSelectedWord} />
-            ))}
-          </CardGroup>
-        )}
-      </ScreenScrollView>
-      <ScreenFooter>
+      <SummaryLayout
+        summary={
+          <>
+            <Stars starCount={starCount} />
+            <Text role="heading" variant="title" align="center">
+              {t(`practice.result.stars${starCount}`)}
+            </Text>
+            <Text variant="bodyLarge" color="textMuted" align="center">
+              {t('practice.result.score', { correctCount, total: round.questions.length })}
+            </Text>
+            {bestStreak >= MIN_STREAK_LENGTH && (
+              <Badge
+                variant="warning"
+                icon="flame"
+                label={t('practice.result.bestStreak', { count: bestStreak })}
+              />
+            )}
+          </>
+        }
+        details={
+          missedQuestions.length > 0 && (
+            <CardGroup title={t('practice.result.missed')}>
+              {missedQuestions.map((question) => (
+                <SongWordRow key={question.word.id} songWord={question} onPress={setSelectedWord} />
+              ))}
+            </CardGroup>
+          )
+        }
+      >
         {unsavedWords.length > 0 && (
           <Button
             icon="bookmark-outline"
@@ -79,7 +82,7 @@ export function ResultView({ song, round, onRestart }: ResultViewProps): ReactEl
         {unsavedWords.length === 0 && (
           <Button label={t('common.done')} variant="neutral" onPress={navigateBack} />
         )}
-      </ScreenFooter>
+      </SummaryLayout>
       <SongWordSheet song={song} songWord={selectedWord} onClose={() => setSelectedWord(null)} />
     </>
   );

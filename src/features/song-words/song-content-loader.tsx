@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { useSongWords } from '@/features/dictionary/word-queries';
@@ -9,7 +9,6 @@ import { useSong, useSongLines } from '@/features/playback/song-queries';
 import { SongUnavailable } from '@/features/player/song-unavailable';
 import { isMissingResource } from '@/lib/api/api-error';
 import type { LyricLine, Song, Word } from '@/lib/api/types';
-import { navigateBack } from '@/lib/navigate-back';
 
 export interface SongContent {
   song: Song;
@@ -33,7 +32,7 @@ export function SongContentLoader({ title, skeleton, renderScreen }: SongContent
   const queries = [song, lines, words];
 
   if (queries.some(({ error }) => isMissingResource(error))) {
-    return <SongUnavailable onClose={navigateBack} />;
+    return <SongUnavailable />;
   }
   if (song.data && lines.data && words.data) {
     return renderScreen({ song: song.data, lines: lines.data, words: words.data });
@@ -44,10 +43,12 @@ export function SongContentLoader({ title, skeleton, renderScreen }: SongContent
     <Screen>
       <ScreenHeader variant="close" title={title} />
       {failedQueries[0] ? (
-        <ErrorState
-          error={failedQueries[0].error}
-          onRetry={() => failedQueries.forEach((query) => void query.refetch())}
-        />
+        <ScreenScrollView>
+          <ErrorState
+            error={failedQueries[0].error}
+            onRetry={() => failedQueries.forEach((query) => void query.refetch())}
+          />
+        </ScreenScrollView>
       ) : (
         <LoadingState>{skeleton}</LoadingState>
       )}

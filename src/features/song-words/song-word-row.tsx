@@ -44,7 +44,7 @@ export function SongWordRow({ songWord, isKnown = false, onPress }: SongWordRowP
       style={styles.row}
       testID="song-word"
     >
-      <YStack aria-hidden minWidth={84} maxWidth="50%">
+      <YStack aria-hidden minWidth={76} maxWidth="50%">
         <LearnerText tokens={[headword]} size="small" align="left" />
       </YStack>
       <Text numberOfLines={2} style={styles.meaning}>
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
