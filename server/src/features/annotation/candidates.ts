@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { pinyin } from 'pinyin-pro';
 
 import type { Lexicon, LexiconWord } from '../lexicon/lexicon.js';
@@ -49,15 +49,13 @@ export interface Candidate {
   rules: ReadingRule[] | undefined;
 }
 
-export function createPronunciation(syllables: string[]): Pronunciation {
-  const reading = syllables.join(' ');
-  return {
-    syllables,
-    pinyin: formatPinyin(reading),
-    tones: getTones(reading),
-    mayHaveSandhi: /yi1|bu4/.test(reading),
-  };
-}
+/** Memoized, because tone sandhi asks for the same few readings in line after line. */
+export const getPronunciation = memoize((reading: string): Pronunciation => ({
+  syllables: reading === '' ? [] : reading.split(' '),
+  pinyin: formatPinyin(reading),
+  tones: getTones(reading),
+  mayHaveSandhi: /yi1|bu4/.test(reading),
+}));
 
 function isPlausibleReading(
   { isCommonReading, frequency, entries, reading }: LexiconWord,
@@ -104,7 +102,7 @@ function createCandidate(data: LanguageData, word: LexiconWord): Candidate {
   return {
     simplified,
     reading,
-    pronunciation: createPronunciation(reading.split(' ')),
+    pronunciation: getPronunciation(reading),
     wordId: createWordId(simplified, reading),
     estimatedLevel: data.lexicon.hskLevels.estimateLevel(simplified, reading),
     senseForms: uniq(selectEntries(word).map((entry) => entry.traditional)),

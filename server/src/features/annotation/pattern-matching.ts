@@ -25,12 +25,12 @@ function countMatchedWords(
   const isMatch =
     matcher.matchesAnyWord ||
     (matcher.tagMask & word.tagMask) !== 0 ||
-    (matcher.firstCharacters.size > 0 && matcher.firstCharacters.has(text.charCodeAt(0))) ||
-    (matcher.lastCharacters.size > 0 && matcher.lastCharacters.has(text.charCodeAt(text.length - 1)));
+    (matcher.firstCharacters !== '' && matcher.firstCharacters.includes(text.charAt(0))) ||
+    (matcher.lastCharacters !== '' && matcher.lastCharacters.includes(text.slice(-1)));
   if (isMatch) return 1;
 
   for (let wordCount = 1; ; wordCount++) {
-    const textMatch = matcher.texts.get(text);
+    const textMatch = matcher.texts?.get(text);
     if (textMatch === 'complete') return wordCount;
     const nextWord = textMatch && getWord(context, position + direction * wordCount);
     if (!nextWord) return 0;

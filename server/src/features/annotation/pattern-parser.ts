@@ -7,10 +7,9 @@ type Side = 'before' | 'after';
 
 export interface WordMatcher {
   /** "complete" for a listed word or phrase, "partial" for the part of a phrase that is nearest to the target. */
-  texts: Map<string, 'complete' | 'partial'>;
-  /** UTF-16 code units. */
-  firstCharacters: Set<number>;
-  lastCharacters: Set<number>;
+  texts: Map<string, 'complete' | 'partial'> | null;
+  firstCharacters: string;
+  lastCharacters: string;
   tagMask: number;
   matchesAnyWord: boolean;
   matchesBoundary: boolean;
@@ -33,7 +32,8 @@ function expandClasses(members: string[], classes: WordClasses): string[] {
   });
 }
 
-function addText({ texts }: WordMatcher, text: string, side: Side): void {
+function addText(matcher: WordMatcher, text: string, side: Side): void {
+  const texts = (matcher.texts ??= new Map<string, 'complete' | 'partial'>());
   texts.set(text, 'complete');
   for (let length = 1; length < text.length; length++) {
     const part = side === 'after' ? text.slice(0, length) : text.slice(-length);
@@ -43,9 +43,9 @@ function addText({ texts }: WordMatcher, text: string, side: Side): void {
 
 function parseMatcher(source: string, side: Side, classes: WordClasses): WordMatcher {
   const matcher: WordMatcher = {
-    texts: new Map(),
-    firstCharacters: new Set(),
-    lastCharacters: new Set(),
+    texts: null,
+    firstCharacters: '',
+    lastCharacters: '',
     tagMask: 0,
     matchesAnyWord: false,
     matchesBoundary: false,
@@ -55,8 +55,8 @@ function parseMatcher(source: string, side: Side, classes: WordClasses): WordMat
     else if (member === '^' || member === '$') matcher.matchesBoundary = true;
     else if (member.startsWith(':') && isTag(member.slice(1)))
       matcher.tagMask |= createTagMask([member.slice(1)]);
-    else if (/^\p{sc=Han}\*$/u.test(member)) matcher.firstCharacters.add(member.charCodeAt(0));
-    else if (/^\*\p{sc=Han}$/u.test(member)) matcher.lastCharacters.add(member.charCodeAt(1));
+    else if (/^\p{sc=Han}\*$/u.test(member)) matcher.firstCharacters += member.charAt(0);
+    else if (/^\*\p{sc=Han}$/u.test(member)) matcher.lastCharacters += member.charAt(1);
     else if (/^\p{sc=Han}+$/u.test(member)) addText(matcher, member, side);
     else throw new Error(`Pattern element "${source}" has the invalid member "${member}"`);
   }

@@ -1,7 +1,7 @@
 import { pinyin } from 'pinyin-pro';
 
 import { isSameSyllable, NEUTRAL_TONE, parsePinyin } from '../lexicon/readings.js';
-import { type Candidate, createPronunciation, listCandidates } from './candidates.js';
+import { type Candidate, getPronunciation, listCandidates } from './candidates.js';
 import { foldHanzi } from './character-folding.js';
 import type { LanguageData } from './language-data.js';
 import { getDoubt } from './reading-doubt.js';
@@ -12,7 +12,7 @@ import { removeSandhi } from './tone-sandhi.js';
 import { findNode } from './word-trie.js';
 
 const UNKNOWN_SYLLABLE = `?${NEUTRAL_TONE}`;
-const NO_PRONUNCIATION = createPronunciation([]);
+const NO_PRONUNCIATION = getPronunciation('');
 
 /** Reads text that is no dictionary word: a rare character, or a span that an editor merged. */
 function readByCharacter(data: LanguageData, segment: Segment, scores: OutcomeScores): ReadSegment {
@@ -24,7 +24,7 @@ function readByCharacter(data: LanguageData, segment: Segment, scores: OutcomeSc
     ({ text, candidates }) => candidates[0]?.reading ?? parsePinyin(pinyin(text)) ?? UNKNOWN_SYLLABLE,
   );
   const doubt = characters.some(({ candidates }) => candidates.length !== 1) ? 'strong' : 'none';
-  return { segment, scores, word: null, pronunciation: createPronunciation(syllables), doubt };
+  return { segment, scores, word: null, pronunciation: getPronunciation(syllables.join(' ')), doubt };
 }
 
 function readCorrection(segment: Segment, scores: OutcomeScores, reading: string): ReadSegment {
@@ -41,7 +41,7 @@ function readCorrection(segment: Segment, scores: OutcomeScores, reading: string
     ) ??
     segment.candidates.find(differsOnlyInNeutralTones) ??
     null;
-  return { segment, scores, word, pronunciation: createPronunciation(syllables), doubt: 'none' };
+  return { segment, scores, word, pronunciation: getPronunciation(reading), doubt: 'none' };
 }
 
 function readByScores(segment: Segment, scores: OutcomeScores, defaultWord: Candidate): ReadSegment {

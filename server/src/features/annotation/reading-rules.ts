@@ -69,9 +69,11 @@ export function scoreSegment(segment: Segment, context: Segment[]): OutcomeScore
   if (!rules) return NO_SCORES;
 
   const position = context.indexOf(segment);
-  const scores = new Map<string, number>();
+  let scores: Map<string, number> | undefined;
   for (const { outcome, weight, pattern } of rules) {
-    if (matchesPattern(pattern, context, position)) scores.set(outcome, (scores.get(outcome) ?? 0) + weight);
+    if (!matchesPattern(pattern, context, position)) continue;
+    scores ??= new Map();
+    scores.set(outcome, (scores.get(outcome) ?? 0) + weight);
   }
-  return scores;
+  return scores ?? NO_SCORES;
 }

@@ -1,7 +1,7 @@
 import { isSameSyllable } from '../lexicon/readings.js';
 import { type Candidate, listNodeCandidates } from './candidates.js';
 import type { LanguageData } from './language-data.js';
-import type { LatticeWord } from './word-lattice.js';
+import { listLikelyWords, type WordLattice } from './word-lattice.js';
 
 /** Below this extra cost, a rival word is so likely that its other common readings count too. */
 export const CLOSE_RIVAL_COST = 4;
@@ -16,18 +16,18 @@ function hasDifferentSyllable(word: Candidate, rival: Candidate, offset: number)
 }
 
 /**
- * Returns the lowest extra cost of the `likelyWords` that overlap `word`, which begins at `start`, and read one of its
+ * Returns the lowest extra cost of the likely words that overlap `word`, which begins at `start`, and read one of its
  * characters differently. Returns Infinity if there is none.
  */
 export function getRivalCost(
   data: LanguageData,
   word: Candidate,
   start: number,
-  likelyWords: LatticeWord[],
+  lattice: WordLattice,
 ): number {
   const end = start + word.pronunciation.syllables.length;
   let lowestCost = Infinity;
-  for (const rival of likelyWords) {
+  for (const rival of listLikelyWords(lattice)) {
     if (rival.start >= end) break;
     const isSameSpan = rival.start === start && rival.end === end;
     if (isSameSpan || rival.end <= start) continue;

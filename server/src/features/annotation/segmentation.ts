@@ -1,5 +1,3 @@
-import { once } from 'es-toolkit';
-
 import type { TokenCorrection } from './annotation-request.js';
 import { listCandidates } from './candidates.js';
 import { foldHanzi } from './character-folding.js';
@@ -7,7 +5,7 @@ import { getCorrectionEnd } from './corrections.js';
 import type { LanguageData } from './language-data.js';
 import { getRivalCost } from './rival-readings.js';
 import type { Segment } from './segment.js';
-import { findBestEdges, listLikelyWords, type SpanFilter } from './word-lattice.js';
+import { createLattice, type SpanFilter } from './word-lattice.js';
 import { createTagMask } from './word-tags.js';
 import { findNode } from './word-trie.js';
 
@@ -54,18 +52,13 @@ function appendHanziRun(
   constraints: SegmentationConstraints,
 ): number {
   const codePoints = foldHanzi(text, data.foldingTable);
-  const isAllowed = createSpanFilter(constraints, runStart);
-  const edges = findBestEdges(data.trie, codePoints, isAllowed);
-  // Many runs never need this second pass.
-  const getLikelyWords = once(() => listLikelyWords(data.trie, codePoints, isAllowed, edges));
+  const lattice = createLattice(data.trie, codePoints, createSpanFilter(constraints, runStart));
 
   for (let start = 0; start < codePoints.length;) {
     const correction =
       constraints.corrections.find((candidate) => candidate.start === runStart + start) ?? null;
-    const end = correction
-      ? getCorrectionEnd(correction) - runStart
-      : (edges[start]?.end ?? codePoints.length);
-    const node = correction ? findNode(data.trie, codePoints.slice(start, end)) : edges[start]?.node;
+    const end = correction ? getCorrectionEnd(correction) - runStart : lattice.wordEnds[start]!;
+    const node = correction ? findNode(data.trie, codePoints.slice(start, end)) : lattice.wordNodes[start];
     const wordText = sliceCodePoints(text, codePoints.length, start, end);
     const candidates = listCandidates(data, node, wordText);
     const word = candidates[0];
@@ -79,9 +72,7 @@ function appendHanziRun(
       candidates,
       tagMask: (word?.tagMask ?? 0) | (isRepeatedCharacter ? DOUBLED_TAG_MASK : 0),
       getRivalCost:
-        word?.hasPolyphone && !correction
-          ? () => getRivalCost(data, word, wordStart, getLikelyWords())
-          : null,
+        word?.hasPolyphone && !correction ? () => getRivalCost(data, word, wordStart, lattice) : null,
       correction,
     });
     start = end;

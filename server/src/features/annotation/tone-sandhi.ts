@@ -1,5 +1,5 @@
 import { NEUTRAL_TONE } from '../lexicon/readings.js';
-import { createPronunciation, type Pronunciation } from './candidates.js';
+import { getPronunciation, type Pronunciation } from './candidates.js';
 import type { ReadSegment } from './segment.js';
 
 /** 一 after these is an ordinal or a digit of a number: 第一天, 十一年. */
@@ -85,5 +85,5 @@ export function applySandhi(
     };
     return isYi ? `yi${getToneOfYi(context)}` : `bu${getToneOfBu(context)}`;
   });
-  return createPronunciation(spokenSyllables);
+  return getPronunciation(spokenSyllables.join(' '));
 }

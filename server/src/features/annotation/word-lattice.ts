@@ -1,14 +1,9 @@
 import { type TrieNode, UNKNOWN_CHARACTER_COST } from './word-trie.js';
 
-/** The first word of the cheapest path from one offset to the end of the text. */
-export interface LatticeEdge {
-  end: number;
-  /** Undefined for a character that the dictionary lacks. */
-  node: TrieNode | undefined;
-  pathCost: number;
-}
+/** Can veto a word of several characters. */
+export type SpanFilter = (start: number, end: number) => boolean;
 
-export interface LatticeWord {
+interface LatticeWord {
   start: number;
   end: number;
   node: TrieNode;
@@ -16,59 +11,74 @@ export interface LatticeWord {
   extraCost: number;
 }
 
-/** Can veto a word of several characters. */
-export type SpanFilter = (start: number, end: number) => boolean;
+/** The ways to split one run of hanzi. The arrays describe the cheapest path from each offset to the end. */
+export interface WordLattice {
+  trie: TrieNode;
+  codePoints: number[];
+  isAllowed: SpanFilter;
+  pathCosts: number[];
+  /** Where the path's first word ends. */
+  wordEnds: number[];
+  /** The path's first word. Undefined for a character that the dictionary lacks. */
+  wordNodes: (TrieNode | undefined)[];
+  /** Computed on first use, which many runs never reach. */
+  likelyWords: LatticeWord[] | null;
+}
 
 /** A word whose cheapest path costs less than this much more than the best path may be what the text means. */
 const RIVAL_COST_MARGIN = 8;
 
 function getCharacterCost(node: TrieNode | undefined): number {
-  return Math.min(node?.cost ?? Infinity, UNKNOWN_CHARACTER_COST);
+  return node ? Math.min(node.cost, UNKNOWN_CHARACTER_COST) : UNKNOWN_CHARACTER_COST;
 }
 
-/**
- * Finds the sequence of dictionary words with the lowest total cost, by dynamic programming from the end.
- * Returns the best edge from each offset.
- */
-export function findBestEdges(trie: TrieNode, codePoints: number[], isAllowed: SpanFilter): LatticeEdge[] {
-  const edges = new Array<LatticeEdge>(codePoints.length);
-  for (let start = codePoints.length - 1; start >= 0; start--) {
-    let node = trie.children?.get(codePoints[start] ?? 0);
-    let best = { end: start + 1, node, pathCost: getCharacterCost(node) + (edges[start + 1]?.pathCost ?? 0) };
-    for (let end = start + 2; end <= codePoints.length; end++) {
-      node = node?.children?.get(codePoints[end - 1] ?? 0);
+/** Finds the sequence of dictionary words with the lowest total cost, by dynamic programming from the end. */
+export function createLattice(trie: TrieNode, codePoints: number[], isAllowed: SpanFilter): WordLattice {
+  const { length } = codePoints;
+  const pathCosts = new Array<number>(length + 1);
+  const wordEnds = new Array<number>(length);
+  const wordNodes = new Array<TrieNode | undefined>(length);
+  pathCosts[length] = 0;
+  for (let start = length - 1; start >= 0; start--) {
+    let node = trie.children?.get(codePoints[start]!);
+    pathCosts[start] = getCharacterCost(node) + pathCosts[start + 1]!;
+    wordEnds[start] = start + 1;
+    wordNodes[start] = node;
+    for (let end = start + 2; end <= length; end++) {
+      node = node?.children?.get(codePoints[end - 1]!);
       if (!node) break;
-      const pathCost = node.cost + (edges[end]?.pathCost ?? 0);
-      if (pathCost < best.pathCost && isAllowed(start, end)) best = { end, node, pathCost };
+      const pathCost = node.cost + pathCosts[end]!;
+      if (pathCost >= pathCosts[start]! || !isAllowed(start, end)) continue;
+      pathCosts[start] = pathCost;
+      wordEnds[start] = end;
+      wordNodes[start] = node;
     }
-    edges[start] = best;
   }
-  return edges;
+  return { trie, codePoints, isAllowed, pathCosts, wordEnds, wordNodes, likelyWords: null };
 }
 
-/** Lists, by start, the words of every path whose cost is within RIVAL_COST_MARGIN of the best, given the result of findBestEdges. */
-export function listLikelyWords(
-  trie: TrieNode,
-  codePoints: number[],
-  isAllowed: SpanFilter,
-  bestEdges: LatticeEdge[],
-): LatticeWord[] {
-  const bestPathCost = bestEdges[0]?.pathCost ?? 0;
-  const prefixCosts = new Array<number>(codePoints.length + 1).fill(Infinity);
+function findLikelyWords({ trie, codePoints, isAllowed, pathCosts }: WordLattice): LatticeWord[] {
+  const prefixCosts = pathCosts.map(() => Infinity);
   prefixCosts[0] = 0;
   const words: LatticeWord[] = [];
   for (let start = 0; start < codePoints.length; start++) {
+    if (prefixCosts[start] === Infinity) continue;
     let node: TrieNode | undefined = trie;
     for (let end = start + 1; node && end <= codePoints.length; end++) {
-      node = node.children?.get(codePoints[end - 1] ?? 0);
+      node = node.children?.get(codePoints[end - 1]!);
       const isCharacter = end === start + 1;
       const wordCost = isCharacter ? getCharacterCost(node) : (node?.cost ?? Infinity);
-      const prefixCost = (prefixCosts[start] ?? 0) + wordCost;
-      const extraCost = prefixCost + (bestEdges[end]?.pathCost ?? 0) - bestPathCost;
+      const prefixCost = prefixCosts[start]! + wordCost;
+      const extraCost = prefixCost + pathCosts[end]! - pathCosts[0]!;
       if (extraCost >= RIVAL_COST_MARGIN || !(isCharacter || isAllowed(start, end))) continue;
-      prefixCosts[end] = Math.min(prefixCosts[end] ?? Infinity, prefixCost);
+      prefixCosts[end] = Math.min(prefixCosts[end]!, prefixCost);
       if (node) words.push({ start, end, node, extraCost });
     }
   }
   return words;
+}
+
+/** Lists, by start, the words of every path whose cost is within RIVAL_COST_MARGIN of the best. */
+export function listLikelyWords(lattice: WordLattice): LatticeWord[] {
+  return (lattice.likelyWords ??= findLikelyWords(lattice));
 }
