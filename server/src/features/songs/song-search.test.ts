@@ -19,6 +19,8 @@ describe('GET /songs', () => {
     ['full-width letters', 'ＧＲＥＥＮ'],
     ['the artist', 'the larks'],
     ['the artist and then the title', 'larks 绿色'],
+    ['the artist and the title around a dash', 'The Larks - 绿色的灯'],
+    ['the artist and the title in title marks', 'Larks《绿色的灯》'],
     ['one character of a traditional lyric', '发'],
     ['a lyric typed without its punctuation', '长了你的头发'],
   ])('finds a song by %s', async (_name, query) => {

@@ -17,9 +17,14 @@ interface SongFilter {
   matchesLyrics(entry: CatalogueEntry): boolean;
 }
 
+/** Splits at spaces and punctuation, as in "周杰伦 - 晴天". A query of punctuation alone is one term. */
+function listTerms(query: string): string[] {
+  return (query.match(/[^\s\p{P}~]+/gu) ?? [query]).map(foldText);
+}
+
 function createFilter({ query = '', genre }: SongListQuery): SongFilter {
   const foldedQuery = foldText(query);
-  const terms = query.split(/\s+/).map(foldText);
+  const terms = listTerms(query);
   const hasGenre = (entry: CatalogueEntry): boolean => !genre || entry.song.genre === genre;
   return {
     // Matching by term finds "title artist" in either order.
