@@ -1,14 +1,4 @@
-import {
-  drawBackground,
-  drawBird,
-  drawGlow,
-  drawHeadline,
-  drawRain,
-  drawStars,
-  drawVerticalTitle,
-  getNoise,
-  repeatShape,
-} from './shapes.js';
+import { drawBird, drawGlow, drawRain, drawStars, getNoise, repeatShape } from './shapes.js';
 
 function drawBuilding(x: number, top: number, width: number, color: string): string {
   const columnCount = Math.floor((width - 6) / 11);
@@ -21,8 +11,8 @@ function drawBuilding(x: number, top: number, width: number, color: string): str
   return `<rect x="${x}" y="${top}" width="${width}" height="240" fill="${color}"/>${windows}`;
 }
 
-export function drawRainyCity(title: string): string {
-  return `${drawBackground('#1b1c52', '#b0609f')}${drawStars(40, 170)}
+export function drawRainyCity(): string {
+  return `${drawStars(40, 170)}
     ${drawGlow(275, 105, 130, '#ffd9c0')}<circle cx="275" cy="105" r="44" fill="#ffeccb"/>
     <path d="M205 126h80a7 7 0 0 1 0 14h-80a7 7 0 0 1 0-14Zm100-22h56a5 5 0 0 1 0 10h-56a5 5 0 0 1 0-10Z" fill="#7a5ca6" opacity=".85"/>
     ${repeatShape(12, (index) => `<rect x="${index * 35}" y="${265 - index * 5 - getNoise(index, 7) * 45}" width="31" height="220" fill="#54408c"/>`)}
@@ -32,13 +22,11 @@ export function drawRainyCity(title: string): string {
     <path d="M322 322c24-4 22 22-4 20" fill="none" stroke="#ffe9c9" stroke-width="5"/>
     <path d="M262 312h62c0 26-10 38-31 38s-31-12-31-38Z" fill="#ffe9c9"/>
     <ellipse cx="293" cy="312" rx="31" ry="5" fill="#b4552e"/><ellipse cx="293" cy="352" rx="42" ry="4" fill="#f0cfa4"/>
-    <path d="M285 300c-10-12 10-18 0-32M301 300c-10-12 10-18 0-32" fill="none" stroke="#fff" stroke-width="3" stroke-linecap="round" opacity=".7"/>
-    ${drawVerticalTitle(title, 56, 52, '#fff')}`;
+    <path d="M285 300c-10-12 10-18 0-32M301 300c-10-12 10-18 0-32" fill="none" stroke="#fff" stroke-width="3" stroke-linecap="round" opacity=".7"/>`;
 }
 
-export function drawNoodleBowl(title: string): string {
-  return `${drawBackground('#f9e3bd', '#f0bd7e')}
-    ${repeatShape(9, (index) => `<path d="M${index * 50} 0v300M0 ${index * 50}h400" stroke="#fff" opacity=".3" stroke-width="2"/>`)}
+export function drawNoodleBowl(): string {
+  return `${repeatShape(9, (index) => `<path d="M${index * 50} 0v300M0 ${index * 50}h400" stroke="#fff" opacity=".3" stroke-width="2"/>`)}
     <rect y="300" width="400" height="100" fill="#b8432c"/>
     ${repeatShape(
       10,
@@ -57,8 +45,7 @@ export function drawNoodleBowl(title: string): string {
     ${repeatShape(12, (index) => `<ellipse cx="${175 + getNoise(index, 3) * 120}" cy="${222 + getNoise(index, 8) * 28}" rx="5" ry="3" fill="#4c8a3c"/>`)}
     <path d="M186 150L392 112M190 160L396 138" stroke="#6d2c16" stroke-width="6" stroke-linecap="round"/>
     ${repeatShape(5, (index) => `<path d="M${208 + index * 8} ${143 - index * 1.5}c10 26-10 56 0 92" fill="none" stroke="#ffedb8" stroke-width="5.5" stroke-linecap="round"/>`)}
-    <path d="M118 190c-18-22 18-34 0-60M152 182c-18-22 18-34 0-60" fill="none" stroke="#fff" stroke-width="7" stroke-linecap="round" opacity=".75"/>
-    ${drawHeadline(title, 84, 60, '#7c2a17')}`;
+    <path d="M118 190c-18-22 18-34 0-60M152 182c-18-22 18-34 0-60" fill="none" stroke="#fff" stroke-width="7" stroke-linecap="round" opacity=".75"/>`;
 }
 
 function drawWillowBranch(index: number): string {
@@ -72,8 +59,8 @@ function drawWillowBranch(index: number): string {
     <rect width="1" height="${leafCount * 10}"/>${leaves}</g>`;
 }
 
-export function drawPavilionAtSunset(title: string): string {
-  return `${drawBackground('#fbe2b4', '#e8604c')}${drawGlow(205, 190, 150, '#fff3cf')}
+export function drawPavilionAtSunset(): string {
+  return `${drawGlow(205, 190, 150, '#fff3cf')}
     <circle cx="205" cy="190" r="56" fill="#e2452f"/>
     <path d="M0 226Q50 170 104 208T220 222T330 196T400 206V400H0Z" fill="#d98d78"/>
     <path d="M0 250Q60 216 130 248T270 240T400 236V400H0Z" fill="#8f8674"/>
@@ -86,6 +73,5 @@ export function drawPavilionAtSunset(title: string): string {
       <circle cx="126" cy="296" r="4"/><path d="M123 300h6l5 24h-16ZM117 294l9-6 9 6Z"/>
     </g>
     ${repeatShape(6, drawWillowBranch)}
-    ${repeatShape(4, (index) => drawBird(150 + index * 26, 104 - index * 14 + (index % 2) * 12, 0.8, '#6b3428'))}
-    ${drawVerticalTitle(title, 66, 72, '#4a2019')}`;
+    ${repeatShape(4, (index) => drawBird(150 + index * 26, 104 - index * 14 + (index % 2) * 12, 0.8, '#6b3428'))}`;
 }

@@ -1,4 +1,4 @@
-import { drawBackground, drawBird, drawGlow, drawHeadline, getNoise, repeatShape } from './shapes.js';
+import { drawBird, drawGlow, getNoise, repeatShape } from './shapes.js';
 
 function drawMusicNote(x: number, y: number, angle: number, color: string): string {
   return `<g transform="translate(${x} ${y}) rotate(${angle})" fill="${color}">
@@ -18,16 +18,14 @@ function drawSingingCat(x: number, y: number, angle: number, color: string): str
     <path d="M-42 52q42 22 84 0l2 12q-44 22-88 0Z" fill="#d03126"/><circle cy="78" r="9" fill="#ffd447"/></g>`;
 }
 
-export function drawSingingCats(title: string): string {
-  return `${drawBackground('#0f9d8f', '#0b7f7c')}
-    ${repeatShape(12, (index) => `<path transform="translate(200 300) rotate(${index * 30})" d="M0 0l-50-400h100Z" fill="#fff" opacity=".08"/>`)}
+export function drawSingingCats(): string {
+  return `${repeatShape(12, (index) => `<path transform="translate(200 300) rotate(${index * 30})" d="M0 0l-50-400h100Z" fill="#fff" opacity=".08"/>`)}
     ${drawSingingCat(286, 268, 9, '#fff4e2')}${drawSingingCat(122, 262, -9, '#ffb340')}
-    ${drawMusicNote(196, 172, 8, '#ffe270')}${drawMusicNote(28, 168, -14, '#ffc4c4')}${drawMusicNote(352, 166, 14, '#ffe270')}
-    ${drawHeadline(title, 96, 76, '#fff')}`;
+    ${drawMusicNote(196, 172, 8, '#ffe270')}${drawMusicNote(28, 168, -14, '#ffc4c4')}${drawMusicNote(352, 166, 14, '#ffe270')}`;
 }
 
-export function drawSeasideBicycle(title: string): string {
-  return `${drawBackground('#1479d6', '#c9f3ff')}${drawGlow(330, 170, 100, '#fffbe0')}
+export function drawSeasideBicycle(): string {
+  return `${drawGlow(330, 170, 100, '#fffbe0')}
     <circle cx="330" cy="170" r="30" fill="#fff3b0"/>
     <path d="M-10 214a30 30 0 0 1 30-36 38 38 0 0 1 72-8 26 26 0 0 1 38 22 18 18 0 0 1 24 22Z" fill="#fff"/>
     <rect y="212" width="400" height="120" fill="#0f6fbd"/>
@@ -48,10 +46,10 @@ export function drawSeasideBicycle(title: string): string {
     </g>
     ${repeatShape(4, (index) => `<circle cx="${300 + index * 10}" cy="${231 - (index % 2) * 7}" r="7" fill="${index % 2 ? '#ffd447' : '#ff8fa3'}"/>`)}
     <path d="M292 236h46l-7 28h-32Z" fill="#c98a3c"/>
-    ${drawBird(205, 150, 1.3, '#fff')}${drawBird(244, 132, 0.9, '#fff')}${drawHeadline(title, 88, 64, '#fff')}`;
+    ${drawBird(205, 150, 1.3, '#fff')}${drawBird(244, 132, 0.9, '#fff')}`;
 }
 
-export function drawMirrorBall(title: string): string {
+export function drawMirrorBall(): string {
   const facetColors = ['#fff', '#ffd1ec', '#b9a4ff', '#8be9f5', '#ff9ed2', '#e6dcff'];
   const getFacetPoint = (column: number, row: number): string => {
     const latitude = (row / 10 - 0.5) * Math.PI;
@@ -68,10 +66,8 @@ export function drawMirrorBall(title: string): string {
     const color = facetColors[Math.floor(getNoise(index, 4) * facetColors.length)];
     return `<polygon points="${points.join(' ')}" fill="${color}" stroke="#7a2a9c" stroke-width="1.2"/>`;
   });
-  return `${drawBackground('#3b0f78', '#e3267f')}
-    ${repeatShape(10, (index) => `<path transform="translate(200 124) rotate(${index * 36 + 18})" d="M0 0l-44 420h88Z" fill="#ffb3e6" opacity=".14"/>`)}
+  return `${repeatShape(10, (index) => `<path transform="translate(200 124) rotate(${index * 36 + 18})" d="M0 0l-44 420h88Z" fill="#ffb3e6" opacity=".14"/>`)}
     ${drawGlow(200, 124, 160, '#ff9ed2')}<path d="M200 0v42" stroke="#ffd1ec" stroke-width="3"/>${facets}
     ${repeatShape(26, (index) => `<path transform="translate(${getNoise(index, 6) * 400} ${getNoise(index, 7) * 400}) scale(${0.3 + getNoise(index, 8) * 0.7})" d="M0-12Q1-1 12 0Q1 1 0 12Q-1 1-12 0Q-1-1 0-12Z" fill="#ffe98a"/>`)}
-    <g transform="rotate(-6 200 280)"><rect x="-20" y="236" width="440" height="92" fill="#ffe14d"/>
-      ${drawHeadline(title, 307, 68, '#3b0f78')}</g>`;
+    <g transform="rotate(-6 200 280)"><rect x="-20" y="236" width="440" height="92" fill="#ffe14d"/></g>`;
 }

@@ -1,13 +1,4 @@
-import {
-  drawBackground,
-  drawBird,
-  drawGlow,
-  drawRain,
-  drawStars,
-  drawVerticalTitle,
-  getNoise,
-  repeatShape,
-} from './shapes.js';
+import { drawBird, drawGlow, drawRain, drawStars, getNoise, repeatShape } from './shapes.js';
 
 function drawCanalHouse(x: number, top: number): string {
   return `<g transform="translate(${x} ${top})">
@@ -16,10 +7,9 @@ function drawCanalHouse(x: number, top: number): string {
     <path d="M32 30h12v16H32ZM14 66h10v16H14Z" fill="#4f6568"/></g>`;
 }
 
-export function drawUmbrellaOnBridge(title: string): string {
+export function drawUmbrellaOnBridge(): string {
   const bridge = `<path d="M-10 312Q90 290 130 256q70-34 140 0 40 34 140 56v12H262a62 62 0 0 0-124 0H-10Z" fill="#47615f"/>`;
-  return `${drawBackground('#e3eee4', '#7fb0a5')}
-    <path d="M0 190Q50 90 110 150T230 130T400 150V330H0Z" fill="#a9c9bd" opacity=".7"/>
+  return `<path d="M0 190Q50 90 110 150T230 130T400 150V330H0Z" fill="#a9c9bd" opacity=".7"/>
     ${drawCanalHouse(-14, 168)}${drawCanalHouse(52, 196)}${drawCanalHouse(280, 232)}${drawCanalHouse(344, 246)}
     <rect y="324" width="400" height="76" fill="#6ba197"/>
     <g transform="translate(0 648) scale(1 -1)" opacity=".35">${bridge}</g>${bridge}
@@ -32,7 +22,7 @@ export function drawUmbrellaOnBridge(title: string): string {
       ${repeatShape(7, (index) => `<path d="M0-40Q${(index - 3) * 12} -26 ${(index - 3) * 19} 5" fill="none" stroke="#8f1410"/>`)}
     </g>
     ${repeatShape(9, (index) => `<ellipse cx="${getNoise(index, 3) * 400}" cy="${338 + getNoise(index, 9) * 56}" rx="17" ry="3" fill="none" stroke="#fff" opacity=".5"/>`)}
-    ${drawRain('#47615f')}${drawVerticalTitle(title, 346, 47, '#1f2e33')}`;
+    ${drawRain('#47615f')}`;
 }
 
 function drawRoof(y: number, halfWidth: number): string {
@@ -40,8 +30,8 @@ function drawRoof(y: number, halfWidth: number): string {
     d="M${-halfWidth} 14q30 4 44-20h${2 * halfWidth - 88}q14 24 44 20q-6 14-26 14h${52 - 2 * halfWidth}q-20 0-26-14Z"/>`;
 }
 
-export function drawMoonlitGate(title: string): string {
-  return `${drawBackground('#3c0a18', '#c43a2a')}${drawStars(30, 200)}${drawGlow(246, 150, 190, '#ffb45c')}
+export function drawMoonlitGate(): string {
+  return `${drawStars(30, 200)}${drawGlow(246, 150, 190, '#ffb45c')}
     <circle cx="246" cy="150" r="108" fill="#ffd98c"/>
     <path d="M290 92h96a6 6 0 0 1 0 12h-96a6 6 0 0 1 0-12Zm40 20h80v10h-80a5 5 0 0 1 0-10Z" fill="#d9673f" opacity=".8"/>
     ${drawBird(196, 100, 1, '#5a1418')}${drawBird(224, 82, 0.7, '#5a1418')}
@@ -56,12 +46,11 @@ export function drawMoonlitGate(title: string): string {
       2,
       (index) => `<g transform="translate(${192 + index * 108} 344)">
       <path d="M0-20v40" stroke="#ffb347"/><ellipse rx="11" ry="10" fill="#f0442c"/></g>`,
-    )}
-    ${drawVerticalTitle(title, 62, 66, '#ffe9bd')}`;
+    )}`;
 }
 
-export function drawSummitAtDawn(title: string): string {
-  return `${drawBackground('#061634', '#2f7fa6')}${drawStars(70, 220)}
+export function drawSummitAtDawn(): string {
+  return `${drawStars(70, 220)}
     ${drawGlow(150, 290, 260, '#ff9e6b')}${drawGlow(150, 280, 120, '#ffe9a8')}
     ${repeatShape(9, (index) => `<path transform="translate(150 280) rotate(${index * 20 - 80})" d="M0 0l-14-330h28Z" fill="#ffe9a8" opacity=".07"/>`)}
     <circle cx="150" cy="280" r="40" fill="#fff1c2"/>
@@ -72,6 +61,5 @@ export function drawSummitAtDawn(title: string): string {
     <g fill="#0a1530"><circle cx="240" cy="186" r="6"/>
       <path d="M235 193h10l3 22 2 22h-5l-5-19-4 19h-5l2-24Z"/></g>
     <path d="M238 192q16-8 26-1t22-4q-8 14-22 11t-26-2Z" fill="#f0442c"/>
-    ${drawBird(120, 170, 1.1, '#0a1530')}${drawBird(88, 190, 0.7, '#0a1530')}
-    ${drawVerticalTitle(title, 346, 50, '#fff')}`;
+    ${drawBird(120, 170, 1.1, '#0a1530')}${drawBird(88, 190, 0.7, '#0a1530')}`;
 }

@@ -45,21 +45,3 @@ export function drawBird(x: number, y: number, scale: number, color: string): st
   return `<path transform="translate(${x} ${y}) scale(${scale})" fill="${color}"
     d="M-12-4Q-4-7 0 0Q5-8 13-6Q5-4 0 3Q-4-3-12-4Z"/>`;
 }
-
-/** A serif title, set in a column from the top down. */
-export function drawVerticalTitle(title: string, x: number, size: number, color: string): string {
-  return [...title]
-    .map(
-      (
-        hanzi,
-        index,
-      ) => `<text x="${x}" y="${22 + size * 1.06 * (index + 0.85)}" font-size="${size}" fill="${color}"
-        font-family="Noto Serif CJK SC" font-weight="700" text-anchor="middle">${hanzi}</text>`,
-    )
-    .join('');
-}
-
-export function drawHeadline(title: string, y: number, size: number, color: string): string {
-  return `<text x="200" y="${y}" font-size="${size}" fill="${color}" font-family="Noto Sans CJK SC"
-    font-weight="700" text-anchor="middle">${title}</text>`;
-}
