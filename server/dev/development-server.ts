@@ -1,6 +1,5 @@
 import cors from 'cors';
 import express from 'express';
-import { MailDev } from 'maildev';
 
 import { createApp } from '../src/app.js';
 import { migrateDatabase } from '../src/db/migrations.js';
@@ -8,6 +7,7 @@ import type { Dependencies } from '../src/dependencies.js';
 import { serveUntilSignal } from '../src/serve.js';
 import { createServices } from '../src/services.js';
 import { inboxPorts } from './development-config.js';
+import { startMailInbox } from './mail-inbox.js';
 import { seedDatabase } from './seed.js';
 
 /** Migrates and seeds, then serves the API and a local mail inbox until SIGINT or SIGTERM. */
@@ -16,8 +16,7 @@ export async function runDevelopmentServer(dependencies: Dependencies): Promise<
   const services = createServices(dependencies);
   await seedDatabase(dependencies, services);
 
-  const inbox = new MailDev({ ...inboxPorts, ip: '127.0.0.1', webIp: '127.0.0.1', silent: true });
-  await inbox.start();
+  const inbox = await startMailInbox(inboxPorts);
   console.log(
     `API: http://localhost:${dependencies.config.PORT}  Mail inbox: http://localhost:${inboxPorts.web}`,
   );
