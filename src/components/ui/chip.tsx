@@ -74,7 +74,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', flexShrink: 1 },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

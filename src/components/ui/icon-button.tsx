@@ -17,6 +17,7 @@ interface IconButtonProps {
   variant?: ButtonVariant;
   /** Diameter in points. */
   size?: number;
+  /** Defaults to half of `size`. */
   iconSize?: number;
   /** Overrides the variant's icon color. */
   color?: ColorName;
@@ -30,7 +31,7 @@ export function IconButton({
   onPress,
   variant = 'surface',
   size = MIN_TOUCH_SIZE,
-  iconSize = size / 2,
+  iconSize,
   color,
   isDisabled = false,
   testID,
@@ -52,7 +53,7 @@ export function IconButton({
       ]}
       testID={testID}
     >
-      <Icon name={icon} size={iconSize} color={color ?? foreground} />
+      <Icon name={icon} size={iconSize ?? size / 2} color={color ?? foreground} />
     </ScalePressable>
   );
 }

@@ -28,7 +28,7 @@ export function Row({
   leading,
   value,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
+  trailing,
   isDestructive = false,
   isDisabled = false,
 }: RowProps): ReactElement {
@@ -53,6 +53,7 @@ export function Row({
         </YStack>
       )}
       {trailing}
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </XStack>
   );
 

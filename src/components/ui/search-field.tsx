@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/constants/layout';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { Icon } from './icon';
@@ -38,6 +39,7 @@ export function SearchField({ label, placeholder, ...inputProps }: SearchFieldPr
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          style={styles.input}
           {...inputProps}
         />
       </YStack>
@@ -55,5 +57,6 @@ export function SearchField({ label, placeholder, ...inputProps }: SearchFieldPr
 }
 
 const styles = StyleSheet.create({
+  input: { paddingVertical: spacing.sm },
   placeholder: { position: 'absolute', left: 0, right: 0, fontSize: 16, pointerEvents: 'none' },
 });
