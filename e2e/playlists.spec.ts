@@ -98,6 +98,17 @@ test('playlist edits made offline survive a relaunch and reach a second device',
   await expectSongOrder(secondDevice, [second, first]);
 });
 
+test('deleting a playlist returns to the list without it', async ({ page }) => {
+  const account = await signIn(page);
+  await createServerPlaylist(account, []);
+  await page.goto('/playlists');
+
+  await pressButtons(page, 'Ballads, 0 songs', 'Playlist options', 'Delete playlist', 'Delete');
+
+  await expect(page.getByText('No playlists yet')).toBeVisible();
+  await expect.poll(() => listServerPlaylists(account)).toEqual([]);
+});
+
 test('a playlist plays through in order', async ({ page, api }) => {
   const [first, second] = await findTwoSongs(api);
   const playlist = await createServerPlaylist(await signIn(page), [first, second]);

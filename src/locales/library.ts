@@ -28,7 +28,7 @@ export const library = defineStrings({
     knownPercent: 'Conoces el %{percent} %',
     sortByKnown: 'Fáciles primero',
     levelPrompt: { title: 'Canciones de tu nivel', message: 'Mira cuánto entiendes ya' },
-    offline: 'Sin conexión. Ves las canciones guardadas.',
+    offline: 'Sin conexión. Se muestran las canciones guardadas.',
     noMatch: {
       title: 'Ninguna canción coincide',
       message: 'Prueba con un título, un artista, pinyin o unos caracteres de la letra.',

@@ -48,7 +48,7 @@ export const vocabulary = defineStrings({
     noMatch: {
       title: 'Ninguna palabra coincide',
       message: 'Prueba a escribirla de otra forma o quita los filtros.',
-      action: 'Ver todas las palabras',
+      action: 'Ver todas',
     },
     signedOut: {
       title: 'Conserva las palabras que descubras',

@@ -24,7 +24,7 @@ import type { ReviewCard } from './use-review-session';
 const FLIP_DURATION_MS = 260;
 const EDGE_ON_DEGREES = -90;
 
-/** The largest size at which the word fits one row of a 320-point screen. */
+/** Longer words are smaller, so that all but the longest sayings fit one row of a 320-point screen. */
 function getWordSize({ word }: VocabEntry): 'flashcard' | 'display' | 'large' {
   const syllableCount = word.tones.length;
   if (syllableCount <= 3) return 'flashcard';
