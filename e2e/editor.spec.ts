@@ -141,6 +141,26 @@ test('pasted translations go to the chosen language', async ({ page, t }) => {
   expect(lines.map(({ translationEs }) => translationEs)).toEqual(['Vuela un avión', 'Cae en tu hombro']);
 });
 
+test('an AI-drafted word awaits approval across a restart', async ({ page, t }) => {
+  const { api } = await signIn(page, { role: 'editor' });
+  const { id, lines } = await createDraft(api, [createLine('纸鸢')]);
+  // An earlier run against the same server has filled the meaning.
+  await expect(
+    await api.patch(`/editor/words/${lines[0].tokens[0].wordId}`, { data: { meaningsEs: [] } }),
+  ).toBeOK();
+  await page.goto(`/editor/song/${id}`);
+  await page.getByRole('button', { name: t('lyricEditor.ai.title') }).click();
+  await page.getByRole('button', { name: t('lyricEditor.ai.start') }).click();
+  const wordChip = page.getByRole('button', { name: t('lyricEditor.review.words', { count: 1 }) });
+  await expect(wordChip).toBeVisible();
+
+  await page.reload();
+  await wordChip.click();
+  await page.getByRole('button', { name: t('lyricEditor.line.approve') }).click();
+
+  await expect(wordChip).toBeHidden();
+});
+
 test('the preview plays unpublished lines in the player', async ({ page, t }) => {
   const { api } = await signIn(page, { role: 'editor' });
   const { id } = await createDraft(api, [createLine('纸飞机飞过操场', 1000, 4000, 'A paper plane')]);

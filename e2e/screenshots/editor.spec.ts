@@ -14,6 +14,7 @@ import {
 import { expect, findSong, test } from '../support/fixtures';
 import { closeSheet } from '../support/player';
 import { captureScreen } from './capture-screen';
+import { LANDSCAPE_PHONE } from './devices';
 
 const LINES = [
   createLine('纸飞机飞过了操场', 4300, 9400, 'A paper plane flies over the playground'),
@@ -92,7 +93,7 @@ test('lyrics', async ({ page, t }) => {
   const { api } = await signIn(page, { role: 'editor' });
   await page.goto(`/editor/song/${(await createDraft(api, LINES)).id}`);
   await waitUntilSaved(page, t);
-  await captureScreen(page, 'song-editor-lyrics');
+  await captureScreen(page, 'song-editor-lyrics', [LANDSCAPE_PHONE]);
 
   await getDraftLine(page, 1).getByRole('button', { name: '还' }).click();
   await expect(page.getByText(t('wordEditor.editMeanings'))).toBeVisible();
@@ -175,12 +176,12 @@ test('timing and preview', async ({ page, t }) => {
   await page.goto(`/editor/song/${(await createDraft(api, LINES)).id}`);
   await openTab(page, 'timing', t);
   await getDraftLine(page, 2).click();
-  await captureScreen(page, 'song-editor-timing');
+  await captureScreen(page, 'song-editor-timing', [LANDSCAPE_PHONE]);
   await pressButton(page, t('timingEditor.shiftAll'));
   await captureScreen(page, 'song-editor-shift');
   await pressDone(page, t);
   await pressButton(page, t('timingEditor.tapFromHere'));
-  await captureScreen(page, 'song-editor-tap-along');
+  await captureScreen(page, 'song-editor-tap-along', [LANDSCAPE_PHONE]);
   await pressButton(page, t('common.done'));
   await openTab(page, 'preview', t);
   await captureScreen(page, 'song-editor-preview');

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
+import { AudioCard } from './audio/audio-card';
 import type { Problem } from './draft/draft-problems';
 import type { DraftSession } from './draft/draft-session';
 import type { DraftLine } from './draft/draft-types';
+import { useDraftLines } from './draft/use-draft-session';
 
 /** The selected line rests this far down the list, above an open sheet. */
 const SELECTED_LINE_POSITION = 0.25;
@@ -20,16 +23,24 @@ export interface LineTabProps {
 }
 
 interface LineListProps {
-  lines: DraftLine[];
+  session: DraftSession;
   selectedLineId: string | undefined;
   renderLine: (line: DraftLine, index: number) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
 }
 
-/** Draws the lines as one card, and scrolls to the selected one. */
-export function LineList({ lines, selectedLineId, renderLine, header, footer }: LineListProps): ReactElement {
+/** Draws the lines as one card, and scrolls to the selected one. In a short window the audio scrolls with them. */
+export function LineList({
+  session,
+  selectedLineId,
+  renderLine,
+  header,
+  footer,
+}: LineListProps): ReactElement {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
+  const lines = useDraftLines(session);
   const listRef = useRef<FlashListRef<DraftLine>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const selectedIndex = lines.findIndex(({ id }) => id === selectedLineId);
@@ -64,7 +75,16 @@ export function LineList({ lines, selectedLineId, renderLine, header, footer }: 
           )}
         </View>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {isShortWindow && (
+            <View style={styles.audio}>
+              <AudioCard session={session} />
+            </View>
+          )}
+          {header}
+        </>
+      }
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -75,6 +95,7 @@ export function LineList({ lines, selectedLineId, renderLine, header, footer }: 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  audio: { paddingBottom: spacing.sm },
   row: { overflow: 'hidden', borderTopWidth: StyleSheet.hairlineWidth },
   firstRow: { borderTopWidth: 0, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },

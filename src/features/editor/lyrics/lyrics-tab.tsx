@@ -84,7 +84,7 @@ export function LyricsTab({
         </ScreenScrollView>
       ) : (
         <LineList
-          lines={lines}
+          session={session}
           selectedLineId={selectedLineId}
           header={
             <LyricsToolbar

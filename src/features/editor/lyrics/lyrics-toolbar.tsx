@@ -2,7 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/hooks/use-translation';
 
@@ -29,9 +29,15 @@ export function LyricsToolbar(props: LyricsToolbarProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <YStack paddingHorizontal="$xs">
+    <YStack>
       <ReviewChips {...chipProps} />
-      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="$lg">
+      <XStack
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        columnGap="$lg"
+        paddingHorizontal="$xs"
+      >
         <Button
           label={t(isAiRunning ? 'lyricEditor.ai.running' : 'lyricEditor.ai.title')}
           icon="sparkles"
@@ -66,14 +72,16 @@ function ReviewChips(props: ReviewChipsProps): ReactElement | null {
   }
 
   return (
-    <XStack flexWrap="wrap" alignItems="center" columnGap="$sm">
-      <Text variant="label" color="textMuted">
-        {t('lyricEditor.review.title')}
-      </Text>
+    <ChipRow>
+      <YStack justifyContent="center" paddingLeft="$xs">
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>
+          {t('lyricEditor.review.title')}
+        </Text>
+      </YStack>
       {firstLocation && renderChip('readings', uncertainLocations.length, () => onOpenToken(firstLocation))}
       {firstAiDraftedLine &&
         renderChip('lines', aiDraftedLines.length, () => onOpenLine(firstAiDraftedLine.id))}
       {aiDraftedWordCount > 0 && renderChip('words', aiDraftedWordCount, onOpenWords)}
-    </XStack>
+    </ChipRow>
   );
 }

@@ -1,10 +1,11 @@
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useTranslation } from '@/hooks/use-translation';
 
 import { AudioCard } from '../audio/audio-card';
@@ -38,6 +39,7 @@ interface SongEditorProps {
 
 export function SongEditor({ session, initialLineId, opensTiming }: SongEditorProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const draft = useStore(session.store, (state) => state.draft);
   const content = useStore(session.store, (state) => state.content);
   const lineTab = opensTiming ? 'timing' : 'lyrics';
@@ -73,18 +75,30 @@ export function SongEditor({ session, initialLineId, opensTiming }: SongEditorPr
     />
   );
 
+  const header = <ScreenHeader title={t('songEditor.title')} trailing={<SaveStatus session={session} />} />;
+  const tabControl = (
+    <SegmentedControl
+      label={t('editor.sectionsLabel')}
+      options={TABS.map((value) => ({ value, label: t(`songEditor.tabs.${value}`) }))}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+
   return (
     <Screen>
-      <ScreenHeader title={t('songEditor.title')} trailing={<SaveStatus session={session} />} />
+      {isShortWindow ? (
+        <XStack alignItems="center" paddingRight="$lg">
+          <YStack flex={1}>{header}</YStack>
+          <YStack flex={1}>{tabControl}</YStack>
+        </XStack>
+      ) : (
+        header
+      )}
       <YStack gap="$sm" paddingHorizontal="$lg" paddingBottom="$sm">
-        <SegmentedControl
-          label={t('editor.sectionsLabel')}
-          options={TABS.map((value) => ({ value, label: t(`songEditor.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
+        {!isShortWindow && tabControl}
         <SaveBanner session={session} />
-        {(tab === 'lyrics' || tab === 'timing') && <AudioCard session={session} />}
+        {!isShortWindow && (tab === 'lyrics' || tab === 'timing') && <AudioCard session={session} />}
       </YStack>
       {tab === 'details' && <DetailsTab session={session} problems={detailProblems} uploads={uploads} />}
       {tab === 'lyrics' && <LyricsTab {...lineTabProps} aiDrafting={aiDrafting} />}

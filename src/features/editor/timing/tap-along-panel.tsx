@@ -1,4 +1,4 @@
-import { XStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { radii, spacing } from '@/constants/layout';
 import { playback } from '@/features/playback/playback';
 import { useKeepAwakeWhilePlaying } from '@/features/playback/use-keep-awake-while-playing';
 import { useColors } from '@/hooks/use-colors';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useTranslation } from '@/hooks/use-translation';
 
 import type { DraftSession } from '../draft/draft-session';
@@ -34,6 +35,7 @@ interface TapAlongPanelProps {
 export function TapAlongPanel({ session, lineIndex, onChangeLineIndex }: TapAlongPanelProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const lines = useDraftLines(session);
   // A tap counts from when the finger lands. A screen reader's activation has no such moment.
   const touchPositionMsRef = useRef<number>(null);
@@ -66,49 +68,55 @@ export function TapAlongPanel({ session, lineIndex, onChangeLineIndex }: TapAlon
 
   return (
     <ScreenFooter>
-      <ScalePressable
-        aria-label={label}
-        hasHaptics
-        onPressIn={() => {
-          touchPositionMsRef.current = playback.readPositionMs();
-        }}
-        onPress={handleTap}
-        style={[styles.tapTarget, { backgroundColor: colors.accentFill }]}
-      >
-        <Text variant="label" color="onFill" align="center">
-          {label}
-        </Text>
-        <Text variant="section" color="onFill" align="center" numberOfLines={1}>
-          {(line ?? lines.at(-1))?.hanzi}
-        </Text>
-      </ScalePressable>
-      <XStack alignItems="center" gap="$sm">
-        <IconButton
-          icon="play-back"
-          iconSize={18}
-          label={t('timingEditor.repeatLine')}
-          isDisabled={lineIndex === 0}
-          onPress={() => {
-            onChangeLineIndex(lineIndex - 1);
-            playLeadIn(lines, lineIndex - 1);
+      <YStack flexDirection={isShortWindow ? 'row' : 'column'} gap="$sm">
+        <ScalePressable
+          aria-label={label}
+          hasHaptics
+          onPressIn={() => {
+            touchPositionMsRef.current = playback.readPositionMs();
           }}
-        />
-        <Button
-          label={t('timingEditor.endLine')}
-          variant="surface"
-          size="small"
-          style={styles.action}
-          isDisabled={lineIndex === 0}
-          onPress={() => endPreviousLine(playback.readPositionMs())}
-        />
-        <Button
-          label={t('common.done')}
-          variant="surface"
-          size="small"
-          style={styles.action}
-          onPress={stopTapAlong}
-        />
-      </XStack>
+          onPress={handleTap}
+          style={[
+            styles.tapTarget,
+            isShortWindow && styles.shortTapTarget,
+            { backgroundColor: colors.accentFill },
+          ]}
+        >
+          <Text variant="label" color="onFill" align="center">
+            {label}
+          </Text>
+          <Text variant="section" color="onFill" align="center" numberOfLines={1}>
+            {(line ?? lines.at(-1))?.hanzi}
+          </Text>
+        </ScalePressable>
+        <XStack alignItems="center" gap="$sm">
+          <IconButton
+            icon="play-back"
+            iconSize={18}
+            label={t('timingEditor.repeatLine')}
+            isDisabled={lineIndex === 0}
+            onPress={() => {
+              onChangeLineIndex(lineIndex - 1);
+              playLeadIn(lines, lineIndex - 1);
+            }}
+          />
+          <Button
+            label={t('timingEditor.endLine')}
+            variant="surface"
+            size="small"
+            style={styles.action}
+            isDisabled={lineIndex === 0}
+            onPress={() => endPreviousLine(playback.readPositionMs())}
+          />
+          <Button
+            label={t('common.done')}
+            variant="surface"
+            size="small"
+            style={styles.action}
+            onPress={stopTapAlong}
+          />
+        </XStack>
+      </YStack>
     </ScreenFooter>
   );
 }
@@ -121,5 +129,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.xl,
   },
+  shortTapTarget: { flex: 1, minHeight: 0, paddingVertical: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -83,7 +83,7 @@ export function TimingTab({
     <>
       <YStack flex={1}>
         <LineList
-          lines={lines}
+          session={session}
           selectedLineId={isTapping ? lines[tapIndex]?.id : selectedLineId}
           header={isTapping ? undefined : toolbar}
           renderLine={(line, index) => (
