@@ -63,7 +63,12 @@ export const LyricListItem = memo(function LyricListItem({
   }
 
   return (
-    <View testID={`lyric-line-${lineIndex}`} style={[styles.row, isDimmed && styles.dimmed]}>
+    // Without collapsable={false}, each change of opacity would move the native children to another parent.
+    <View
+      collapsable={false}
+      testID={`lyric-line-${lineIndex}`}
+      style={[styles.row, isDimmed && styles.dimmed]}
+    >
       {/* A sibling behind the words, not their parent: screen readers cannot reach nested buttons. */}
       <Pressable
         role="button"
@@ -77,7 +82,7 @@ export const LyricListItem = memo(function LyricListItem({
           (isEmphasized || pressed) && { backgroundColor: emphasisColor },
         ]}
       >
-        <View style={!isCurrent && styles.hidden}>
+        <View collapsable={false} style={!isCurrent && styles.hidden}>
           <Icon name="refresh" size={16} color="textMuted" />
         </View>
       </Pressable>
@@ -89,7 +94,7 @@ export const LyricListItem = memo(function LyricListItem({
       />
       {translation !== '' && (
         <View style={styles.translation}>
-          <Text variant="label" weight="regular" align="center">
+          <Text variant="label" weight="regular" align="center" maxFontSizeMultiplier={1.6}>
             {translation}
           </Text>
         </View>

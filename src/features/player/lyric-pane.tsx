@@ -52,7 +52,7 @@ export function LyricPane({ ambientColor, ...listProps }: LyricPaneProps): React
     <View style={styles.pane} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       <LinearGradient colors={[ambientColor, background]} style={StyleSheet.absoluteFill} />
       {renderContent()}
-      {lines && (
+      {(lines || !error) && (
         <>
           <LinearGradient
             colors={[ambientColor, `${ambientColor}00`]}

@@ -23,6 +23,13 @@ it('shows the line being sung', async () => {
   expect(await screen.findByText('时间')).toBeOnTheScreen();
 });
 
+it('does not follow the lyrics while another screen covers it', async () => {
+  const focusSpy = jest.spyOn(jest.requireMock('expo-router'), 'useIsFocused').mockReturnValue(false);
+  await renderBar();
+  expect(screen.getByTestId('now-playing-bar')).not.toHaveTextContent(/时间/);
+  focusSpy.mockRestore();
+});
+
 it("goes on to the queue's next song at the end", async () => {
   await renderBar([firstSong, secondSong]);
   act(() => playback.seekTo(59_900));

@@ -52,7 +52,7 @@ export function QuestionLyrics({ question, isAnswered, hiddenTexts }: QuestionLy
           isHighlighted={(token) => token.wordId === word.id}
         />
         {isAnswered && showTranslation && (
-          <Text variant="label" weight="regular" color="textMuted" align="center">
+          <Text variant="label" weight="regular" color="textMuted" align="center" maxFontSizeMultiplier={1.6}>
             {getLineTranslation(line, language)}
           </Text>
         )}

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    rowGap: 2,
+    rowGap: 4,
     pointerEvents: 'box-none',
   },
   centered: { justifyContent: 'center' },
