@@ -124,5 +124,10 @@ const styles = StyleSheet.create({
   front: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.xl },
   back: { flexGrow: 1, padding: spacing.lg },
   answer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.lg },
-  answerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  answerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.xxl * 2,
+  },
 });

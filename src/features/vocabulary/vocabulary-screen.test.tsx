@@ -125,7 +125,7 @@ it('opens the Word Sheet from the entry while offline', async () => {
   await pressControl('button', /^时间/);
 
   expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
-  expect(screen.getByText('2. period')).toBeOnTheScreen();
+  expect(screen.getByText('period')).toBeOnTheScreen();
   expect(screen.getByText('Time is fast')).toBeOnTheScreen();
 });
 
