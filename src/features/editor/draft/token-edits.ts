@@ -39,21 +39,14 @@ export function getTokenLocation(line: DraftLine, tokenIndex: number): TokenLoca
   return { lineId: line.id, offset: listTokenSpans(line)[tokenIndex]?.start ?? 0 };
 }
 
-export function listTokenLocations(
-  lines: DraftLine[],
-  isMatch: (token: EditorToken) => boolean,
-): TokenLocation[] {
+export function listUncertainLocations(lines: DraftLine[]): TokenLocation[] {
   return lines
-    .filter(({ tokens }) => tokens.some(isMatch))
+    .filter(({ tokens }) => tokens.some(({ isLowConfidence }) => isLowConfidence))
     .flatMap((line) =>
       listTokenSpans(line).flatMap(({ token, start }) =>
-        isMatch(token) ? { lineId: line.id, offset: start } : [],
+        token.isLowConfidence ? { lineId: line.id, offset: start } : [],
       ),
     );
-}
-
-export function listUncertainLocations(lines: DraftLine[]): TokenLocation[] {
-  return listTokenLocations(lines, ({ isLowConfidence }) => isLowConfidence);
 }
 
 /** Wraps around at the end of the song, and never returns `current`. */
