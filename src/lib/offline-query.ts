@@ -15,6 +15,12 @@ export function readCachedQuery<Value>(queryKey: QueryKey): Promise<Value | null
   return readCachedValue<Value>(getCacheKey(queryKey));
 }
 
+/** Stores a value that was fetched outside its query, in memory and for offline use. */
+export function writeCachedQuery(queryKey: QueryKey, value: unknown): void {
+  queryClient.setQueryData(queryKey, value);
+  void writeCachedValue(getCacheKey(queryKey), value);
+}
+
 async function showCachedValue(queryKey: QueryKey): Promise<void> {
   const cachedValue = await readCachedQuery(queryKey);
   // The response can arrive during the read, and must not be overwritten.

@@ -3,6 +3,8 @@ import { advancePlayback, fakePlayer } from '@test/player-fixture';
 import { createSong } from '@test/song-fixtures';
 import { router } from 'expo-router';
 
+import { writeCachedValue } from '@/lib/offline-cache';
+
 import { playSong, startSong } from './song-actions';
 
 it('requests the audio before it opens the player screen', async () => {
@@ -25,6 +27,13 @@ it('opens the player screen once on a double tap', async () => {
   playSong(createSong());
   await advancePlayback(200);
   expect(router.navigate).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the chosen audio when the server is unreachable and the cached song is older', async () => {
+  await writeCachedValue('song:song-1', createSong({ audioUrl: '/media/previous.m4a' }));
+  startSong(createSong());
+  await advancePlayback(100);
+  expect(fakePlayer.source?.uri).toContain('song-1.m4a');
 });
 
 describe('a song whose audio was replaced', () => {

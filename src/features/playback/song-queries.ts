@@ -1,26 +1,25 @@
-import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
 import type { LyricLine, Song } from '@/lib/api/types';
-import { fetchWithOfflineCache } from '@/lib/offline-query';
-import { queryClient } from '@/lib/query-client';
+import { fetchWithOfflineCache, writeCachedQuery } from '@/lib/offline-query';
 
-function createSongQuery(id: string): UseQueryOptions<Song> {
-  return {
-    queryKey: ['song', id],
-    queryFn: ({ queryKey }) =>
-      fetchWithOfflineCache(queryKey, () =>
-        callApi((api) => api.GET('/songs/{id}', { params: { path: { id } } })),
-      ),
-  };
+function fetchSong(id: string): Promise<Song> {
+  return callApi((api) => api.GET('/songs/{id}', { params: { path: { id } } }));
 }
 
 export function useSong(id: string): UseQueryResult<Song> {
-  return useQuery(createSongQuery(id));
+  return useQuery({
+    queryKey: ['song', id],
+    queryFn: ({ queryKey }) => fetchWithOfflineCache(queryKey, () => fetchSong(id)),
+  });
 }
 
-export function fetchLatestSong(id: string): Promise<Song> {
-  return queryClient.fetchQuery({ ...createSongQuery(id), staleTime: 0 });
+/** Caches the server's answer, and never falls back to the cached one, which can be older than the caller's. */
+export async function fetchLatestSong(id: string): Promise<Song> {
+  const song = await fetchSong(id);
+  writeCachedQuery(['song', id], song);
+  return song;
 }
 
 async function fetchSongLines(id: string): Promise<LyricLine[]> {
