@@ -106,23 +106,35 @@ test('acceptance 5: looking a word up in three song sessions saves it', async ({
   await expect(page.getByTestId('vocab-row')).toHaveText([/时间.*Auto-saved/]);
 });
 
-test('the tapped line stays visible above the Word Sheet', async ({ page }) => {
-  await openSong(page, song);
-  const lastLine = song.lines.at(-1);
-  await scrubTo(page, song, lastLine.startMs + 50);
-  await page.getByRole('button', { name: 'Pause' }).click();
+test.describe('the tapped line stays visible above the Word Sheet', () => {
+  async function tapFirstWord(page, line) {
+    await openSong(page, song);
+    await scrubTo(page, song, line.startMs + 50);
+    await page.getByRole('button', { name: 'Pause' }).click();
+    const row = getLyricLine(page, line.index);
+    await row.getByRole('button', { name: line.tokens[0].text }).first().click();
+    await expect(page.getByRole('dialog').getByText(/HSK/)).toBeInViewport();
+    return row;
+  }
 
-  await getLyricLine(page, lastLine.index)
-    .getByRole('button', { name: lastLine.tokens[0].text })
-    .first()
-    .click();
+  async function expectAboveSheet(page, row) {
+    await expect(row).toBeInViewport({ ratio: 1 });
+    await expect(async () => {
+      const rowBox = await row.boundingBox();
+      expect(rowBox.y + rowBox.height).toBeLessThan(page.viewportSize().height * 0.38);
+    }).toPass();
+  }
 
-  await expect(page.getByRole('dialog').getByText(/HSK/)).toBeInViewport();
-  await expect(getLyricLine(page, lastLine.index)).toBeInViewport({ ratio: 1 });
-  await expect(async () => {
-    const lineBox = await getLyricLine(page, lastLine.index).boundingBox();
-    expect(lineBox.y + lineBox.height).toBeLessThan(844 * 0.38);
-  }).toPass();
+  test('at the end of the song', async ({ page }) => {
+    await expectAboveSheet(page, await tapFirstWord(page, song.lines.at(-1)));
+  });
+
+  test('after a rotation', async ({ page }) => {
+    await page.setViewportSize({ width: 640, height: 320 });
+    const row = await tapFirstWord(page, song.lines[6]);
+    await page.setViewportSize({ width: 320, height: 640 });
+    await expectAboveSheet(page, row);
+  });
 });
 
 test('a slower speed keeps the pitch and carries over to a replay', async ({ page }) => {

@@ -52,13 +52,15 @@ export function useLyricScroll({
     ].join(),
   );
 
-  function scrollToRestPosition(lineIndex: number, animated: boolean): void {
+  function scrollToLine(lineIndex: number, animated: boolean): void {
     const list = listRef.current;
     const index = Math.max(0, lineIndex);
     const layout = list?.getLayout(index);
     if (!list || !layout) return;
 
-    const rowTop = getRestTop(viewportHeight, layout.height);
+    const rowTop = isSheetOpen
+      ? Math.max(0, uncoveredHeight - layout.height - spacing.md)
+      : getRestTop(viewportHeight, layout.height);
     const offset = list.getFirstItemOffset() + layout.y - rowTop;
     // scrollToIndex renders the list several times to measure unseen rows, which a nearby row does not need.
     if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < viewportHeight) {
@@ -68,38 +70,24 @@ export function useLyricScroll({
     }
   }
 
-  const scrollAboveSheet = useEffectEvent((lineIndex: number) => {
-    const list = listRef.current;
-    const layout = list?.getLayout(lineIndex);
-    if (!list || !layout) return;
-    const rowTop = Math.max(0, uncoveredHeight - layout.height - spacing.md);
-    list.scrollToOffset({ offset: list.getFirstItemOffset() + layout.y - rowTop, animated: isAnimated });
-  });
-
-  const restoreAnchor = useEffectEvent(() => {
+  function restoreAnchor(): void {
     const lineIndex = selectedLineIndex ?? usePositionStore.getState().lineIndex;
-    if (isSheetOpen) scrollAboveSheet(Math.max(0, lineIndex));
-    else if (lineIndex >= 0) scrollToRestPosition(lineIndex, false);
-  });
+    if (lineIndex >= 0 || isSheetOpen) scrollToLine(lineIndex, false);
+  }
+
+  const handleSelection = useEffectEvent((lineIndex: number) => scrollToLine(lineIndex, isAnimated));
+  const handleRelayout = useEffectEvent(restoreAnchor);
 
   useEffect(() => {
-    if (selectedLineIndex !== null) scrollAboveSheet(selectedLineIndex);
+    if (selectedLineIndex !== null) handleSelection(selectedLineIndex);
   }, [selectedLineIndex]);
 
   // A rotation or a display option changes every row's height, which moves the line out of view.
   useEffect(() => {
-    const timer = setTimeout(() => restoreAnchor(), RELAYOUT_DELAY_MS);
+    const timer = setTimeout(() => handleRelayout(), RELAYOUT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [viewportHeight, rowHeightKey]);
 
-  function handleLoad(): void {
-    const { lineIndex } = usePositionStore.getState();
-    if (lineIndex > 0) scrollToRestPosition(lineIndex, false);
-  }
-
-  const touchHandlers = useAutoScroll(
-    (lineIndex) => scrollToRestPosition(lineIndex, isAnimated),
-    isSheetOpen,
-  );
-  return { listRef, handleLoad, ...touchHandlers };
+  const touchHandlers = useAutoScroll((lineIndex) => scrollToLine(lineIndex, isAnimated), isSheetOpen);
+  return { listRef, handleLoad: restoreAnchor, ...touchHandlers };
 }
