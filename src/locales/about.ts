@@ -7,7 +7,7 @@ export const about = defineStrings({
     version: 'Version %{version}',
     recordingsTitle: 'The starter songs',
     recordings:
-      'They are demo recordings with a synthesized guide vocal. 送别 is in the public domain; the others were written for Tonelark. Their lyrics and translations, our example sentences and the Spanish meanings were written by a language model.',
+      'They are demo recordings with a synthesized guide vocal. 送别 is in the public domain; the others were written for Tonelark. Their lyrics and translations, our example sentences, the Spanish meanings and the English meanings of common words were written by a language model.',
     creditsTitle: 'Credits',
     credits: {
       dictionary: 'Dictionary, published by MDBG and edited here for learners. CC BY-SA 4.0',
@@ -25,7 +25,7 @@ export const about = defineStrings({
     version: 'Versión %{version}',
     recordingsTitle: 'Las canciones iniciales',
     recordings:
-      'Son grabaciones de demostración con una voz guía sintetizada. 送别 es de dominio público; las demás se escribieron para Tonelark. Sus letras y traducciones, nuestras frases de ejemplo y los significados en español los escribió un modelo de lenguaje.',
+      'Son grabaciones de demostración con una voz guía sintetizada. 送别 es de dominio público; las demás se escribieron para Tonelark. Sus letras y traducciones, nuestras frases de ejemplo, los significados en español y los de las palabras comunes en inglés los escribió un modelo de lenguaje.',
     creditsTitle: 'Créditos',
     credits: {
       dictionary: 'Diccionario publicado por MDBG y adaptado aquí para estudiantes. CC BY-SA 4.0',

@@ -53,7 +53,7 @@ export function createOpenApiDocument(routes: RouteDefinition[]): object {
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Tonelark API', version: '1.0.0' },
+    info: { title: 'Tonelark API', version: '1.1.0' },
     'x-limits': limits,
   });
 }
