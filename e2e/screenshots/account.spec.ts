@@ -75,7 +75,6 @@ test('ad removal', async ({ page, t }) => {
   await captureScreen(page, 'ads-test-store');
 
   await page.getByTestId('store-outcome-completed').click();
-  await page.getByText(t('settings.about')).scrollIntoViewIfNeeded();
   await expect(page.getByText(t('ads.removed'))).toBeVisible();
-  await captureScreen(page, 'ads-removed');
+  await captureScreen(page, 'ads-removed', { subject: page.getByText(t('ads.removed')) });
 });

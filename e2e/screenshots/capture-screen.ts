@@ -21,9 +21,10 @@ async function listViolations(page) {
   );
 }
 
-async function saveScreenshot(page, name, variant) {
+async function saveScreenshot(page, name, variant, subject) {
   const language = test.info().project.name;
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await page.screenshot({
     path: `${OUTPUT_DIRECTORY}/${name}.${language}.${variant}.png`,
     style: HOME_INDICATOR_STYLE,
@@ -32,16 +33,18 @@ async function saveScreenshot(page, name, variant) {
 
 /**
  * Saves the current state as `name`: light and dark on both phones and on `extraDevices`, then with large text.
- * Fails the test on an axe violation.
+ * `subject` is a locator to scroll into view in each picture. Fails the test on an axe violation.
  */
-export async function captureScreen(page, name, extraDevices = []) {
+export async function captureScreen(page, name, { extraDevices = [], subject = undefined } = {}) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const device of [...extraDevices, SMALL_PHONE, PHONE]) {
       await emulateDevice(page, device);
-      await saveScreenshot(page, name, `${colorScheme}.${device.width}`);
+      await saveScreenshot(page, name, `${colorScheme}.${device.width}`, subject);
     }
     expect.soft(await listViolations(page), `axe violations in ${name} (${colorScheme})`).toEqual([]);
   }
-  await runWithFontScale(page, LARGE_FONT_SCALE, () => saveScreenshot(page, name, 'light.large-text'));
+  await runWithFontScale(page, LARGE_FONT_SCALE, () =>
+    saveScreenshot(page, name, 'light.large-text', subject),
+  );
 }

@@ -26,3 +26,10 @@ export async function emulateDevice(page, { width, height, insets }) {
   await sessionsByPage.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
 }
+
+/** Headless Chromium has no voices, and a phone usually has a Mandarin one. Call it before the first `goto`. */
+export function installMandarinVoice(page) {
+  return page.addInitScript(() => {
+    speechSynthesis.getVoices = () => [{ voiceURI: 'mandarin', name: 'Mandarin', lang: 'zh-CN' }];
+  });
+}

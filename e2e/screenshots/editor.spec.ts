@@ -93,7 +93,7 @@ test('lyrics', async ({ page, t }) => {
   const { api } = await signIn(page, { role: 'editor' });
   await page.goto(`/editor/song/${(await createDraft(api, LINES)).id}`);
   await waitUntilSaved(page, t);
-  await captureScreen(page, 'song-editor-lyrics', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'song-editor-lyrics', { extraDevices: [LANDSCAPE_PHONE] });
 
   await getDraftLine(page, 1).getByRole('button', { name: '还' }).click();
   await expect(page.getByText(t('wordEditor.editMeanings'))).toBeVisible();
@@ -140,10 +140,11 @@ test('hidden example', async ({ page, t }) => {
   );
   await page.goto(`/editor/song/${id}`);
   await pressButton(page, '苹果');
-  await page
-    .getByRole('button', { name: t('wordEditor.showExample', { text: word.examples[0].hanzi }) })
-    .focus();
-  await captureScreen(page, 'song-editor-hidden-example');
+  await captureScreen(page, 'song-editor-hidden-example', {
+    subject: page.getByRole('button', {
+      name: t('wordEditor.showExample', { text: word.examples[0].hanzi }),
+    }),
+  });
 });
 
 test('problems, uploads and a failed save', async ({ page, context, t }) => {
@@ -176,12 +177,12 @@ test('timing and preview', async ({ page, t }) => {
   await page.goto(`/editor/song/${(await createDraft(api, LINES)).id}`);
   await openTab(page, 'timing', t);
   await getDraftLine(page, 2).click();
-  await captureScreen(page, 'song-editor-timing', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'song-editor-timing', { extraDevices: [LANDSCAPE_PHONE] });
   await pressButton(page, t('timingEditor.shiftAll'));
   await captureScreen(page, 'song-editor-shift');
   await pressDone(page, t);
   await pressButton(page, t('timingEditor.tapFromHere'));
-  await captureScreen(page, 'song-editor-tap-along', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'song-editor-tap-along', { extraDevices: [LANDSCAPE_PHONE] });
   await pressButton(page, t('common.done'));
   await openTab(page, 'preview', t);
   await captureScreen(page, 'song-editor-preview');

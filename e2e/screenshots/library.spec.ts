@@ -12,7 +12,7 @@ async function openLibrary(page) {
 
 test('library', async ({ page }) => {
   await openLibrary(page);
-  await captureScreen(page, 'library', [TABLET, LANDSCAPE_PHONE]);
+  await captureScreen(page, 'library', { extraDevices: [TABLET, LANDSCAPE_PHONE] });
 });
 
 test('library with a level and a song playing', async ({ page, t }) => {
@@ -81,6 +81,7 @@ test('library with long titles and a failed next page', async ({ page, api, t })
       : route.fulfill({ json: { items: [longSong, song], nextCursor: 'page-2' } }),
   );
   await page.goto('/');
-  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
-  await captureScreen(page, 'library-next-page-error');
+  const retryButton = page.getByRole('button', { name: t('common.retry') });
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'library-next-page-error', { subject: retryButton });
 });

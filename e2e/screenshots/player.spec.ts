@@ -3,32 +3,31 @@ import { apiUrl } from '../support/addresses';
 import { expect, findSong, test } from '../support/fixtures';
 import { closeSheet, getLyricLine, openSong, scrubTo, tapWord } from '../support/player';
 import { captureScreen } from './capture-screen';
-import { LANDSCAPE_PHONE, TABLET } from './devices';
+import { installMandarinVoice, LANDSCAPE_PHONE, TABLET } from './devices';
 
 test('player and Word Sheet', async ({ page, api, t }) => {
   test.slow();
   const song = await findSong(api);
   await signIn(page);
+  await installMandarinVoice(page);
   await openSong(page, song);
   await page.getByRole('button', { name: t('player.pause') }).click();
   await captureScreen(page, 'player-start');
 
   const sheet = await tapWord(page, song, '时间', t);
   await sheet.getByRole('button', { name: t('common.save') }).click();
-  await captureScreen(page, 'word-sheet', [LANDSCAPE_PHONE]);
-  await sheet.getByText(t('dictionary.characters')).evaluate((heading) => heading.scrollIntoView());
-  await captureScreen(page, 'word-sheet-end');
+  await captureScreen(page, 'word-sheet', { extraDevices: [LANDSCAPE_PHONE] });
+  await captureScreen(page, 'word-sheet-end', { subject: sheet.getByText(t('dictionary.characters')) });
   await closeSheet(page);
 
   const line = song.lines[2];
   await page.waitForTimeout(3600);
   await scrubTo(page, song, (line.startMs + line.endMs) / 2, t);
-  await captureScreen(page, 'player', [TABLET, LANDSCAPE_PHONE]);
+  await captureScreen(page, 'player', { extraDevices: [TABLET, LANDSCAPE_PHONE] });
 
   await page.getByRole('button', { name: t('player.options') }).click();
   await captureScreen(page, 'player-options');
-  await page.getByText(t('reports.reportLine')).evaluate((link) => link.scrollIntoView());
-  await captureScreen(page, 'player-options-end');
+  await captureScreen(page, 'player-options-end', { subject: page.getByText(t('reports.reportLine')) });
   await page.getByRole('radio', { name: t('settings.lyricSize.large') }).click();
   await page.getByRole('radio', { name: t('settings.script.traditional') }).click();
   await page.getByRole('switch', { name: t('settings.toneColors.label') }).click();

@@ -12,7 +12,7 @@ test('listening practice', async ({ page, api, t }) => {
   await page.goto(`/song/${song.id}/practice`);
   const startButton = page.getByRole('button', { name: t('practice.intro.start') });
   await expect(startButton).toBeVisible();
-  await captureScreen(page, 'practice-intro', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'practice-intro', { extraDevices: [LANDSCAPE_PHONE] });
 
   await startButton.click();
   await (await readQuestion(page, song, t)).incorrectOption.click();
@@ -21,7 +21,7 @@ test('listening practice', async ({ page, api, t }) => {
   await getContinueButton(page, t).click();
   await (await readQuestion(page, song, t)).correctOption.click();
   await getContinueButton(page, t).click();
-  await captureScreen(page, 'practice-question', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'practice-question', { extraDevices: [LANDSCAPE_PHONE] });
 
   await waitForPause(page);
   await (await readQuestion(page, song, t)).correctOption.click();
@@ -29,7 +29,7 @@ test('listening practice', async ({ page, api, t }) => {
 
   await getContinueButton(page, t).click();
   await finishRound(page, song, 1, t);
-  await captureScreen(page, 'practice-result', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'practice-result', { extraDevices: [LANDSCAPE_PHONE] });
 });
 
 test('listening practice in traditional characters with tone colours', async ({ page, api, t }) => {

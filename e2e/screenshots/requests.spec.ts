@@ -36,8 +36,7 @@ test('past requests', async ({ page, t }) => {
   await requestSong(song.titleHanzi, song.artist);
 
   await page.goto('/request');
-  await page.getByText('晴天').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'request-history');
+  await captureScreen(page, 'request-history', { subject: page.getByText('晴天') });
 
   await page.getByRole('button', { name: t('requests.withdrawLabel', { title: '晴天' }) }).click();
   await captureScreen(page, 'request-withdraw');
@@ -48,25 +47,24 @@ test('past requests, loading and failed', async ({ page, t }) => {
   const pendingRoute = new Promise((resolve) => page.route(`${apiUrl}/requests?*`, resolve, { times: 1 }));
   await page.goto('/request');
   const route = await pendingRoute;
-  await captureScreen(page, 'request-loading');
+  await captureScreen(page, 'request-loading', { subject: page.getByRole('progressbar') });
 
   await route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } });
-  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'request-error');
+  await captureScreen(page, 'request-error', {
+    subject: page.getByRole('button', { name: t('common.retry') }),
+  });
 });
 
 test('request limit', async ({ page, t }) => {
   const { api } = await signIn(page);
   await page.goto('/request');
-  await page.getByText(t('requests.emptyMessage')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'request-empty');
+  await captureScreen(page, 'request-empty', { subject: page.getByText(t('requests.emptyMessage')) });
 
   for (let requestIndex = 0; requestIndex < limits.openRequests; requestIndex += 1) {
     await api.post('/requests', { data: { title: `晚风 ${randomUUID().slice(0, 8)}`, artist: '陈晨' } });
   }
   await page.reload();
-  await page
-    .getByText(t('requests.limitReached', { openCount: limits.openRequests }))
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'request-limit');
+  await captureScreen(page, 'request-limit', {
+    subject: page.getByText(t('requests.limitReached', { openCount: limits.openRequests })),
+  });
 });

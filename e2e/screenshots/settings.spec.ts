@@ -6,8 +6,9 @@ test('settings', async ({ page, t }) => {
   await expect(page.getByRole('heading', { name: t('common.tabs.settings') })).toBeVisible();
   await captureScreen(page, 'settings');
 
-  await page.getByRole('button', { name: t('settings.about') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-end');
+  await captureScreen(page, 'settings-end', {
+    subject: page.getByRole('button', { name: t('settings.about') }),
+  });
 });
 
 test('about', async ({ page, t }) => {

@@ -109,11 +109,11 @@ test('review', async ({ page, api, t }) => {
   await account.api.patch('/settings', { data: { newCardsPerDay: 5, showToneColors: true } });
   await page.goto('/vocabulary');
   await page.getByRole('button', { name: t('review.start'), exact: true }).click();
-  await captureScreen(page, 'review-front', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'review-front', { extraDevices: [LANDSCAPE_PHONE] });
 
   await gradeCard(page, t, 'again');
   await page.getByRole('button', { name: t('review.reveal') }).click();
-  await captureScreen(page, 'review-back', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'review-back', { extraDevices: [LANDSCAPE_PHONE] });
 
   await page.route(`${apiUrl}/vocab/*`, (route) => route.abort());
   await page.getByRole('button', { name: t('review.grades.good') }).click();

@@ -5,6 +5,30 @@ import { askQuestion, consumeQuota, openLinePage } from '../support/tutor';
 import { captureScreen } from './capture-screen';
 import { LANDSCAPE_PHONE } from './devices';
 
+/** Model-written, in the shape of a provider's answer. */
+const BREAKDOWN_BY_LANGUAGE = {
+  en: {
+    pattern: '不管 + question word',
+    summary: '不管 opens a condition that changes nothing, and 得 links 走 to how it is done.',
+    parts: [
+      ['不管', 'Conjunction', 'no matter'],
+      ['时间', 'Subject', 'time'],
+      ['走得', 'Verb + 得', 'goes'],
+      ['多快', 'Complement', 'how fast'],
+    ],
+  },
+  es: {
+    pattern: '不管 + interrogativo',
+    summary: '不管 abre una condición que no cambia nada, y 得 une 走 con el modo en que ocurre.',
+    parts: [
+      ['不管', 'Conjunción', 'no importa'],
+      ['时间', 'Sujeto', 'el tiempo'],
+      ['走得', 'Verbo + 得', 'pase'],
+      ['多快', 'Complemento', 'lo rápido que'],
+    ],
+  },
+};
+
 test('grammar', async ({ page, context, api, t }) => {
   const { lines } = await findSong(api);
   await signIn(page);
@@ -24,13 +48,29 @@ test('grammar', async ({ page, context, api, t }) => {
 
   await context.setOffline(false);
   await expect(page.getByTestId('reuse-example')).toHaveCount(2);
-  await captureScreen(page, 'grammar', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'grammar', { extraDevices: [LANDSCAPE_PHONE] });
 
-  await page.getByTestId('reuse-example').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'grammar-parts');
+  await captureScreen(page, 'grammar-parts', { subject: page.getByTestId('reuse-example').last() });
 
   await page.getByRole('button', { name: t('reports.title') }).click();
   await captureScreen(page, 'report-sheet');
+});
+
+test('grammar, with a full breakdown', async ({ page, api, t }) => {
+  const line = (await findSong(api)).lines.find(({ hanzi }) => hanzi === '不管时间走得多快');
+  const { parts, ...texts } = BREAKDOWN_BY_LANGUAGE[test.info().project.name];
+  await signIn(page);
+  await page.route(`${apiUrl}/grammar`, async (route) => {
+    const sampleBreakdown = await (await route.fetch()).json();
+    const annotatedParts = parts.map(([segment, role, gloss]) => {
+      const tokens = line.tokens.filter(({ text }) => segment.includes(text));
+      return { segment, role, gloss, tokens, pinyin: tokens.map(({ pinyin }) => pinyin).join(' ') };
+    });
+    await route.fulfill({ json: { ...sampleBreakdown, ...texts, parts: annotatedParts } });
+  });
+  await openLinePage(page, 'grammar', line);
+  await expect(page.getByText(t('grammar.parts'), { exact: true })).toBeVisible();
+  await captureScreen(page, 'grammar-full', { subject: page.getByTestId('grammar-part').first() });
 });
 
 test('tutor', async ({ page, context, api, t }) => {
@@ -43,7 +83,7 @@ test('tutor', async ({ page, context, api, t }) => {
 
   await page.getByRole('button', { name: t('tutor.suggestions.wordOrder') }).click();
   await expect(page.getByTestId('tutor-answer')).toHaveCount(1);
-  await captureScreen(page, 'tutor', [LANDSCAPE_PHONE]);
+  await captureScreen(page, 'tutor', { extraDevices: [LANDSCAPE_PHONE] });
 
   await page.getByRole('button', { name: t('reports.reportAnswer') }).click();
   await captureScreen(page, 'report-answer-sheet');

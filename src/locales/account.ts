@@ -40,8 +40,8 @@ export const account = defineStrings({
     signedOut: 'Sesión cerrada',
     unsentTitle: 'Hay cambios sin sincronizar',
     unsentMessage: {
-      one: '1 cambio solo está en este teléfono. Si cierras sesión ahora, se perderá.',
-      other: '%{count} cambios solo están en este teléfono. Si cierras sesión ahora, se perderán.',
+      one: 'Hay 1 cambio guardado solo en este teléfono. Si cierras sesión ahora, se perderá.',
+      other: 'Hay %{count} cambios guardados solo en este teléfono. Si cierras sesión ahora, se perderán.',
     },
     signOutAnyway: 'Cerrar sesión igualmente',
     staySignedIn: 'Mantener la sesión',

@@ -33,7 +33,7 @@ export const editor = defineStrings({
       delete: {
         label: 'Delete %{title}',
         title: 'Delete “%{title}”?',
-        message: 'Its audio, lyrics and corrections are deleted for good.',
+        message: 'Its audio, lyrics and corrections will be deleted for good.',
         confirm: 'Delete draft',
       },
       unpublish: {
@@ -83,7 +83,7 @@ export const editor = defineStrings({
       delete: {
         label: 'Eliminar %{title}',
         title: '¿Eliminar «%{title}»?',
-        message: 'Su audio, su letra y sus correcciones se eliminan para siempre.',
+        message: 'Su audio, su letra y sus correcciones se eliminarán para siempre.',
         confirm: 'Eliminar borrador',
       },
       unpublish: {

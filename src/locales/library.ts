@@ -25,7 +25,7 @@ export const library = defineStrings({
     allGenres: 'Todas',
     songs: 'Canciones',
     continueListening: 'Seguir escuchando',
-    knownPercent: 'Conoces el %{percent} %',
+    knownPercent: 'Conoces el %{percent}\u00A0%',
     sortByKnown: 'Fáciles primero',
     levelPrompt: { title: 'Canciones de tu nivel', message: 'Mira cuánto entiendes ya' },
     offline: 'Sin conexión. Se muestran las canciones guardadas.',

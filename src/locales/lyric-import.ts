@@ -55,6 +55,6 @@ export const lyricImport = defineStrings({
     omittedTitle: 'Se omitió',
     nothingOmitted: 'No se omitió nada.',
     unmatched: 'No corresponde a ninguna línea',
-    reasons: { credit: 'un crédito', title: 'el título', pinyin: 'pinyin', comment: 'un comentario' },
+    reasons: { credit: 'créditos', title: 'el título', pinyin: 'pinyin', comment: 'un comentario' },
   },
 });

@@ -45,7 +45,7 @@ export const requests = defineStrings({
     withdraw: 'Withdraw',
     withdrawLabel: 'Withdraw %{title}',
     withdrawTitle: 'Withdraw “%{title}”?',
-    withdrawMessage: 'Your vote is removed. The request stays open if others have voted for it.',
+    withdrawMessage: 'Your vote will be removed. The request stays open if others have voted for it.',
   },
   es: {
     libraryLink: '¿No está? Pídela',
@@ -91,6 +91,6 @@ export const requests = defineStrings({
     withdraw: 'Retirar',
     withdrawLabel: 'Retirar %{title}',
     withdrawTitle: '¿Retirar «%{title}»?',
-    withdrawMessage: 'Se quita tu voto. La solicitud sigue abierta si otras personas la han votado.',
+    withdrawMessage: 'Se quitará tu voto. La solicitud sigue abierta si otras personas la han votado.',
   },
 });

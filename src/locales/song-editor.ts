@@ -110,7 +110,7 @@ export const songEditor = defineStrings({
         hint: 'Se recorta en cuadrado, hasta %{megabytes} MB',
         replace: 'Toca para cambiarla',
       },
-      uploading: 'Subiendo… %{percent} %',
+      uploading: 'Subiendo… %{percent}\u00A0%',
       converting: 'Convirtiendo… Puedes seguir trabajando.',
     },
     required: {

@@ -22,7 +22,7 @@ export const songWords = defineStrings({
     known: 'Conocida',
     saveAll: 'Guardar las nuevas (%{count})',
     savedAll: 'Las palabras nuevas ya están en tu vocabulario',
-    nothingNew: 'Ya conoces o guardaste todas las palabras',
+    nothingNew: 'No quedan palabras nuevas',
     empty: { title: 'No hay palabras', message: 'Esta canción no tiene letra en chino para aprender.' },
   },
 });

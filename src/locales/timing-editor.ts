@@ -13,7 +13,7 @@ export const timingEditor = defineStrings({
     endLine: 'End line',
     shiftAll: 'Shift all',
     shiftTitle: 'Shift all lines',
-    shiftHint: 'Plus makes the lyrics appear later.',
+    shiftHint: 'Use + to show the lyrics later.',
     startMs: { label: 'Start', earlier: 'Start 100 ms earlier', later: 'Start 100 ms later' },
     endMs: { label: 'End', earlier: 'End 100 ms earlier', later: 'End 100 ms later' },
   },

@@ -26,8 +26,8 @@ export const vocabulary = defineStrings({
     },
     export: {
       title: 'Export your words',
-      anki: { label: 'For Anki', description: 'Open it with Import in Anki' },
-      pleco: { label: 'For Pleco', description: 'Open it with Import Cards in Pleco' },
+      anki: { label: 'For Anki', description: 'In Anki, choose Import' },
+      pleco: { label: 'For Pleco', description: 'In Pleco, choose Import Cards' },
       failed: 'Couldn’t share the file. Check that this phone has free space and try again.',
     },
   },
@@ -56,8 +56,8 @@ export const vocabulary = defineStrings({
     },
     export: {
       title: 'Exportar tus palabras',
-      anki: { label: 'Para Anki', description: 'Ábrelo con Importar en Anki' },
-      pleco: { label: 'Para Pleco', description: 'Ábrelo con Import Cards en Pleco' },
+      anki: { label: 'Para Anki', description: 'En Anki, elige Importar' },
+      pleco: { label: 'Para Pleco', description: 'En Pleco, elige Import Cards' },
       failed: 'No se pudo compartir el archivo. Comprueba que haya espacio libre e inténtalo de nuevo.',
     },
   },

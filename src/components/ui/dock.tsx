@@ -35,7 +35,7 @@ export function Dock({ onHeightChange, children }: DockProps): ReactElement {
         },
       ]}
     >
-      <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+      <LinearGradient colors={[`${background}00`, background]} locations={[0, 0.8]} style={styles.fade} />
       <View style={[styles.bars, isShortWindow && styles.barRow]}>{children}</View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -26,6 +26,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const [trailingWidth, setTrailingWidth] = useState(MIN_TOUCH_SIZE);
 
   if (variant === 'large') {
     return (
@@ -47,10 +48,10 @@ export function ScreenHeader({
     );
   }
 
-  // The side columns grow from equal content widths, which centers the title. It shrinks when `trailing` is wide.
+  // The side columns grow from equal widths, which centers the title.
   return (
     <XStack alignItems="center" gap="$sm" paddingHorizontal="$lg" paddingVertical="$sm">
-      <XStack flexGrow={1} flexShrink={0}>
+      <XStack flexGrow={1} flexShrink={0} flexBasis={trailingWidth}>
         <IconButton
           icon={variant === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${variant}`)}
@@ -63,7 +64,13 @@ export function ScreenHeader({
         </Text>
       </YStack>
       <XStack flexGrow={1} flexShrink={0} justifyContent="flex-end">
-        <XStack minWidth={MIN_TOUCH_SIZE} alignItems="center" justifyContent="flex-end" gap="$sm">
+        <XStack
+          minWidth={MIN_TOUCH_SIZE}
+          alignItems="center"
+          justifyContent="flex-end"
+          gap="$sm"
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
           {trailing}
         </XStack>
       </XStack>

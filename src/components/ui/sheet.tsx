@@ -19,6 +19,8 @@ interface SheetProps {
   title: string;
   /** Keeps `title` for screen readers only. */
   isTitleHidden?: boolean;
+  /** A control beside the title. */
+  trailing?: ReactNode;
   /** The share of the window's height beyond which the content scrolls. */
   maxHeightRatio?: number;
   /** Rendered in a portal: contexts provided inside the screen, such as a FormProvider, do not reach it. */
@@ -36,6 +38,7 @@ function PresentedSheet({
   onClose,
   title,
   isTitleHidden = false,
+  trailing,
   maxHeightRatio = 0.9,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
@@ -100,9 +103,12 @@ function PresentedSheet({
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {!isTitleHidden && (
-            <Text role="heading" variant="section" style={styles.title}>
-              {title}
-            </Text>
+            <View style={styles.header}>
+              <Text role="heading" variant="section" style={styles.title}>
+                {title}
+              </Text>
+              {trailing}
+            </View>
           )}
           {children}
         </View>
@@ -113,5 +119,6 @@ function PresentedSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  title: { paddingHorizontal: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { CardGroup } from '@/components/ui/card';
@@ -64,26 +63,39 @@ export function BreakdownSections({ breakdown, onWordPress }: BreakdownSectionsP
   );
 }
 
-/** Two lines that wrap, because a narrow column would break a long segment inside a word. */
+/** Three columns. Beside a long segment, the gloss and the role move to a line of their own. */
 function PartRow({ segment, pinyin, gloss, role }: Omit<Schemas['GrammarPart'], 'tokens'>): ReactElement {
   return (
-    <YStack testID="grammar-part" gap={2} paddingHorizontal="$lg" paddingVertical="$md">
-      <XStack flexWrap="wrap" alignItems="baseline" columnGap="$md">
-        <Text variant="section" style={styles.shrinkable}>
-          {segment}
-        </Text>
-        <Text variant="label" weight="regular" color="textMuted" style={styles.shrinkable}>
+    <XStack
+      testID="grammar-part"
+      flexWrap="wrap"
+      alignItems="center"
+      columnGap="$md"
+      rowGap="$xs"
+      paddingHorizontal="$lg"
+      paddingVertical="$md"
+    >
+      <YStack minWidth="28%" flexShrink={1}>
+        <Text variant="section">{segment}</Text>
+        <Text variant="caption" color="textMuted">
           {pinyin}
         </Text>
-      </XStack>
-      <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$xs">
-        <Text style={styles.shrinkable}>{gloss}</Text>
+      </YStack>
+      <XStack
+        flexGrow={1}
+        flexBasis={140}
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        gap="$xs"
+      >
+        <YStack flexShrink={1}>
+          <Text>{gloss}</Text>
+        </YStack>
         <YStack flexShrink={1}>
           <Badge label={role} />
         </YStack>
       </XStack>
-    </YStack>
+    </XStack>
   );
 }
-
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

@@ -32,6 +32,7 @@ export function GrammarScreen(): ReactElement {
 function GrammarContent({ line, onLineTokenPress, onWordPress }: LineScreenContentProps): ReactElement {
   const { t, language } = useTranslation();
   const { data: breakdown, error, isFetching, refetch } = useGrammarBreakdown(line, language);
+  const hasFailed = !breakdown && !isFetching;
 
   return (
     <>
@@ -43,16 +44,19 @@ function GrammarContent({ line, onLineTokenPress, onWordPress }: LineScreenConte
             <ReportLink getTarget={() => ({ lineId: line.id, kinds: ['grammar', ...LINE_REPORT_KINDS] })} />
           </>
         )}
-        {!breakdown && (isFetching ? <BreakdownSkeleton /> : <ErrorState error={error} onRetry={refetch} />)}
+        {!breakdown && isFetching && <BreakdownSkeleton />}
+        {hasFailed && <ErrorState error={error} onRetry={refetch} />}
       </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('grammar.askFollowUp')}
-          icon="chatbubble-ellipses"
-          variant={breakdown ? 'primary' : 'tinted'}
-          onPress={() => openLineScreen('/tutor', line)}
-        />
-      </ScreenFooter>
+      {!hasFailed && (
+        <ScreenFooter>
+          <Button
+            label={t('grammar.askFollowUp')}
+            icon="chatbubble-ellipses"
+            variant={breakdown ? 'primary' : 'tinted'}
+            onPress={() => openLineScreen('/tutor', line)}
+          />
+        </ScreenFooter>
+      )}
     </>
   );
 }

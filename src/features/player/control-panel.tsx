@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
 });

@@ -107,7 +107,11 @@ const styles = StyleSheet.create({
   row: { marginHorizontal: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: 10 },
   background: {
     position: 'absolute',
-    inset: 0,
+    // The gap separates the tints of two emphasized lines.
+    top: 1,
+    right: 0,
+    bottom: 1,
+    left: 0,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: 10,

@@ -39,6 +39,7 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
   const playlists = usePlaylists();
   const [isCreating, setIsCreating] = useState(false);
   const showsForm = status === 'ready' && (isCreating || playlists.length === 0);
+  const showsList = status === 'ready' && !showsForm;
   const canCreate = playlists.length < limits.playlists;
 
   function confirmCreation(name: string): void {
@@ -51,6 +52,9 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
       isOpen
       onClose={onClose}
       title={t(showsForm ? 'playlists.create' : 'playlists.add.title')}
+      trailing={
+        showsList && <Button label={t('common.done')} variant="tinted" size="small" onPress={onClose} />
+      }
       maxHeightRatio={0.75}
     >
       {status !== 'ready' && <PlaylistsPlaceholder status={status} />}
@@ -61,7 +65,7 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
           onSaved={confirmCreation}
         />
       )}
-      {status === 'ready' && !showsForm && (
+      {showsList && (
         <>
           {!canCreate && (
             <Banner
@@ -82,7 +86,6 @@ export function AddToPlaylistSheet({ song, onClose }: AddToPlaylistSheetProps): 
               <PlaylistOption key={playlist.id} playlist={playlist} song={song} />
             ))}
           </CardGroup>
-          <Button label={t('common.done')} onPress={onClose} />
         </>
       )}
     </Sheet>

@@ -31,7 +31,12 @@ export function AnswerFeedback({ isCorrect, explanation, streak }: AnswerFeedbac
       >
         <XStack flexWrap="wrap" alignItems="center" gap={6}>
           <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} />
-          <Text variant="headline" color={color} maxFontSizeMultiplier={1.4} style={{ flexGrow: 1 }}>
+          <Text
+            variant="headline"
+            color={color}
+            maxFontSizeMultiplier={1.4}
+            style={{ flexGrow: 1, flexShrink: 1 }}
+          >
             {t(isCorrect ? 'practice.correct' : 'practice.incorrect')}
           </Text>
           {streak >= MIN_STREAK_LENGTH && (

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 
@@ -11,6 +11,7 @@ const STATUS_MIN_HEIGHT = 88;
 const OPTIONS_HEIGHT_RATIO = 0.25;
 
 interface QuestionLayoutProps {
+  isAnswered: boolean;
   lyrics: ReactNode;
   options: ReactNode;
   status: ReactNode;
@@ -18,14 +19,31 @@ interface QuestionLayoutProps {
 }
 
 /** One column in portrait; in landscape, the lyrics and status beside the options and controls. */
-export function QuestionLayout({ lyrics, options, status, controls }: QuestionLayoutProps): ReactElement {
+export function QuestionLayout({
+  isAnswered,
+  lyrics,
+  options,
+  status,
+  controls,
+}: QuestionLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const paneStyle = isLandscape && styles.pane;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // On a small screen, the revealed translation would push the marked options out of view.
+  function scrollToOptions(): void {
+    if (isAnswered) scrollViewRef.current?.scrollToEnd();
+  }
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, isLandscape && styles.row]}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={scrollToOptions}
+        tabIndex={0}
+        contentContainerStyle={[styles.content, isLandscape && styles.row]}
+      >
         <Animated.View entering={FadeInRight} style={[styles.lyrics, paneStyle]}>
           {lyrics}
         </Animated.View>

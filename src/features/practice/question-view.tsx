@@ -61,6 +61,7 @@ export function QuestionView({ round, question, onChoose, onContinue }: Question
       <RoundProgress round={round} />
       <QuestionLayout
         key={questionIndex}
+        isAnswered={choice !== undefined}
         lyrics={
           <QuestionLyrics
             question={question}

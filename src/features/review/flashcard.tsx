@@ -95,25 +95,31 @@ function CardBack({ entry }: { entry: VocabEntry }): ReactElement {
   const [firstMeaning, ...otherMeanings] = getWordMeanings(word, language);
 
   return (
-    <ScrollView contentContainerStyle={styles.back}>
-      <XStack alignItems="center" justifyContent="space-between" minHeight={44}>
-        <HskBadge hskLevel={word.hskLevel} />
-        <SpeakButton word={word} />
-      </XStack>
-      <View style={[styles.answer, isShortWindow && styles.answerRow]}>
-        <LearnerText tokens={[createEntryToken(entry)]} size={getWordSize(entry)} />
-        <YStack flexShrink={1} gap="$sm">
-          <Text variant="bodyLarge" align="center">
-            {firstMeaning}
-          </Text>
-          {otherMeanings.length > 0 && (
-            <Text color="textMuted" align="center" numberOfLines={2}>
-              {otherMeanings.join('; ')}
+    <ScrollView contentContainerStyle={[styles.back, isShortWindow && styles.paneRow]}>
+      <View style={isShortWindow ? styles.pane : styles.column}>
+        <XStack alignItems="center" justifyContent="space-between" minHeight={44}>
+          <HskBadge hskLevel={word.hskLevel} />
+          <SpeakButton word={word} />
+        </XStack>
+        <View style={[styles.answer, isShortWindow && styles.answerRow]}>
+          <LearnerText tokens={[createEntryToken(entry)]} size={getWordSize(entry)} />
+          <YStack flexShrink={1} gap="$sm">
+            <Text variant="bodyLarge" align="center">
+              {firstMeaning}
             </Text>
-          )}
-        </YStack>
+            {otherMeanings.length > 0 && (
+              <Text color="textMuted" align="center">
+                {otherMeanings.join('; ')}
+              </Text>
+            )}
+          </YStack>
+        </View>
       </View>
-      <SourceLineCard entry={entry} background="background" />
+      {entry.sourceLine && (
+        <View style={isShortWindow && styles.pane}>
+          <SourceLineCard entry={entry} background="background" />
+        </View>
+      )}
     </ScrollView>
   );
 }
@@ -123,11 +129,9 @@ const styles = StyleSheet.create({
   card: { flex: 1, borderRadius: radii.xl, overflow: 'hidden' },
   front: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: spacing.xl },
   back: { flexGrow: 1, padding: spacing.lg },
+  paneRow: { flexDirection: 'row', gap: spacing.lg },
+  pane: { flex: 1 },
+  column: { flexGrow: 1, gap: spacing.xs },
   answer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.lg },
-  answerRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxl,
-    paddingHorizontal: spacing.xxl * 2,
-  },
+  answerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

@@ -1,12 +1,15 @@
 import { YStack } from '@tamagui/stacks';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/layout';
 import { LearnerText } from '@/features/dictionary/learner-text';
 import { getLineTranslation } from '@/features/dictionary/localized-content';
+import { useColors } from '@/hooks/use-colors';
 import { useTranslation } from '@/hooks/use-translation';
 import type { LyricLine } from '@/lib/api/types';
 
@@ -56,6 +59,7 @@ export function LineCard(props: LineCardProps): ReactElement {
 
 /** A LineCard that stays above scrolling content, unless the keyboard leaves no room for it, as in landscape. */
 export function PinnedLineCard(props: LineCardProps): ReactElement | null {
+  const { surface } = useColors();
   const maxHeight = useHeightAboveKeyboard() * MAX_PINNED_HEIGHT_RATIO;
   if (maxHeight < MIN_PINNED_HEIGHT) return null;
 
@@ -64,6 +68,12 @@ export function PinnedLineCard(props: LineCardProps): ReactElement | null {
       <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
         <LineText {...props} />
       </ScrollView>
+      <LinearGradient colors={[`${surface}00`, surface]} style={styles.fade} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the card's padding, so it shows only over a line that scrolls.
+  fade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: spacing.md, pointerEvents: 'none' },
+});

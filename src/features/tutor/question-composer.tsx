@@ -46,7 +46,7 @@ export function QuestionComposer({
         {characterCount >= COUNTER_THRESHOLD && (
           <Text variant="caption" color={isTooLong ? 'accentText' : 'textMuted'} align="center">
             {isTooLong
-              ? `${t('common.tooLong', { limit })} (${characterCount})`
+              ? `${t('common.tooLong', { limit })} · ${characterCount}/${limit}`
               : `${characterCount} / ${limit}`}
           </Text>
         )}

@@ -20,6 +20,8 @@ import { SwipeToDelete } from './swipe-to-delete';
 
 /** A longer word, such as an idiom, goes above its details and keeps the spaces of its pinyin, so that it can wrap. */
 const MAX_INLINE_SYLLABLE_COUNT = 3;
+/** Fits two characters, so that the details of most rows line up. */
+const MIN_HANZI_WIDTH = 60;
 
 interface VocabRowProps {
   entry: VocabEntry;
@@ -64,7 +66,10 @@ export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): Re
           onPress={() => onPress(entry)}
           style={[styles.row, isStacked && styles.stackedRow]}
         >
-          <View aria-hidden style={isStacked ? styles.stackedHanzi : styles.hanzi}>
+          <View
+            aria-hidden
+            style={isStacked ? styles.stackedHanzi : { minWidth: MIN_HANZI_WIDTH * fontScale }}
+          >
             <LearnerText tokens={[token]} size="medium" align="left" hasPinyin={() => false} />
           </View>
           <View style={styles.details}>
@@ -98,7 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   stackedRow: { flexWrap: 'wrap', rowGap: 0 },
-  hanzi: { minWidth: 60 },
   stackedHanzi: { width: '100%' },
   details: { flex: 1 },
 });

@@ -37,6 +37,7 @@ export async function listWordAlternatives(
       pinyin: row.pinyin,
       tones: row.tones,
       meaningsEn: row.isEnglishEdited && row.senses.length === 1 ? row.meaningsEn : sense.meanings,
+      meaningsEs: row.senses.length === 1 ? row.meaningsEs : [],
       hskLevel: row.hskLevel,
     })),
   );

@@ -58,6 +58,9 @@ export const wordAlternativeSchema = z
     pinyin: z.string(),
     tones: z.array(toneSchema),
     meaningsEn: z.array(z.string()),
+    meaningsEs: z
+      .array(z.string())
+      .describe('Empty for a word with several senses, whose Spanish meanings cover them all.'),
     hskLevel: hskLevelSchema.nullable(),
   })
   .meta({ id: 'WordAlternative' });

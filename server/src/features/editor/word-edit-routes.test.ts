@@ -21,6 +21,18 @@ describe('editing the dictionary', () => {
     expect(body.alternatives.map(({ pinyin }) => pinyin)).toEqual(['hái', 'huán']);
   });
 
+  it('gives a reading its Spanish meanings', async () => {
+    const { editor } = await createEditorFixture();
+    await editor
+      .post('/editor/words')
+      .send({ ...newWord, meaningsEs: ['alondra de papel'] })
+      .expect(201);
+
+    const { body } = await editor.get('/editor/words/alternatives').query({ simplified: newWord.hanzi });
+
+    expect(body.alternatives).toMatchObject([{ meaningsEs: ['alondra de papel'] }]);
+  });
+
   it('annotates with a word that an editor added', async () => {
     const { editor, saveDraft } = await createEditorFixture();
 

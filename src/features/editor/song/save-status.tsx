@@ -19,14 +19,11 @@ export function SaveStatus({ session }: { session: DraftSession }): ReactElement
     return selectIsSaved(state) ? 'saved' : 'saving';
   });
 
-  // The minimum width keeps the title still when the text changes.
   return (
     <Text
       variant="footnote"
-      align="right"
       color={status === 'failed' ? 'accentText' : 'textMuted'}
       maxFontSizeMultiplier={1.3}
-      style={{ minWidth: 60 }}
     >
       {t(`songEditor.saveStatus.${status}`)}
     </Text>

@@ -9,6 +9,7 @@ import { SelectionMark } from '@/components/ui/selection-mark';
 import { Skeleton } from '@/components/ui/skeleton';
 import { LoadingState } from '@/components/ui/states';
 import { radii } from '@/constants/layout';
+import { getWordMeanings } from '@/features/dictionary/localized-content';
 import { useTranslation } from '@/hooks/use-translation';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
@@ -24,7 +25,7 @@ interface ReadingOptionsProps {
 }
 
 export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { simplified } = token;
   const { data, error, refetch } = useQuery({
     // Under "word", so that it reloads with the dictionary's other queries.
@@ -50,7 +51,7 @@ export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsPr
   return (
     <CardGroup title={t('wordEditor.readings', { text: token.text })}>
       {data.alternatives.map((alternative) => {
-        const { wordId, pinyin, traditional, meaningsEn } = alternative;
+        const { wordId, pinyin, traditional } = alternative;
         const isSelected = alternative === currentSense;
         return (
           <ScalePressable
@@ -62,7 +63,7 @@ export function ReadingOptions({ token, isDisabled, onChoose }: ReadingOptionsPr
           >
             <Row
               title={traditional === simplified ? pinyin : `${pinyin} · ${traditional}`}
-              subtitle={meaningsEn.slice(0, MAX_SHOWN_MEANING_COUNT).join('; ')}
+              subtitle={getWordMeanings(alternative, language).slice(0, MAX_SHOWN_MEANING_COUNT).join('; ')}
               trailing={<SelectionMark isSelected={isSelected} />}
             />
           </ScalePressable>

@@ -74,7 +74,11 @@ export function TokenSheet({
       <Sheet
         isOpen
         onClose={onClose}
-        title={t(form.word ? 'wordEditor.editTitle' : 'wordEditor.addTitle', { text: token.text })}
+        title={
+          form.word
+            ? t('wordEditor.editTitle', { text: token.text, pinyin: form.word.pinyin })
+            : t('wordEditor.addTitle', { text: token.text })
+        }
       >
         <WordForm
           token={token}

@@ -39,7 +39,7 @@ export function WordApprovalSheet({ session, words, onClose }: WordApprovalSheet
   const token = line?.tokens.find(({ wordId }) => wordId === word?.id);
   if (!word || !line || !token) return null;
 
-  const meaningsTitle = t('wordEditor.editTitle', { text: token.text });
+  const meaningsTitle = t('wordEditor.editTitle', { text: token.text, pinyin: word.pinyin });
   if (isEditing) {
     const closeForm = (): void => setIsEditing(false);
     return (

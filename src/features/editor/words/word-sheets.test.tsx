@@ -100,7 +100,7 @@ describe('AI-drafted words', () => {
 
     await pressButton('Looks right');
 
-    expect(await screen.findByText('Meanings of 鸢')).toBeOnTheScreen();
+    expect(await screen.findByText('Meanings of 鸢 yuān')).toBeOnTheScreen();
   });
 
   it('keeps a word whose approval fails', async () => {
@@ -110,7 +110,7 @@ describe('AI-drafted words', () => {
     await pressButton('Looks right');
 
     await screen.findByText('Needs a connection');
-    expect(screen.getByText('Meanings of 纸')).toBeOnTheScreen();
+    expect(screen.getByText('Meanings of 纸 zhǐ')).toBeOnTheScreen();
   });
 
   it('omits a word that the lines no longer use', async () => {
