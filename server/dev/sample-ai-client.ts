@@ -33,7 +33,7 @@ export const sampleAiClient: AiClient = {
     return Promise.resolve({
       pattern,
       summary: notice,
-      parts: chunk(line.words, 3).map((words) => ({ segment: words.join(''), role, gloss })),
+      parts: chunk(line.words, 2).map((words) => ({ segment: words.join(''), role, gloss })),
       reuse: [
         { hanzi: '这是一个例子。', translation: reuse[0] },
         { hanzi: '这也是一个例子。', translation: reuse[1] },

@@ -59,7 +59,7 @@ export function ScreenHeader({
         />
       </XStack>
       <YStack flexShrink={1}>
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
       </YStack>
