@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { textSizeStyles } from '@/components/ui/annotated-text';
 import { Badge } from '@/components/ui/badge';
 import { Separator } from '@/components/ui/card';
 import { ScalePressable } from '@/components/ui/scale-pressable';
@@ -39,6 +40,7 @@ export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): Re
   const token = createEntryToken(entry);
   const syllableCount = word.tones.length;
   const isStacked = Math.floor(syllableCount * fontScale) > MAX_INLINE_SYLLABLE_COUNT;
+  const hanziScale = Math.min(fontScale, textSizeStyles.medium.maxFontScale);
   const pinyin = syllableCount > MAX_INLINE_SYLLABLE_COUNT ? word.pinyin : joinSyllables(word.pinyin);
   const [meaning] = getWordMeanings(word, language);
   const level = word.hskLevel === null ? null : t('common.hskLevel', { level: word.hskLevel });
@@ -68,7 +70,8 @@ export function VocabRow({ entry, isFirst, isLast, onPress }: VocabRowProps): Re
         >
           <View
             aria-hidden
-            style={isStacked ? styles.stackedHanzi : { minWidth: MIN_HANZI_WIDTH * fontScale }}
+            testID="vocab-hanzi"
+            style={isStacked ? styles.stackedHanzi : { minWidth: MIN_HANZI_WIDTH * hanziScale }}
           >
             <LearnerText tokens={[token]} size="medium" align="left" hasPinyin={() => false} />
           </View>
