@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/use-colors';
+import { usePulse } from '@/hooks/use-pulse';
 
 const PULSE_DURATION_MS = 800;
 
@@ -11,12 +12,8 @@ type SkeletonProps = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borde
 /** A pulsing block in the shape of content that is loading. Place it inside a LoadingState. */
 export function Skeleton({ borderRadius = 6, ...dimensions }: SkeletonProps): ReactElement {
   const colors = useColors();
-  const opacity = useSharedValue(1);
+  const opacity = usePulse({ from: 1, to: 0.45, durationMs: PULSE_DURATION_MS });
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
 
   return (
     <Animated.View style={[dimensions, { borderRadius, backgroundColor: colors.skeleton }, pulseStyle]} />

@@ -1,12 +1,13 @@
 import { XStack } from '@tamagui/stacks';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
 import { radii } from '@/constants/layout';
 import { usePlaybackStore } from '@/features/playback/playback-store';
 import { useColors } from '@/hooks/use-colors';
+import { usePulse } from '@/hooks/use-pulse';
 import { useTranslation } from '@/hooks/use-translation';
 
 /** Unequal, so that the bars drift out of phase. */
@@ -38,12 +39,8 @@ export function ListeningStatus(): ReactElement {
 
 function EqualizerBar({ durationMs }: { durationMs: number }): ReactElement {
   const colors = useColors();
-  const scale = useSharedValue(MIN_BAR_SCALE);
+  const scale = usePulse({ from: MIN_BAR_SCALE, to: 1, durationMs });
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
-
-  useEffect(() => {
-    scale.set(withRepeat(withTiming(1, { duration: durationMs }), -1, true));
-  }, [scale, durationMs]);
 
   return <Animated.View style={[styles.bar, { backgroundColor: colors.accentText }, scaleStyle]} />;
 }

@@ -1,16 +1,11 @@
 import { XStack } from '@tamagui/stacks';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { radii } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
+import { usePulse } from '@/hooks/use-pulse';
 
 const PULSE_DURATION_MS = 450;
 const DOT_DELAYS_MS = [0, 150, 300];
@@ -27,12 +22,8 @@ export function TypingDots(): ReactElement {
 
 function PulsingDot({ delayMs }: { delayMs: number }): ReactElement {
   const colors = useColors();
-  const opacity = useSharedValue(1);
+  const opacity = usePulse({ from: 1, to: 0.3, durationMs: PULSE_DURATION_MS, delayMs });
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(0.3, { duration: PULSE_DURATION_MS }), -1, true)));
-  }, [delayMs, opacity]);
 
   return <Animated.View style={[styles.dot, { backgroundColor: colors.textMuted }, pulseStyle]} />;
 }
