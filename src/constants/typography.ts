@@ -10,6 +10,8 @@ export const fontFamilies = {
 export type FontWeight = Exclude<keyof typeof fontFamilies, 'hanzi'>;
 
 export const MAX_FONT_SCALE = 2;
+/** For buttons, chips and banners, whose text shares its row with icons and other controls. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;
 
 export interface TextVariantStyle {
   fontSize: number;

@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTranslation } from '@/hooks/use-translation';
 import { getErrorMessage } from '@/lib/api/api-error';
 
@@ -42,7 +43,7 @@ export function Banner({ icon, message, variant = 'neutral', action }: BannerPro
           variant="caption"
           weight="semibold"
           color={foreground}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {message}
         </LiveText>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { type ButtonVariant, buttonVariants } from './button-variants';
@@ -55,7 +56,7 @@ export function Button({
         variant={size === 'small' ? 'label' : 'headline'}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { Icon, type IconName } from './icon';
 import { ScalePressable } from './scale-pressable';
@@ -49,7 +50,12 @@ export function Chip({
         backgroundColor={isSelected ? '$accentTint' : '$surface'}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTranslation } from '@/hooks/use-translation';
 
 import type { DraftLine } from '../draft/draft-types';
@@ -74,7 +75,7 @@ function ReviewChips(props: ReviewChipsProps): ReactElement | null {
   return (
     <ChipRow>
       <YStack justifyContent="center" paddingLeft="$xs">
-        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {t('lyricEditor.review.title')}
         </Text>
       </YStack>
