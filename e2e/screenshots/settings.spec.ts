@@ -6,9 +6,11 @@ test('settings', async ({ page, t }) => {
   await expect(page.getByRole('heading', { name: t('common.tabs.settings') })).toBeVisible();
   await captureScreen(page, 'settings');
 
-  await captureScreen(page, 'settings-end', {
-    subject: page.getByRole('button', { name: t('settings.about') }),
-  });
+  const lastRow = page.getByRole('button', { name: t('settings.about') });
+  await captureScreen(page, 'settings-end', { subject: lastRow });
+  await lastRow.evaluate((row) => row.scrollIntoView());
+  const rowBox = await lastRow.boundingBox();
+  expect(rowBox.y + rowBox.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
 });
 
 test('about', async ({ page, t }) => {

@@ -22,21 +22,16 @@ export function Dock({ onHeightChange, children }: DockProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { background } = useColors();
   const isShortWindow = useIsShortWindow();
+  // A margin of the bars, because react-native-web does not call onLayout when only the dock's padding changes.
+  const marginBottom = Math.max(insets.bottom, spacing.md);
 
   return (
     <View
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-      style={[
-        styles.dock,
-        {
-          paddingBottom: Math.max(insets.bottom, spacing.md),
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
-      ]}
+      style={[styles.dock, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <LinearGradient colors={[`${background}00`, background]} locations={[0, 0.8]} style={styles.fade} />
-      <View style={[styles.bars, isShortWindow && styles.barRow]}>{children}</View>
+      <View style={[styles.bars, isShortWindow && styles.barRow, { marginBottom }]}>{children}</View>
     </View>
   );
 }
